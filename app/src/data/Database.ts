@@ -1,0 +1,62 @@
+import type { Sql, SqlConnection, SqlRow, SqlValue } from '../device/sql';
+
+/** A database or an open transaction. */
+export interface SqlExecutor {
+  /** Runs one statement. `Row` is the caller's description of the selected columns. */
+  execute<Row = SqlRow>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+/** Serializes all access to one connection, so no statement joins another caller's transaction. */
+export class Database implements SqlExecutor {
+  private queueTail: Promise<unknown> = Promise.resolve();
+
+  private constructor(private readonly connection: SqlConnection) {}
+
+  static async open(sql: Sql, fileName: string): Promise<Database> {
+    const database = new Database(await sql.openDatabase(fileName));
+    await database.execute('PRAGMA busy_timeout = 5000');
+    await database.execute('PRAGMA journal_mode = WAL');
+    // FULL keeps a committed write through a flat battery.
+    await database.execute('PRAGMA synchronous = FULL');
+    await database.execute('PRAGMA foreign_keys = ON');
+    return database;
+  }
+
+  execute<Row = SqlRow>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
+    return this.enqueue(() => this.directExecutor.execute<Row>(sql, params));
+  }
+
+  /**
+   * Commits when `work` resolves and rolls back when it rejects. `work` must use the executor
+   * that it is given: awaiting this database inside it deadlocks.
+   */
+  runTransaction<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result> {
+    return this.enqueue(async () => {
+      await this.directExecutor.execute('BEGIN IMMEDIATE');
+      try {
+        const result = await work(this.directExecutor);
+        await this.directExecutor.execute('COMMIT');
+        return result;
+      } catch (error) {
+        // After SQLITE_FULL, SQLite has already rolled back and ROLLBACK itself fails.
+        await this.directExecutor.execute('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.enqueue(() => this.connection.close());
+  }
+
+  private readonly directExecutor: SqlExecutor = {
+    execute: <Row>(sql: string, params: SqlValue[] = []) =>
+      this.connection.execute(sql, params) as Promise<Row[]>,
+  };
+
+  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.queueTail.then(task);
+    this.queueTail = result.catch(() => undefined);
+    return result;
+  }
+}

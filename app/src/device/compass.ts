@@ -1,0 +1,5 @@
+import type { Unsubscribe } from './subscription';
+
+export interface Compass {
+  watchHeading(listener: (magneticDeg: number) => void): Unsubscribe;
+}
