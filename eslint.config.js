@@ -48,6 +48,10 @@ const nativeLibraries = {
   allowTypeImports: true,
   message: 'Use `import type`; app/index.ts passes the native library to its adapter.',
 };
+const iconBarrel = {
+  regex: '^lucide-react-native(/icons)?$',
+  message: 'Import lucide-react-native/icons/NAME: Metro would bundle every icon of the index.',
+};
 
 function restrictImports(files, patterns) {
   return { files: [files], rules: { 'no-restricted-imports': ['error', { patterns }] } };
@@ -95,7 +99,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports('core/src/**', [...oneWayImports, nodeBuiltins, uiLibraries]),
-  restrictImports('app/src/**', [...oneWayImports, nodeBuiltins, nativeLibraries]),
+  restrictImports('app/src/**', [...oneWayImports, nodeBuiltins, nativeLibraries, iconBarrel]),
   restrictImports('app/index.ts', [...oneWayImports, nodeBuiltins]),
   restrictImports('{server,charts}/src/**', oneWayImports),
   restrictImports('{core,app,server,charts}/test/**', [workspacesOtherThanCore]),
