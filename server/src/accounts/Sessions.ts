@@ -1,0 +1,139 @@
+import type { Session } from '@fishing-chart/core/api/accounts';
+import { DAY_MS, MINUTE_MS } from '@fishing-chart/core/time/durations';
+import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
+import { hash, randomBytes, randomUUID, subtle } from 'node:crypto';
+import { z } from 'zod';
+import type { Database } from '../database/database';
+import { HttpError } from '../http/HttpError';
+import { computeHmac, deriveKey } from '../secrets';
+import { findUser, toUser, type UserRow } from './users';
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+/** Longer than a year, so that a boat used each summer stays signed in. */
+const SESSION_IDLE_TIMEOUT_MS = 400 * DAY_MS;
+
+const sessionIdSchema = z.uuid();
+
+function createUnauthorizedError(): HttpError {
+  return new HttpError(401, 'unauthorized', 'Sign in again.', { 'www-authenticate': 'Bearer' });
+}
+
+/** A refresh token is `<session id>.<secret>`. */
+function parseSessionId(refreshToken: string): string | undefined {
+  return sessionIdSchema.safeParse(refreshToken.split('.')[0]).data;
+}
+
+function hashToken(refreshToken: string): string {
+  return hash('sha256', refreshToken);
+}
+
+export class Sessions {
+  private readonly signingKey: Promise<CryptoKey>;
+  private readonly rotationKey: Buffer;
+
+  constructor(
+    private readonly database: Database,
+    secret: string,
+    private readonly now: () => number,
+  ) {
+    this.rotationKey = deriveKey(secret, 'refresh tokens');
+    this.signingKey = subtle.importKey(
+      'raw',
+      deriveKey(secret, 'access tokens'),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    );
+  }
+
+  async createSession(user: UserRow): Promise<Session> {
+    const sessionId = randomUUID();
+    const refreshToken = `${sessionId}.${randomBytes(32).toString('base64url')}`;
+    await this.database
+      .insertInto('sessions')
+      .values({
+        id: sessionId,
+        user_id: user.id,
+        refresh_token_hash: hashToken(refreshToken),
+        expires_at: new Date(this.now() + SESSION_IDLE_TIMEOUT_MS),
+      })
+      .execute();
+    return this.issueTokens(user, sessionId, refreshToken);
+  }
+
+  /**
+   * Rotates `refreshToken`. It stays valid until its successor is used, and always yields the same
+   * successor, so a lost reply or a duplicate request is harmless. Any older token means that two
+   * clients hold the session, which ends it.
+   */
+  async refreshSession(refreshToken: string): Promise<Session> {
+    const sessionId = parseSessionId(refreshToken);
+    if (!sessionId) throw createUnauthorizedError();
+
+    const tokenHash = hashToken(refreshToken);
+    const nextToken = `${sessionId}.${computeHmac(this.rotationKey, refreshToken)}`;
+    const session = await this.database
+      .updateTable('sessions')
+      .set({
+        previous_refresh_token_hash: tokenHash,
+        refresh_token_hash: hashToken(nextToken),
+        expires_at: new Date(this.now() + SESSION_IDLE_TIMEOUT_MS),
+      })
+      .where('id', '=', sessionId)
+      .where('expires_at', '>', new Date(this.now()))
+      .where((builder) =>
+        builder.or({ refresh_token_hash: tokenHash, previous_refresh_token_hash: tokenHash }),
+      )
+      .returning('user_id')
+      .executeTakeFirst();
+    const user = session && (await findUser(this.database, 'id', session.user_id));
+    if (!user) {
+      await this.endSession(refreshToken);
+      throw createUnauthorizedError();
+    }
+    return this.issueTokens(user, sessionId, nextToken);
+  }
+
+  async endSession(refreshToken: string): Promise<void> {
+    const sessionId = parseSessionId(refreshToken);
+    if (sessionId) await this.database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  }
+
+  /** Throws a 401 unless `accessToken` is authentic, unexpired and of a session that still exists. */
+  async verifyAccessToken(accessToken: string): Promise<{ userId: string; sessionId: string }> {
+    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
+      accessToken,
+      await this.signingKey,
+      { algorithms: ['HS256'], currentDate: new Date(this.now()) },
+    ).catch(() => {
+      throw createUnauthorizedError();
+    });
+    const session = await this.database
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', payload.sid)
+      .executeTakeFirst();
+    if (!session) throw createUnauthorizedError();
+    return { userId: payload.sub, sessionId: payload.sid };
+  }
+
+  async deleteExpired(): Promise<void> {
+    await this.database
+      .deleteFrom('sessions')
+      .where('expires_at', '<=', new Date(this.now()))
+      .execute();
+  }
+
+  private async issueTokens(
+    user: UserRow,
+    sessionId: string,
+    refreshToken: string,
+  ): Promise<Session> {
+    const accessToken = await new SignJWT({ sid: sessionId })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setSubject(user.id)
+      .setExpirationTime(new Date(this.now() + ACCESS_TOKEN_LIFETIME_MS))
+      .sign(await this.signingKey);
+    return { user: toUser(user), accessToken, refreshToken };
+  }
+}

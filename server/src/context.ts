@@ -1,0 +1,20 @@
+import type { AccountDeletion } from './accounts/AccountDeletion';
+import type { Sessions } from './accounts/Sessions';
+import type { Database } from './database/database';
+import type { RateLimiter } from './rateLimits/RateLimiter';
+
+/** What `createServer` passes to every module. */
+export interface ServerContext {
+  database: Database;
+  /** For connections outside the pool, such as LISTEN. */
+  databaseUrl: string;
+  /** The origin at which users reach the server, without a trailing slash. */
+  publicUrl: string;
+  /** Use it only through `deriveKey`. */
+  secret: string;
+  /** Epoch milliseconds. */
+  now: () => number;
+  sessions: Sessions;
+  rateLimiter: RateLimiter;
+  accountDeletion: AccountDeletion;
+}

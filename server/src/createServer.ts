@@ -1,0 +1,45 @@
+import { AccountDeletion } from './accounts/AccountDeletion';
+import { registerAccounts, type AccountDependencies } from './accounts/registerAccounts';
+import { Sessions } from './accounts/Sessions';
+import type { ServerContext } from './context';
+import { openDatabase } from './database/database';
+import { registerAuthentication } from './http/authentication';
+import { createHttpServer, type HttpOptions } from './http/createHttpServer';
+import type { Server } from './http/server';
+import { RateLimiter } from './rateLimits/RateLimiter';
+
+export type ServerDependencies = Pick<
+  ServerContext,
+  'databaseUrl' | 'publicUrl' | 'secret' | 'now'
+> &
+  HttpOptions &
+  AccountDependencies;
+
+function createContext({ databaseUrl, publicUrl, secret, now }: ServerDependencies): ServerContext {
+  const database = openDatabase(databaseUrl);
+  return {
+    database,
+    databaseUrl,
+    publicUrl,
+    secret,
+    now,
+    sessions: new Sessions(database, secret, now),
+    rateLimiter: new RateLimiter(database, secret, now),
+    accountDeletion: new AccountDeletion(database),
+  };
+}
+
+/** Builds the server on a migrated database. `server.close()` also closes the connection pool. */
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<{ server: Server; context: ServerContext }> {
+  const context = createContext(dependencies);
+  const server = await createHttpServer(dependencies);
+  // onClose hooks run in reverse order, so the pool outlives every module's hook.
+  server.addHook('onClose', () => context.database.destroy());
+  registerAuthentication(server, context.sessions);
+
+  await registerAccounts(server, context, dependencies);
+
+  return { server, context };
+}

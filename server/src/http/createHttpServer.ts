@@ -1,0 +1,45 @@
+import helmet from '@fastify/helmet';
+import { MINUTE_MS } from '@fishing-chart/core/time/durations';
+import Fastify, { LogController } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { sendError } from './errorHandler';
+import { HttpError } from './HttpError';
+import { getLoggerOptions, registerRequestLog, type LogStream } from './logging';
+import type { Server } from './server';
+
+export interface HttpOptions {
+  logStream: LogStream;
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For is believed. */
+  trustedProxies?: string[];
+}
+
+/** A route that takes more sets its own `bodyLimit`. */
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+/** Allows a photo upload on a weak connection. */
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Fastify with validation, error replies, logging and security headers, and no routes. */
+export async function createHttpServer(options: HttpOptions): Promise<Server> {
+  const server = Fastify({
+    logger: getLoggerOptions(options.logStream),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustedProxies ?? false,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(sendError);
+  server.setNotFoundHandler(() => {
+    throw new HttpError(404, 'not_found', 'There is nothing at this address.');
+  });
+  registerRequestLog(server);
+  await server.register(helmet);
+  return server;
+}
