@@ -1,0 +1,69 @@
+import type { Position } from '@fishing-chart/core/geo/position';
+import type { Feature, GeoJSON } from 'geojson';
+import type { LucideIcon } from 'lucide-react-native';
+import { observable, type ObservableMap } from 'mobx';
+import type { ReactNode } from 'react';
+import type { ChartLayer, ClusterOptions } from '../../../device/chartView';
+import type { OverlayTier } from '../style/overlayTiers';
+
+export interface ChartOverlayProps {
+  /** The source's id: unique on the map, like each layer's id. */
+  id: string;
+  tier: OverlayTier;
+  /** Sent to the map whenever it is a new object, so compute or memoize large data. */
+  data: GeoJSON;
+  /** Bottom first. */
+  layers: ChartLayer[];
+  /** A cluster is a feature with a `point_count` property. */
+  cluster?: ClusterOptions;
+  /** Receives a tap on one of `layers`, unless an overlay in a higher tier takes it. */
+  onPress?: (feature: Feature, position: Position) => void;
+}
+
+export interface ChartButtonProps {
+  /** `primary` is at the thumb and `emergency` at the top; each `tool` is a row of the tools menu. */
+  slot: 'primary' | 'emergency' | 'tool';
+  icon: LucideIcon;
+  label: string;
+  /** Marks a tool that is switched on. */
+  isActive?: boolean;
+  onPress: () => void;
+}
+
+export interface ChartBannerProps {
+  children: ReactNode;
+}
+
+export interface ChartPanelProps {
+  /** The heading, and the panel's accessible name. */
+  title: string;
+  subtitle?: string;
+  /** Adds a close button. */
+  onClose?: () => void;
+  /** The close button's accessible name; `Close` by default. */
+  closeLabel?: string;
+  /**
+   * A transient panel also gets `onClose` on a tap elsewhere on the chart, on Android's back
+   * button and when another panel opens. Any other panel is only covered, and then returns.
+   */
+  isTransient?: boolean;
+  /** Scrolls when it overflows. Unmounted while covered, so keep state in the parent or a store. */
+  children: ReactNode;
+  /** Stays in view beneath `children`. */
+  footer?: ReactNode;
+}
+
+export type LongPressHandler = (position: Position) => void;
+
+function createEntries<Entry>(): ObservableMap<string, Entry> {
+  return observable.map<string, Entry>([], { deep: false });
+}
+
+/** What features have added to one map, in the order of mounting. */
+export class ChartRegistry {
+  readonly overlays = createEntries<ChartOverlayProps>();
+  readonly buttons = createEntries<ChartButtonProps>();
+  readonly banners = createEntries<ChartBannerProps>();
+  readonly panels = createEntries<ChartPanelProps>();
+  readonly longPressHandlers = createEntries<LongPressHandler>();
+}
