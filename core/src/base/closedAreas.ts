@@ -26,7 +26,8 @@ export interface ClosedAreaRules {
   rulesUrl: string;
 }
 
-const HAURAKI_GULF_RULES_URL = 'https://www.doc.govt.nz/haurakigulf';
+const HAURAKI_GULF_RULES_URL =
+  'https://www.doc.govt.nz/parks-and-recreation/places-to-go/auckland/hauraki-gulf-marine-park/hauraki-gulf-marine-protected-areas/what-you-can-and-cant-do';
 
 export const CLOSED_AREA_RULES: Record<ClosedAreaKind, ClosedAreaRules> = {
   reserve: {
@@ -52,7 +53,8 @@ export const CLOSED_AREA_RULES: Record<ClosedAreaKind, ClosedAreaRules> = {
     label: 'Cable zone',
     bannedActivities: ['fishing', 'anchoring'],
     summary: 'No fishing and no anchoring.',
-    rulesUrl: 'https://www.legislation.govt.nz/act/public/1996/0022/latest/whole.html',
+    rulesUrl:
+      'https://www.transport.govt.nz/about-us/what-we-do/queries/protecting-new-zealands-undersea-cables/',
   },
 };
 
