@@ -1,0 +1,12 @@
+import type { z } from 'zod';
+import { preferencesSchema } from './preferences';
+import { spotSchema } from './spot';
+
+/** Every kind of record that syncs. Each top-level property of a schema merges on its own. */
+export const RECORD_SCHEMAS = {
+  preferences: preferencesSchema,
+  spot: spotSchema,
+} satisfies Record<string, z.ZodObject>;
+
+export type RecordKind = keyof typeof RECORD_SCHEMAS;
+export type FieldsOf<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS)[Kind]>;
