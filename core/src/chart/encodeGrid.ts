@@ -1,12 +1,18 @@
 import { strToU8 } from 'fflate';
-import type { Lattice } from './lattice';
+import { unwrapLongitude } from '../geo/antimeridian';
+import { createUniformBorderRuns, findBorderRuns, type BorderRun } from './borderRuns';
+import { NO_DATA_CELL } from './gridCell';
+import { NO_DATA_PATTERN, writeGridFile } from './gridFile';
+import { toLatticeX, toLatticeY, type Lattice } from './lattice';
 import type { Overhead } from './overhead';
+import { QuadtreeTable, serializeQuadtree } from './quadtree';
 
 /** Opaque to callers. It is small and survives `postMessage`, so workers can produce it. */
 export interface EncodedGridTile {
   tileColumn: number;
   tileRow: number;
-  runs: number[];
+  quadtree: Uint16Array;
+  borderRuns: BorderRun[];
 }
 
 /**
@@ -18,11 +24,10 @@ export function encodeGridTile(
   tileRow: number,
   cells: Uint16Array,
 ): EncodedGridTile {
-  const runs: number[] = [];
-  cells.forEach((cell, index) => {
-    if (cell !== cells[index - 1]) runs.push(index, cell);
-  });
-  return { tileColumn, tileRow, runs };
+  const quadtree = serializeQuadtree(cells);
+  const isUniform = quadtree.length === 1;
+  const borderRuns = isUniform ? createUniformBorderRuns(cells[0]!) : findBorderRuns(cells);
+  return { tileColumn, tileRow, quadtree, borderRuns };
 }
 
 /**
@@ -34,8 +39,75 @@ export function encodeGrid(
   tiles: readonly EncodedGridTile[],
   overheads: readonly Overhead[],
 ): Uint8Array {
-  const sortedTiles = [...tiles].sort(
-    (a, b) => a.tileRow - b.tileRow || a.tileColumn - b.tileColumn,
-  );
-  return strToU8(JSON.stringify({ lattice, tiles: sortedTiles, overheads }));
+  return writeGridFile({
+    worldSize: lattice.worldSize,
+    ...encodeTiles(tiles),
+    ...encodeOverheads(lattice, overheads),
+  });
+}
+
+function encodeTiles(tiles: readonly EncodedGridTile[]) {
+  const [westTileColumn, eastTileColumn] = getRange(tiles.map((tile) => tile.tileColumn));
+  const [northTileRow, southTileRow] = getRange(tiles.map((tile) => tile.tileRow));
+  const tileColumnCount = eastTileColumn - westTileColumn + 1;
+  const tileRowCount = southTileRow - northTileRow + 1;
+  const getTileIndex = (tile: EncodedGridTile) =>
+    (tile.tileRow - northTileRow) * tileColumnCount + tile.tileColumn - westTileColumn;
+
+  const nodes = new QuadtreeTable();
+  const tilePatterns = new Uint32Array(tileColumnCount * tileRowCount).fill(NO_DATA_PATTERN);
+  const patternsByRoot = new Map([[NO_DATA_CELL, NO_DATA_PATTERN]]);
+  const patternRuns = [createUniformBorderRuns(NO_DATA_CELL)];
+  // Nodes are numbered as they are met, so a fixed order makes the file reproducible.
+  for (const tile of [...tiles].sort((a, b) => getTileIndex(a) - getTileIndex(b))) {
+    const root = nodes.addTree(tile.quadtree);
+    const pattern = patternsByRoot.get(root) ?? patternRuns.push(tile.borderRuns) - 1;
+    patternsByRoot.set(root, pattern);
+    tilePatterns[getTileIndex(tile)] = pattern;
+  }
+
+  const runs = patternRuns.flat();
+  return {
+    westTileColumn,
+    northTileRow,
+    tileColumnCount,
+    tileRowCount,
+    tilePatterns,
+    patternRoots: Uint32Array.from(patternsByRoot.keys()),
+    patternRunOffsets: getOffsets(patternRuns),
+    nodeChildren: new Uint32Array(nodes.children),
+    nodeLeastCells: new Uint16Array(nodes.leastCells),
+    runLastOffsets: Uint8Array.from(runs, (run) => run.lastOffset),
+    runCells: Uint16Array.from(runs, (run) => run.cell),
+    runParents: Uint8Array.from(runs, (run) => run.parent),
+    runParentCells: Uint16Array.from(runs, (run) => run.parentCell),
+  };
+}
+
+function encodeOverheads(lattice: Lattice, overheads: readonly Overhead[]) {
+  const records = overheads.map((overhead) => [...strToU8(JSON.stringify(overhead))]);
+  const boxes = overheads.flatMap((overhead) => {
+    const positions = overhead.lines.flat();
+    const lons = positions.map(({ lon }) => unwrapLongitude(lon, positions[0]!.lon));
+    const [minX, maxX] = getRange(lons.map((lon) => toLatticeX(lattice, lon)));
+    const [minY, maxY] = getRange(positions.map(({ lat }) => toLatticeY(lattice, lat)));
+    return [Math.floor(minX), Math.floor(minY), Math.ceil(maxX), Math.ceil(maxY)];
+  });
+  return {
+    overheadBoxes: new Int32Array(boxes),
+    overheadOffsets: getOffsets(records),
+    overheadJson: new Uint8Array(records.flat()),
+  };
+}
+
+function getRange(values: number[]): [min: number, max: number] {
+  const sorted = new Float64Array(values).sort();
+  return [sorted[0] ?? 0, sorted[sorted.length - 1] ?? 0];
+}
+
+/** Returns the offset of each list in their concatenation, then the total length. */
+function getOffsets(lists: unknown[][]): Uint32Array {
+  const offsets = new Uint32Array(lists.length + 1);
+  lists.forEach((list, index) => (offsets[index + 1] = offsets[index]! + list.length));
+  return offsets;
 }

@@ -1,0 +1,132 @@
+import { GRID_TILE_SIZE } from './lattice';
+
+export const GRID_FORMAT_VERSION = 1;
+
+/** "GRID" in ASCII, little-endian like every number in the file. */
+const MAGIC = 0x44495247;
+const WORD_BYTES = 4;
+
+/** In every file, the pattern of a tile that has no data. */
+export const NO_DATA_PATTERN = 0;
+
+/** A region's grid. The arrays are views of the file's bytes: nothing is decoded or copied. */
+export interface GridFile {
+  worldSize: number;
+  westTileColumn: number;
+  northTileRow: number;
+  tileColumnCount: number;
+  tileRowCount: number;
+  /** For each tile, in rows, the index of its pattern. Identical tiles share a pattern. */
+  tilePatterns: Uint32Array;
+  /** For each pattern, the root node of its quadtree. */
+  patternRoots: Uint32Array;
+  /** For each pattern, the index of its first border run; then the total run count. */
+  patternRunOffsets: Uint32Array;
+  /** Four for each node: north-west, north-east, south-west, south-east. See quadtree.ts. */
+  nodeChildren: Uint32Array;
+  /** For each node, the least cell value in its square. */
+  nodeLeastCells: Uint16Array;
+  /** The fields of `BorderRun`, one array each. */
+  runLastOffsets: Uint8Array;
+  runCells: Uint16Array;
+  runParents: Uint8Array;
+  runParentCells: Uint16Array;
+  /** Four for each overhead: its least x, least y, greatest x and greatest y on the lattice. */
+  overheadBoxes: Int32Array;
+  /** For each overhead, the offset of its JSON in `overheadJson`; then the total length. */
+  overheadOffsets: Uint32Array;
+  overheadJson: Uint8Array;
+}
+
+/** Writes the header, then each array as its length and its elements, padded to whole words. */
+export function writeGridFile(file: GridFile): Uint8Array {
+  const header = Int32Array.of(
+    MAGIC,
+    GRID_FORMAT_VERSION,
+    file.worldSize,
+    file.westTileColumn,
+    file.northTileRow,
+    file.tileColumnCount,
+    file.tileRowCount,
+  );
+  const arrays = [
+    file.tilePatterns,
+    file.patternRoots,
+    file.patternRunOffsets,
+    file.nodeChildren,
+    file.nodeLeastCells,
+    file.runLastOffsets,
+    file.runCells,
+    file.runParents,
+    file.runParentCells,
+    file.overheadBoxes,
+    file.overheadOffsets,
+    file.overheadJson,
+  ];
+  const parts = [header, ...arrays.flatMap((array) => [Int32Array.of(array.length), array])];
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + padToWord(part.byteLength), 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(new Uint8Array(part.buffer, part.byteOffset, part.byteLength), offset);
+    offset += padToWord(part.byteLength);
+  }
+  return bytes;
+}
+
+interface ArrayType<View> {
+  new (buffer: ArrayBufferLike, byteOffset: number, length: number): View;
+  BYTES_PER_ELEMENT: number;
+}
+
+export function readGridFile(fileBytes: Uint8Array): GridFile {
+  // Typed array views must be aligned to their element size.
+  const bytes = fileBytes.byteOffset % WORD_BYTES === 0 ? fileBytes : new Uint8Array(fileBytes);
+  let offset = 0;
+
+  function readArray<View>(type: ArrayType<View>, length = readWord()): View {
+    const start = offset;
+    offset += padToWord(length * type.BYTES_PER_ELEMENT);
+    if (length < 0 || offset > bytes.length) {
+      throw new Error(`Grid file is truncated at byte ${start} of ${bytes.length}`);
+    }
+    return new type(bytes.buffer, bytes.byteOffset + start, length);
+  }
+
+  function readWord(): number {
+    return readArray<Int32Array>(Int32Array, 1)[0]!;
+  }
+
+  if (readWord() !== MAGIC) throw new Error('Not a grid file: wrong magic number');
+  const version = readWord();
+  if (version !== GRID_FORMAT_VERSION) {
+    throw new Error(`Grid file has format version ${version}, expected ${GRID_FORMAT_VERSION}`);
+  }
+  return {
+    worldSize: readWord(),
+    westTileColumn: readWord(),
+    northTileRow: readWord(),
+    tileColumnCount: readWord(),
+    tileRowCount: readWord(),
+    tilePatterns: readArray<Uint32Array>(Uint32Array),
+    patternRoots: readArray<Uint32Array>(Uint32Array),
+    patternRunOffsets: readArray<Uint32Array>(Uint32Array),
+    nodeChildren: readArray<Uint32Array>(Uint32Array),
+    nodeLeastCells: readArray<Uint16Array>(Uint16Array),
+    runLastOffsets: readArray<Uint8Array>(Uint8Array),
+    runCells: readArray<Uint16Array>(Uint16Array),
+    runParents: readArray<Uint8Array>(Uint8Array),
+    runParentCells: readArray<Uint16Array>(Uint16Array),
+    overheadBoxes: readArray<Int32Array>(Int32Array),
+    overheadOffsets: readArray<Uint32Array>(Uint32Array),
+    overheadJson: readArray<Uint8Array>(Uint8Array),
+  };
+}
+
+/** `tileColumn` wraps around the world. A tile outside the file has no data. */
+export function getTilePattern(file: GridFile, tileColumn: number, tileRow: number): number {
+  const worldTileCount = file.worldSize / GRID_TILE_SIZE;
+  const column = (tileColumn - file.westTileColumn + 2 * worldTileCount) % worldTileCount;
+  const row = tileRow - file.northTileRow;
+  if (column >= file.tileColumnCount || row < 0 || row >= file.tileRowCount) return NO_DATA_PATTERN;
+  return file.tilePatterns[row * file.tileColumnCount + column]!;
+}
