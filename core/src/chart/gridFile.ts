@@ -130,3 +130,7 @@ export function getTilePattern(file: GridFile, tileColumn: number, tileRow: numb
   if (column >= file.tileColumnCount || row < 0 || row >= file.tileRowCount) return NO_DATA_PATTERN;
   return file.tilePatterns[row * file.tileColumnCount + column]!;
 }
+
+function padToWord(byteLength: number): number {
+  return Math.ceil(byteLength / WORD_BYTES) * WORD_BYTES;
+}
