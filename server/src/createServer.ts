@@ -1,10 +1,12 @@
 import { AccountDeletion } from './accounts/AccountDeletion';
-import { registerAccounts, type AccountDependencies } from './accounts/registerAccounts';
+import type { DeliveryDependencies } from './accounts/CodeSender';
+import { registerAccounts } from './accounts/registerAccounts';
 import { Sessions } from './accounts/Sessions';
 import type { ServerContext } from './context';
 import { openDatabase } from './database/database';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpOptions } from './http/createHttpServer';
+import { registerHealthRoutes } from './http/health';
 import type { Server } from './http/server';
 import { RateLimiter } from './rateLimits/RateLimiter';
 
@@ -13,7 +15,7 @@ export type ServerDependencies = Pick<
   'databaseUrl' | 'publicUrl' | 'secret' | 'now'
 > &
   HttpOptions &
-  AccountDependencies;
+  DeliveryDependencies;
 
 function createContext({ databaseUrl, publicUrl, secret, now }: ServerDependencies): ServerContext {
   const database = openDatabase(databaseUrl);
@@ -39,6 +41,7 @@ export async function createServer(
   server.addHook('onClose', () => context.database.destroy());
   registerAuthentication(server, context.sessions);
 
+  registerHealthRoutes(server, context.database);
   await registerAccounts(server, context, dependencies);
 
   return { server, context };

@@ -12,7 +12,7 @@ const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';
 const PHONE_MESSAGE = 'Enter a mobile number, such as 021 123 4567.';
 const LONG_PASSWORD_MESSAGE = `Use at most ${MAX_PASSWORD_LENGTH} characters.`;
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -20,7 +20,7 @@ const emailSchema = z
   .pipe(z.email(EMAIL_MESSAGE));
 
 /** Outputs E.164. A number without a country code is a New Zealand number. */
-const phoneSchema = z.string().transform((text, context): string => {
+export const phoneSchema = z.string().transform((text, context): string => {
   const phone = parsePhoneNumberFromString(text, 'NZ');
   if (phone?.isValid()) return phone.number;
   context.addIssue({ code: 'custom', message: PHONE_MESSAGE });
@@ -78,6 +78,12 @@ export const phoneSignInSchema = phoneRequestSchema.extend({
   displayName: optionalDisplayNameSchema.optional(),
 });
 export type PhoneSignIn = z.infer<typeof phoneSignInSchema>;
+
+export const signInSchema = z.union(
+  [passwordSignInSchema, phoneSignInSchema],
+  'Expected a valid email and password, or a valid phone and code.',
+);
+export type SignIn = z.infer<typeof signInSchema>;
 
 export const passwordResetSchema = emailRequestSchema.extend({
   code: codeSchema,

@@ -1,6 +1,6 @@
 import helmet from '@fastify/helmet';
 import { MINUTE_MS } from '@fishing-chart/core/time/durations';
-import Fastify, { LogController } from 'fastify';
+import Fastify from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -8,7 +8,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { sendError } from './errorHandler';
 import { HttpError } from './HttpError';
-import { getLoggerOptions, registerRequestLog, type LogStream } from './logging';
+import { createLogOptions, type LogStream } from './logging';
 import type { Server } from './server';
 
 export interface HttpOptions {
@@ -25,8 +25,7 @@ const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 /** Fastify with validation, error replies, logging and security headers, and no routes. */
 export async function createHttpServer(options: HttpOptions): Promise<Server> {
   const server = Fastify({
-    logger: getLoggerOptions(options.logStream),
-    logController: new LogController({ disableRequestLogging: true }),
+    ...createLogOptions(options.logStream),
     trustProxy: options.trustedProxies ?? false,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -39,7 +38,6 @@ export async function createHttpServer(options: HttpOptions): Promise<Server> {
   server.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'There is nothing at this address.');
   });
-  registerRequestLog(server);
   await server.register(helmet);
   return server;
 }

@@ -2,6 +2,9 @@ import type { ErrorReply } from '@fishing-chart/core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError } from './HttpError';
 
+/** SQLSTATEs for U+0000 in a text value and in a jsonb value. */
+const NUL_CHARACTER_CODES = ['22021', '22P05'];
+
 function toHttpError(error: FastifyError | HttpError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
 
@@ -9,6 +12,9 @@ function toHttpError(error: FastifyError | HttpError, request: FastifyRequest): 
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
     return new HttpError(400, 'invalid_request', `${field}: ${issue.message}`);
+  }
+  if (NUL_CHARACTER_CODES.includes(error.code)) {
+    return new HttpError(400, 'invalid_request', 'Text must not contain the character U+0000.');
   }
   if (error.statusCode === 413) {
     const message = `The request body is larger than ${request.routeOptions.bodyLimit} bytes.`;

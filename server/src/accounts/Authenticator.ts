@@ -1,0 +1,97 @@
+import type {
+  PasswordReset,
+  PasswordSignIn,
+  PhoneSignIn,
+  Session,
+  SignUp,
+} from '@fishing-chart/core/api/accounts';
+import type { ServerContext } from '../context';
+import { HttpError } from '../http/HttpError';
+import { FAILURES_PER_CLIENT, WRONG_PASSWORDS_PER_EMAIL } from './limits';
+import { hashPassword, verifyPassword } from './passwords';
+import { findUser, insertUser } from './users';
+import { createInvalidCodeError, type VerificationCodes } from './VerificationCodes';
+
+const DEFAULT_DISPLAY_NAME = 'Skipper';
+
+/** Exchanges a password or a one-time code for a session. */
+export class Authenticator {
+  constructor(
+    private readonly context: ServerContext,
+    private readonly codes: VerificationCodes,
+  ) {}
+
+  /** The password arrives with the code, so nobody can set one for an address they do not hold. */
+  async signUp(
+    { email, code, password, displayName }: SignUp,
+    clientKey: string,
+  ): Promise<Session> {
+    const { database, sessions, now } = this.context;
+    await this.codes.redeemCode({ purpose: 'sign_up', recipient: email, clientKey }, code);
+    const user = await insertUser(database, {
+      display_name: displayName,
+      email,
+      password_hash: await hashPassword(password),
+      created_at: new Date(now()),
+    });
+    if (!user) throw createInvalidCodeError();
+    return sessions.createSession(user);
+  }
+
+  async signInWithPassword(
+    { email, password }: PasswordSignIn,
+    clientKey: string,
+  ): Promise<Session> {
+    const { database, rateLimiter, sessions } = this.context;
+    await rateLimiter.countRequest(FAILURES_PER_CLIENT, clientKey);
+    await rateLimiter.countRequest(WRONG_PASSWORDS_PER_EMAIL, email);
+
+    const user = await findUser(database, 'email', email);
+    const isCorrect = await verifyPassword(user?.password_hash ?? null, password);
+    if (!user || !isCorrect) {
+      throw new HttpError(401, 'invalid_credentials', 'That e-mail or password is wrong.');
+    }
+
+    await rateLimiter.refundRequest(WRONG_PASSWORDS_PER_EMAIL, email);
+    await rateLimiter.refundRequest(FAILURES_PER_CLIENT, clientKey);
+    return sessions.createSession(user);
+  }
+
+  async signInWithPhone(
+    { phone, code, displayName }: PhoneSignIn,
+    clientKey: string,
+  ): Promise<Session> {
+    const { database, sessions, now } = this.context;
+    await this.codes.redeemCode({ purpose: 'sign_in', recipient: phone, clientKey }, code);
+    const user =
+      (await findUser(database, 'phone', phone)) ??
+      (await insertUser(database, {
+        display_name: displayName || DEFAULT_DISPLAY_NAME,
+        phone,
+        created_at: new Date(now()),
+      }));
+    if (!user) throw createInvalidCodeError();
+    return sessions.createSession(user);
+  }
+
+  /** Ends the account's other sessions. */
+  async resetPassword(
+    { email, code, password }: PasswordReset,
+    clientKey: string,
+  ): Promise<Session> {
+    const { database, sessions } = this.context;
+    await this.codes.redeemCode({ purpose: 'password_reset', recipient: email, clientKey }, code);
+    const passwordHash = await hashPassword(password);
+    const user = await database.transaction().execute(async (transaction) => {
+      const updatedUser = await transaction
+        .updateTable('users')
+        .set({ password_hash: passwordHash })
+        .where('email', '=', email)
+        .returningAll()
+        .executeTakeFirstOrThrow(() => createInvalidCodeError());
+      await transaction.deleteFrom('sessions').where('user_id', '=', updatedUser.id).execute();
+      return updatedUser;
+    });
+    return sessions.createSession(user);
+  }
+}
