@@ -1,0 +1,48 @@
+import { normalizeNumberCell } from '../spreadsheetText';
+import { readAngle, type Angle, type Refusal } from './angle';
+import { GRID_REFUSAL, isGridReference, readPosition } from './anglePair';
+import { findPosition } from './findPosition';
+import { expandMapLinks } from './mapLinks';
+import { combineAngles, type PositionReading } from './reading';
+import { tokenizePosition, type Token } from './tokens';
+
+const MAX_TEXT_LENGTH = 2000;
+
+function removeWords(tokens: Token[]): Token[] {
+  return tokens.filter((token) => token.kind !== 'word');
+}
+
+/** Reads a position as people type or paste it. `refusal` and `doubt` are text for the user. */
+export function parsePosition(text: string): PositionReading | Refusal {
+  if (text.length > MAX_TEXT_LENGTH) return { refusal: 'This is too long to be one position.' };
+  const expandedText = expandMapLinks(text);
+  if (/https?:\/\//i.test(expandedText)) {
+    return { refusal: 'This link holds no position. Open it and copy the position instead.' };
+  }
+  const tokens = tokenizePosition(expandedText);
+  if (tokens.some((token) => token.kind === 'word')) {
+    const match = findPosition(expandedText);
+    if (!('refusal' in match)) return match;
+  }
+  return readPosition(removeWords(tokens));
+}
+
+function tokenizeCell(text: string): Token[] {
+  return removeWords(tokenizePosition(normalizeNumberCell(text.slice(0, MAX_TEXT_LENGTH))));
+}
+
+function parseAngleCell(text: string, tokens: Token[], axisName: string): Angle | Refusal {
+  if (text === '') return { refusal: `The ${axisName} is missing.` };
+  return readAngle(tokens) ?? { refusal: `“${text.slice(0, 40)}” is not a ${axisName}.` };
+}
+
+/** Reads a position whose latitude and longitude are in separate cells. */
+export function parsePositionCells(latText: string, lonText: string): PositionReading | Refusal {
+  const latTokens = tokenizeCell(latText);
+  const lonTokens = tokenizeCell(lonText);
+  if (isGridReference([...latTokens, ...lonTokens])) return GRID_REFUSAL;
+  const lat = parseAngleCell(latText, latTokens, 'latitude');
+  if ('refusal' in lat) return lat;
+  const lon = parseAngleCell(lonText, lonTokens, 'longitude');
+  return 'refusal' in lon ? lon : combineAngles(lat, lon);
+}

@@ -1,0 +1,101 @@
+export type Hemisphere = 'N' | 'S' | 'E' | 'W';
+
+interface Span {
+  startIndex: number;
+  endIndex: number;
+}
+
+export interface NumberToken extends Span {
+  kind: 'number';
+  wholeDigits: string;
+  fractionDigits: string;
+  sign: '-' | '+' | null;
+  unit: 'degrees' | 'minutes' | 'seconds' | null;
+}
+
+interface HemisphereToken extends Span {
+  kind: 'hemisphere';
+  hemisphere: Hemisphere;
+}
+
+interface PlainToken extends Span {
+  kind: 'separator' | 'latLabel' | 'lonLabel' | 'word';
+}
+
+export type Token = NumberToken | HemisphereToken | PlainToken;
+
+const LETTER = 'a-z\\u00c0-\\u024f\\u0370-\\u1fff';
+const MINUS = '\\-\\u2010-\\u2015\\u2212';
+const NUMBER_PATTERN =
+  `([+${MINUS}])?(\\d+)(?:\\.(\\d+))?(?:\\.(\\d+))?` +
+  // Admiralty style puts the minute mark before the decimal point: 42'.35
+  `(?:['′’]\\.(\\d+))?` +
+  `(?:\\s*(?:([°º˚⁰*^]|(?:deg(?:rees?)?|d|o)(?![${LETTER}]))` +
+  `|(["″”“]|['′’‘´\`]{2}|sec(?:onds?|s)?(?![${LETTER}]))` +
+  `|(['′’‘´\`]|min(?:utes?|s)?(?![${LETTER}]))))?`;
+const TOKEN_PATTERN = new RegExp(
+  `${NUMBER_PATTERN}|([${LETTER}]+(?:['’][${LETTER}]+)*)|[,;/|&\\t\\n]`,
+  'gi',
+);
+const SIGN_PREFIX_PATTERN = /[\s,;/|:=([{@"“]/;
+const HEMISPHERE_PATTERN = /^(?:[nsew]|north|south|east|west|nth|sth)$/i;
+
+/** Rewrites decimal commas and `36d 42m 21s` without changing the length of `text`. */
+function normalizeNotation(text: string): string {
+  const withUnits = text.replace(
+    /(\dd\s*[\d.,]+)m(?:(\s*[\d.,]+)s)?/g,
+    (_match, head: string, seconds?: string) => `${head}'${seconds ? `${seconds}"` : ''}`,
+  );
+  if (/\d\.\d/.test(withUnits) || (withUnits.match(/\d,\d/g) ?? []).length < 2) return withUnits;
+  return withUnits.replace(/(\d+),(\d+)/g, '$1.$2');
+}
+
+function createNumberTokens(match: RegExpExecArray, text: string): NumberToken[] {
+  const [, signText, wholeDigits = '', secondDigits = '', thirdDigits, admiraltyDigits] = match;
+  const previousCharacter = text[match.index - 1] ?? ' ';
+  // A dash that follows a digit or a letter is a separator, as in 36-42.35 or S-36.
+  const hasSign = signText !== undefined && SIGN_PREFIX_PATTERN.test(previousCharacter);
+  const token: NumberToken = {
+    kind: 'number',
+    startIndex: match.index,
+    endIndex: match.index + match[0].length,
+    wholeDigits,
+    fractionDigits: admiraltyDigits ?? secondDigits,
+    sign: null,
+    unit: null,
+  };
+  if (hasSign) token.sign = signText === '+' ? '+' : '-';
+  if (match[6]) token.unit = 'degrees';
+  else if (match[7]) token.unit = 'seconds';
+  else if (match[8] ?? admiraltyDigits) token.unit = 'minutes';
+  if (thirdDigits === undefined) return [token];
+
+  // 36.42.350 is degrees, then decimal minutes.
+  return [
+    { ...token, fractionDigits: '', unit: 'degrees' },
+    { ...token, wholeDigits: secondDigits, fractionDigits: thirdDigits, sign: null, unit: null },
+  ];
+}
+
+function createWordToken(word: string, startIndex: number): Token {
+  const endIndex = startIndex + word.length;
+  if (HEMISPHERE_PATTERN.test(word)) {
+    const hemisphere = word.charAt(0).toUpperCase() as Hemisphere;
+    return { kind: 'hemisphere', hemisphere, startIndex, endIndex };
+  }
+  if (/^lat(?:itude)?$/i.test(word)) return { kind: 'latLabel', startIndex, endIndex };
+  if (/^(?:lng|lon|long|longitude)$/i.test(word)) return { kind: 'lonLabel', startIndex, endIndex };
+  return { kind: /^(?:and|by|x)$/i.test(word) ? 'separator' : 'word', startIndex, endIndex };
+}
+
+/** Splits `text` into the parts of a position. Other punctuation and white space are skipped. */
+export function tokenizePosition(text: string): Token[] {
+  const normalizedText = normalizeNotation(text);
+  const tokens: Token[] = [];
+  for (const match of normalizedText.matchAll(TOKEN_PATTERN)) {
+    if (match[2]) tokens.push(...createNumberTokens(match, normalizedText));
+    else if (match[9]) tokens.push(createWordToken(match[9], match.index));
+    else tokens.push({ kind: 'separator', startIndex: match.index, endIndex: match.index + 1 });
+  }
+  return tokens;
+}

@@ -1,0 +1,122 @@
+import {
+  MAX_SPOT_DEPTH_M,
+  MAX_SPOT_NAME_LENGTH,
+  MAX_SPOT_NOTE_LENGTH,
+  type SpotType,
+} from '../../api/spot';
+import type { Refusal } from '../position/angle';
+import type { PositionReading } from '../position/reading';
+import { parseDepthM } from './depth';
+import { checkMarkCount, type MarkFile } from './markFile';
+
+/** One waypoint, placemark, row or line, as its reader found it. */
+export interface MarkEntry {
+  line: number;
+  reading: Pick<PositionReading, 'position' | 'doubt'> | Refusal;
+  name: string;
+  notes: string[];
+  /** Type and symbol names, the most specific first. */
+  symbols: string[];
+  depthText: string;
+  /** Meters per unit of `depthText`, where it names no unit of its own. */
+  depthUnitM: number;
+  timeText: string;
+}
+
+const TYPE_PATTERNS: [SpotType, RegExp][] = [
+  ['ramp', /ramp|launch|slipway/i],
+  ['diving', /div(?:e|ing)|scuba|snorkel/i],
+  ['anchorage', /^(?!.*(?:prohibited|\bno\b)).*(?:anchor|mooring|marina)/i],
+  ['fishing', /fish/i],
+];
+const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
+
+function getSpotType(symbols: string[]): SpotType {
+  for (const symbol of symbols) {
+    const match = symbol && TYPE_PATTERNS.find(([, pattern]) => pattern.test(symbol));
+    if (match) return match[0];
+  }
+  return 'fishing';
+}
+
+function parseTimeMs(text: string): number | null {
+  const timeMs = ISO_TIME_PATTERN.test(text) ? Date.parse(text) : NaN;
+  return timeMs > 0 ? timeMs : null;
+}
+
+function truncateText(text: string, maxLength: number): string {
+  const withoutSplitSurrogate = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
+  return `${withoutSplitSurrogate}…`;
+}
+
+/** Turns entries into marks within a spot's limits, and records every change that it makes. */
+export class MarkCollector {
+  readonly file: MarkFile = { marks: [], unreadable: [], warnings: [] };
+  private unnamedCount = 0;
+
+  addEntry(entry: MarkEntry): void {
+    const { line, reading } = entry;
+    if ('refusal' in reading) return this.addUnreadable(line, reading.refusal);
+    const { position } = reading;
+    if (position.lat === 0 && position.lon === 0) {
+      return this.addUnreadable(line, 'The position is 0, 0, which means that there was no fix.');
+    }
+    if (reading.doubt) this.addWarning(line, reading.doubt);
+
+    const notes = entry.notes.map((note) => note.trim());
+    const name = this.readName(entry, notes);
+    const depthM = this.readDepthM(entry, notes);
+    this.file.marks.push({
+      name,
+      position,
+      type: getSpotType(entry.symbols),
+      depthM,
+      note: this.joinNotes(line, notes),
+      createdAtMs: parseTimeMs(entry.timeText.trim()),
+    });
+    checkMarkCount(this.file.marks.length);
+  }
+
+  addUnreadable(line: number, message: string): void {
+    this.file.unreadable.push({ line, message });
+    checkMarkCount(this.file.unreadable.length);
+  }
+
+  addWarning(line: number, message: string): void {
+    this.file.warnings.push({ line, message });
+  }
+
+  /** Adds an over-long name to `notes`. */
+  private readName({ line, name }: MarkEntry, notes: string[]): string {
+    const fullName = name.trim().replace(/[\t\n\r]\s*/g, ' ');
+    if (fullName === '') return `Mark ${++this.unnamedCount}`;
+    if (fullName.length <= MAX_SPOT_NAME_LENGTH) return fullName;
+    notes.unshift(fullName);
+    this.addWarning(line, 'The name was shortened. The full name is in the note.');
+    return truncateText(fullName, MAX_SPOT_NAME_LENGTH);
+  }
+
+  /** Adds an unusable depth to `notes`. */
+  private readDepthM({ line, depthText, depthUnitM }: MarkEntry, notes: string[]): number | null {
+    const depthM = parseDepthM(depthText, depthUnitM);
+    if (depthM === null || (depthM !== 'invalid' && depthM <= MAX_SPOT_DEPTH_M)) return depthM;
+    notes.push(`Depth: ${depthText.trim()}`);
+    this.addWarning(
+      line,
+      `The depth is not one clear number from 0 to ${MAX_SPOT_DEPTH_M} m, so it is in the note.`,
+    );
+    return null;
+  }
+
+  private joinNotes(line: number, notes: string[]): string {
+    const note = notes
+      .filter((text, index) => text !== '' && notes.indexOf(text) === index)
+      .join('\n');
+    if (note.length <= MAX_SPOT_NOTE_LENGTH) return note;
+    this.addWarning(
+      line,
+      `The note has ${note.length} characters. Only the first ${MAX_SPOT_NOTE_LENGTH} are kept.`,
+    );
+    return truncateText(note, MAX_SPOT_NOTE_LENGTH);
+  }
+}

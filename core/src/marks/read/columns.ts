@@ -1,0 +1,46 @@
+import { normalizeSearchText } from '../../format/searchText';
+import { findDepthUnitM } from './depth';
+
+/** In order of precedence: `Spot type` is a type and `Mark latitude` is a latitude. */
+const ROLE_PATTERNS = [
+  ['position', /\blat(?:itude)? ?(?:and )?(?:lng|lon|long|longitude)\b/],
+  ['latHemisphere', /^n ?s$|^lat(?:itude)? (?:hem\w*|dir\w*|ref|ns)$/],
+  ['lonHemisphere', /^e ?w$|^(?:lng|lon|long|longitude) (?:hem\w*|dir\w*|ref|ew)$/],
+  ['lat', /\blat(?:t?itude)?\b|^(?:y|south|northing)$/],
+  ['lon', /\b(?:lng|lon|long|longt?itude)\b|^(?:x|east|easting)$/],
+  ['depth', /\b(?:depths?|sounding)\b(?! units?)/],
+  ['depthUnit', /^(?:depth )?units?$/],
+  ['type', /\b(?:type|sym|symbol|icon|category|kind)\b/],
+  ['note', /\b(?:notes?|desc|description|comments?|cmt|remarks?|details?|info)\b/],
+  ['name', /\b(?:name|title|label)\b/],
+  ['position', /\b(?:position|pos|co ?ord(?:inate)?s?|gps)\b/],
+  ['time', /^(?:saved|created|time|timestamp|date time)$/],
+  ['label', /^(?:spot|mark|waypoint|wpt|site|place|location|point|ident)s?$/],
+] as const;
+
+export type ColumnRole = (typeof ROLE_PATTERNS)[number][0];
+
+export interface Column {
+  role: ColumnRole;
+  /** Meters per unit of a depth column. */
+  unitM: number;
+  /** True for a column that continues an angle, such as `Lat min`. */
+  isAnglePart: boolean;
+}
+
+const MAX_HEADING_LENGTH = 80;
+
+/** Recognizes a heading whatever its case, punctuation or unit: `Depth (ft)`, `waypoint_name`. */
+export function identifyColumn(heading: string): Column | null {
+  if (heading.length > MAX_HEADING_LENGTH) return null;
+  const words = normalizeSearchText(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replace(/[^a-z]+/g, ' ')
+    .trim();
+  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
+  if (!role) return null;
+  return {
+    role,
+    unitM: words.split(' ').map(findDepthUnitM).find(Boolean) ?? 1,
+    isAnglePart: /\b(?:min|sec)/.test(words) && !/\bdeg/.test(words),
+  };
+}

@@ -1,0 +1,37 @@
+import { METERS_PER_FOOT } from '../../geo/units';
+import { normalizeNumberCell } from '../spreadsheetText';
+
+const DEPTH_UNITS: [RegExp, number][] = [
+  [/^(?:m|mtrs?|met(?:re|er)s?)$/i, 1],
+  [/^(?:ft|feet|foot|')$/i, METERS_PER_FOOT],
+  [/^(?:fms?|ftms?|fath(?:om)?s?)$/i, 6 * METERS_PER_FOOT],
+];
+const MAX_TEXT_LENGTH = 40;
+const DEPTH_PATTERN = /^[-+]?(\d+(?:[.,]\d*)?(?:e\+?\d+)?)\s*([a-z']*)\.?$/i;
+const NO_VALUE_PATTERN = /^(?:[-–—?]*|#?n\/?a|null|none|nan|unknown)$/i;
+/** 1,200 is 1.2 in some locales and 1200 in others. */
+const AMBIGUOUS_COMMA_PATTERN = /^-?[1-6],\d{3}(?!\d)/;
+
+/** Plotters write 65535, and Garmin's software 1e25, for a mark with no depth. */
+function isUnsetValue(value: number): boolean {
+  return value === 65535 || value >= 1e24;
+}
+
+/** Meters per unit, or null when `word` is not a unit of depth. */
+export function findDepthUnitM(word: string): number | null {
+  return DEPTH_UNITS.find(([pattern]) => pattern.test(word))?.[1] ?? null;
+}
+
+/** Reads `18`, `-18,5` or `60 ft`. `defaultUnitM` applies where `text` names no unit. */
+export function parseDepthM(text: string, defaultUnitM: number): number | null | 'invalid' {
+  const trimmedText = text.trim();
+  if (NO_VALUE_PATTERN.test(trimmedText)) return null;
+  if (trimmedText.length > MAX_TEXT_LENGTH || AMBIGUOUS_COMMA_PATTERN.test(trimmedText))
+    return 'invalid';
+  const [, digits, unit] = DEPTH_PATTERN.exec(normalizeNumberCell(trimmedText)) ?? [];
+  const unitM = unit ? findDepthUnitM(unit) : defaultUnitM;
+  if (digits === undefined || unitM === null) return 'invalid';
+  const value = Number(digits.replace(',', '.'));
+  if (isUnsetValue(value)) return null;
+  return unitM === 1 ? value : Math.round(value * unitM * 1000) / 1000;
+}

@@ -1,0 +1,72 @@
+import { formatCount } from '../../format/quantities';
+import { findDepthUnitM } from './depth';
+import { MarkCollector, type MarkEntry } from './MarkCollector';
+import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
+import { findElementLines, readDecimalPosition, visitXml } from './xml';
+
+/** A waypoint's attributes and the text of its elements, by name. */
+type Waypoint = Partial<Record<string, string>>;
+
+const HUMMINBIRD_DEPTH_UNIT_M = 0.01;
+
+function listNotes({ name = '', desc = '', cmt = '' }: Waypoint): string[] {
+  // GPSBabel fills an empty comment and description with the name.
+  if (cmt === name) return desc === name ? [] : [desc];
+  // Garmin's comment is often the description cut short.
+  return desc.includes(cmt.trim()) ? [desc] : [desc, cmt];
+}
+
+function createEntry(waypoint: Waypoint, line: number, depthUnitM: number): MarkEntry {
+  return {
+    line,
+    reading: readDecimalPosition(waypoint.lat, waypoint.lon),
+    name: waypoint.name ?? '',
+    notes: listNotes(waypoint),
+    symbols: [waypoint.type ?? '', waypoint.sym ?? ''],
+    depthText: waypoint.depth ?? '',
+    depthUnitM,
+    timeText: waypoint.time ?? '',
+  };
+}
+
+function describeMissingMarks(routeCount: number, trackCount: number): string {
+  const contents = [
+    ...(routeCount > 0 ? [formatCount(routeCount, 'route')] : []),
+    ...(trackCount > 0 ? [formatCount(trackCount, 'track')] : []),
+  ];
+  return `This file has ${contents.join(' and ')} but no marks. Export your waypoints instead.`;
+}
+
+export function readGpx(xml: string): MarkFile {
+  const waypointLines = findElementLines(xml, 'wpt');
+  checkMarkCount(waypointLines.length);
+
+  const collector = new MarkCollector();
+  let depthUnitM = xml.includes('<h:depth>') ? HUMMINBIRD_DEPTH_UNIT_M : 1;
+  let waypoint: Waypoint | null = null;
+  let waypointCount = 0;
+  let routeCount = 0;
+  let trackCount = 0;
+  visitXml(xml, {
+    onOpen(name, getAttributes) {
+      if (name === 'wpt') waypoint = { ...getAttributes() };
+      else if (name === 'rte') routeCount++;
+      else if (name === 'trk') trackCount++;
+    },
+    onClose(name, text, parentName) {
+      if (!waypoint) {
+        // Lowrance, Simrad and B&G name the unit in the file's metadata.
+        if (name === 'depthunits') depthUnitM = findDepthUnitM(text.trim()) ?? 1;
+      } else if (name === 'wpt') {
+        collector.addEntry(createEntry(waypoint, waypointLines[waypointCount++]!, depthUnitM));
+        waypoint = null;
+      } else if (name === 'depth' || name === 'waterdepth') waypoint.depth = text;
+      else if (parentName === 'wpt') waypoint[name] = text;
+    },
+  });
+
+  if (waypointCount === 0 && routeCount + trackCount > 0) {
+    throw new MarkFileError(describeMissingMarks(routeCount, trackCount));
+  }
+  return collector.file;
+}

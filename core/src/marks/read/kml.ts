@@ -1,0 +1,103 @@
+import { decodeHTMLStrict } from 'entities';
+import { identifyColumn } from './columns';
+import { MarkCollector, type MarkEntry } from './MarkCollector';
+import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
+import { findElementLines, readDecimalPosition, visitXml } from './xml';
+
+interface Placemark extends Omit<MarkEntry, 'reading'> {
+  pointCoordinates: string[];
+}
+
+const SHAPE_ELEMENTS = new Set(['linestring', 'track', 'polygon']);
+const LINE_BREAK_TAG_PATTERN = /<br\s*\/?>|<\/(?:p|div|li|tr|h\d)>/gi;
+const HTML_TAG_PATTERN =
+  /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|[uo]l|li|h[\dr]|t(?:able|head|body|[rdh])|html|head|body|meta|center)\b[^<>]*>/gi;
+
+function convertHtmlToText(html: string): string {
+  const text = html
+    .replace(LINE_BREAK_TAG_PATTERN, '\n')
+    .replace(/<\/t[dh]>/gi, ' ')
+    .replace(HTML_TAG_PATTERN, '');
+  return decodeHTMLStrict(text).replace(/\n\s+/g, '\n');
+}
+
+/** Google My Maps and GIS programs keep a table's columns as named data fields. */
+function addDataField(placemark: Placemark, fieldName: string, value: string): void {
+  const column = identifyColumn(fieldName);
+  if (column?.role === 'name') placemark.name ||= value;
+  else if (column?.role === 'type') placemark.symbols.unshift(value);
+  else if (column?.role === 'depth') {
+    placemark.depthText = value;
+    placemark.depthUnitM = column.unitM;
+  } else if (column?.role === 'note' && !placemark.notes.some((note) => note.includes(value))) {
+    placemark.notes.push(value);
+  }
+}
+
+function addElement(placemark: Placemark, name: string, text: string, parentName?: string): void {
+  if (name === 'coordinates' && parentName === 'point') placemark.pointCoordinates.push(text);
+  else if (name === 'when') placemark.timeText = text;
+  else if (name === 'name' && parentName === 'placemark') placemark.name = text;
+  else if (name === 'description') placemark.notes.push(convertHtmlToText(text));
+  else if (name === 'styleurl' || name === 'href') {
+    // Google Earth names a style after its icon, as in #msn_fishing.
+    placemark.symbols.push(text.split(/[/#]/).pop()!);
+  }
+}
+
+function readCoordinates(text: string): MarkEntry['reading'] {
+  const values = text.split(',');
+  if (values.length > 3) return { refusal: 'The point has more than three coordinates.' };
+  return readDecimalPosition(values[1], values[0]);
+}
+
+export function readKml(xml: string): MarkFile {
+  const placemarkLines = findElementLines(xml, 'placemark');
+  checkMarkCount(placemarkLines.length);
+
+  const collector = new MarkCollector();
+  let placemark: Placemark | null = null;
+  let placemarkCount = 0;
+  let pointCount = 0;
+  let shapeCount = 0;
+  let fieldName = '';
+  visitXml(xml, {
+    onOpen(name, getAttributes) {
+      if (name === 'placemark') {
+        placemark = {
+          line: placemarkLines[placemarkCount++]!,
+          pointCoordinates: [],
+          name: '',
+          notes: [],
+          symbols: [],
+          depthText: '',
+          depthUnitM: 1,
+          timeText: '',
+        };
+      } else if (name === 'data' || name === 'simpledata') fieldName = getAttributes().name ?? '';
+      else if (name === 'point') pointCount++;
+      else if (SHAPE_ELEMENTS.has(name)) shapeCount++;
+    },
+    onClose(name, text, parentName) {
+      if (!placemark) return;
+      if (name === 'value' || name === 'simpledata') addDataField(placemark, fieldName, text);
+      else if (name !== 'placemark') addElement(placemark, name, text, parentName);
+      else {
+        if (placemark.pointCoordinates.length === 0) {
+          collector.addUnreadable(placemark.line, 'This is not a single point.');
+        }
+        for (const coordinates of placemark.pointCoordinates) {
+          collector.addEntry({ ...placemark, reading: readCoordinates(coordinates) });
+        }
+        placemark = null;
+      }
+    },
+  });
+
+  if (pointCount === 0 && shapeCount > 0) {
+    throw new MarkFileError(
+      'This file has a route, track or area but no marks. Export your waypoints instead.',
+    );
+  }
+  return collector.file;
+}
