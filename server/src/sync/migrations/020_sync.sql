@@ -1,0 +1,28 @@
+-- A push locks its user's row until it commits, so versions become visible in order.
+CREATE TABLE sync_counters (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  version bigint NOT NULL,
+  commit_id uuid NOT NULL
+);
+
+-- A cursor that names a commit absent from here was issued after the backup now in use was taken.
+CREATE TABLE sync_commits (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id uuid NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+
+-- json, not jsonb: it is returned as stored, with its key order, and it accepts \u0000.
+CREATE TABLE records (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  kind text COLLATE "C" NOT NULL,
+  id uuid NOT NULL,
+  version bigint NOT NULL,
+  generation integer NOT NULL,
+  byte_count integer NOT NULL,
+  fields json,
+  field_versions json NOT NULL,
+  signature text,
+  PRIMARY KEY (user_id, kind, id)
+);
+CREATE INDEX ON records (user_id, version);
