@@ -1,4 +1,5 @@
 import type { Sql, SqlConnection, SqlRow, SqlValue } from '../device/sql';
+import { SerialQueue } from './SerialQueue';
 
 /** A database or an open transaction. */
 export interface SqlExecutor {
@@ -8,7 +9,7 @@ export interface SqlExecutor {
 
 /** Serializes all access to one connection, so no statement joins another caller's transaction. */
 export class Database implements SqlExecutor {
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   private constructor(private readonly connection: SqlConnection) {}
 
@@ -23,7 +24,7 @@ export class Database implements SqlExecutor {
   }
 
   execute<Row = SqlRow>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
-    return this.enqueue(() => this.directExecutor.execute<Row>(sql, params));
+    return this.queue.enqueue(() => this.directExecutor.execute<Row>(sql, params));
   }
 
   /**
@@ -31,7 +32,7 @@ export class Database implements SqlExecutor {
    * that it is given: awaiting this database inside it deadlocks.
    */
   runTransaction<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       await this.directExecutor.execute('BEGIN IMMEDIATE');
       try {
         const result = await work(this.directExecutor);
@@ -46,17 +47,11 @@ export class Database implements SqlExecutor {
   }
 
   close(): Promise<void> {
-    return this.enqueue(() => this.connection.close());
+    return this.queue.enqueue(() => this.connection.close());
   }
 
   private readonly directExecutor: SqlExecutor = {
     execute: <Row>(sql: string, params: SqlValue[] = []) =>
       this.connection.execute(sql, params) as Promise<Row[]>,
   };
-
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(task);
-    this.queueTail = result.catch(() => undefined);
-    return result;
-  }
 }

@@ -1,0 +1,23 @@
+import {
+  createMaterialTopTabNavigator,
+  type MaterialTopTabNavigationOptions,
+} from '@react-navigation/material-top-tabs';
+import MapIcon from 'lucide-react-native/icons/map';
+import { Icon, type IconComponent } from '../ui/Icon';
+import { ChartTab } from './ChartTab';
+import { TabBar } from './TabBar';
+
+function createTabOptions(icon: IconComponent): MaterialTopTabNavigationOptions {
+  return {
+    tabBarIcon: ({ focused }) => <Icon icon={icon} color={focused ? 'accent' : 'textMuted'} />,
+  };
+}
+
+export const Tabs = createMaterialTopTabNavigator({
+  tabBarPosition: 'bottom',
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { swipeEnabled: false, animationEnabled: false, lazy: true },
+  screens: {
+    Chart: { screen: ChartTab, options: createTabOptions(MapIcon) },
+  },
+});

@@ -1,0 +1,32 @@
+import type { Database } from '../data/Database';
+import { KeyValueStore } from '../data/KeyValueStore';
+import type { Device } from '../device/device';
+import { SessionStore } from '../features/account/SessionStore';
+import { AppearanceStore } from '../features/appearance/AppearanceStore';
+import { ChartCamera } from '../features/chart/ChartCamera';
+import { ClosedAreaStore } from '../features/closedAreas/ClosedAreaStore';
+import { PackLibrary } from '../features/downloads/PackLibrary';
+import { PlaceStore } from '../features/places/PlaceStore';
+import { PositionFeed } from '../features/position/PositionFeed';
+
+export type DeviceStores = Awaited<ReturnType<typeof openDeviceStores>>;
+
+/** Opens what belongs to the phone, whoever is signed in. It lives as long as the process. */
+export async function openDeviceStores(device: Device, database: Database) {
+  const keyValues = await KeyValueStore.open(database);
+  const session = await SessionStore.open(device);
+  const appearance = await AppearanceStore.open(keyValues);
+  const packs = await PackLibrary.open(device.files, keyValues);
+  const position = await PositionFeed.start(device);
+
+  return {
+    device,
+    session,
+    appearance,
+    packs,
+    position,
+    places: new PlaceStore(device, packs),
+    closedAreas: new ClosedAreaStore(device, packs),
+    chartCamera: await ChartCamera.open(keyValues, position),
+  };
+}
