@@ -1,0 +1,26 @@
+import { createServer } from '@fishing-chart/server/createServer';
+import type { LogStream } from '@fishing-chart/server/http/logging';
+import { RecordingInbox } from '@fishing-chart/server/test-support/RecordingInbox';
+
+interface BackendOptions {
+  /** A migrated database. */
+  databaseUrl: string;
+  publicUrl: string;
+  /** 0 picks a free port. */
+  port: number;
+  logStream: LogStream;
+}
+
+/** Starts the real server on loopback, with a fake in place of each outside service. */
+export async function startBackend({ port, ...options }: BackendOptions) {
+  const inbox = new RecordingInbox();
+  const { server, context } = await createServer({
+    ...options,
+    secret: 'development-secret-never-for-production',
+    now: Date.now,
+    mailer: inbox,
+    sms: inbox,
+  });
+  const url = await server.listen({ host: '127.0.0.1', port });
+  return { url, context, inbox, stop: () => server.close() };
+}

@@ -1,0 +1,36 @@
+import type { Device } from '@fishing-chart/app/device/device';
+import { systemClock } from '@fishing-chart/app/phone/clock';
+import type { PhoneStorage } from '../PhoneStorage';
+import type { Simulator } from '../Simulator';
+import { BrowserFiles } from './BrowserFiles';
+import { createBrowserKeychain } from './keychain';
+import { createSimulatedLifecycle } from './lifecycle';
+import { createBrowserNetwork } from './network';
+import { createSimulatedPermissions } from './permissions';
+import { createSimulatedCompass, createSimulatedLocation } from './sensors';
+import { createBrowserSharing } from './sharing';
+import { SimulatedLinks } from './SimulatedLinks';
+import { createBrowserSql } from './sql';
+
+export type BrowserDevice = ReturnType<typeof createBrowserDevice>;
+
+export function createBrowserDevice(storage: PhoneStorage, simulator: Simulator) {
+  const files = new BrowserFiles(storage, simulator);
+  const network = createBrowserNetwork(simulator);
+
+  return {
+    clock: systemClock,
+    compass: createSimulatedCompass(simulator),
+    crashReporter: { reportError: (error) => reportError(error) },
+    files,
+    keychain: createBrowserKeychain(storage),
+    lifecycle: createSimulatedLifecycle(simulator),
+    links: new SimulatedLinks(simulator),
+    location: createSimulatedLocation(simulator),
+    network,
+    permissions: createSimulatedPermissions(simulator),
+    screen: { setKeepAwake: (isKeptAwake) => simulator.update({ isKeptAwake }) },
+    sharing: createBrowserSharing(simulator, files),
+    sql: createBrowserSql(storage),
+  } satisfies Device;
+}
