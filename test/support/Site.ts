@@ -1,0 +1,70 @@
+import { startBackend } from '@fishing-chart/dev/backend';
+import { createServerProxy, createViteConfig } from '@fishing-chart/dev/viteConfig';
+import { insertUser } from '@fishing-chart/server/accounts/users';
+import { createTestDatabase } from '@fishing-chart/server/test-support/testDatabase';
+import getPort from 'get-port';
+import { randomUUID } from 'node:crypto';
+import { preview } from 'vite';
+
+/** The built app and the real server, on a database of their own. */
+export class Site {
+  backend: Awaited<ReturnType<typeof startBackend>>;
+  readonly logLines: string[] = [];
+
+  private constructor(
+    readonly url: string,
+    private readonly serverPort: number,
+    private readonly database: Awaited<ReturnType<typeof createTestDatabase>>,
+    private readonly pageServer: Awaited<ReturnType<typeof preview>>,
+  ) {}
+
+  static async start() {
+    const database = await createTestDatabase();
+    const serverPort = await getPort({ host: '127.0.0.1' });
+    const proxy = createServerProxy(`http://127.0.0.1:${serverPort}`);
+    const pageServer = await preview({
+      ...createViteConfig(),
+      logLevel: 'silent',
+      preview: { host: '127.0.0.1', port: 0, proxy },
+    });
+    const site = new Site(
+      new URL(pageServer.resolvedUrls.local[0]).origin,
+      serverPort,
+      database,
+      pageServer,
+    );
+    await site.startServer();
+    return site;
+  }
+
+  async startServer(overrides: Partial<Parameters<typeof startBackend>[0]> = {}) {
+    this.backend = await startBackend({
+      databaseUrl: this.database.url,
+      publicUrl: this.url,
+      port: this.serverPort,
+      logStream: { write: (line) => this.logLines.push(line) },
+      ...overrides,
+    });
+  }
+
+  /** The app's own files stay available, as they do once installed on a phone. */
+  async stopServer() {
+    await this.backend.stop();
+  }
+
+  /** Creates an empty account and returns its user. */
+  async createUser(displayName = 'Test User') {
+    const { context } = this.backend;
+    return insertUser(context.database, {
+      display_name: displayName,
+      email: `${randomUUID()}@example.com`,
+      created_at: new Date(),
+    });
+  }
+
+  async close() {
+    await this.pageServer.close();
+    await this.stopServer();
+    await this.database.drop();
+  }
+}
