@@ -2,6 +2,7 @@ import type { AccountDeletion } from './accounts/AccountDeletion';
 import type { Sessions } from './accounts/Sessions';
 import type { Database } from './database/database';
 import type { RateLimiter } from './rateLimits/RateLimiter';
+import type { RecordHooks } from './sync/RecordHooks';
 
 /** What `createServer` passes to every module. */
 export interface ServerContext {
@@ -17,4 +18,5 @@ export interface ServerContext {
   sessions: Sessions;
   rateLimiter: RateLimiter;
   accountDeletion: AccountDeletion;
+  recordHooks: RecordHooks;
 }

@@ -9,6 +9,8 @@ import { createHttpServer, type HttpOptions } from './http/createHttpServer';
 import { registerHealthRoutes } from './http/health';
 import type { Server } from './http/server';
 import { RateLimiter } from './rateLimits/RateLimiter';
+import { RecordHooks } from './sync/RecordHooks';
+import { registerSync } from './sync/registerSync';
 
 export type ServerDependencies = Pick<
   ServerContext,
@@ -28,6 +30,7 @@ function createContext({ databaseUrl, publicUrl, secret, now }: ServerDependenci
     sessions: new Sessions(database, secret, now),
     rateLimiter: new RateLimiter(database, secret, now),
     accountDeletion: new AccountDeletion(database),
+    recordHooks: new RecordHooks(),
   };
 }
 
@@ -43,6 +46,7 @@ export async function createServer(
 
   registerHealthRoutes(server, context.database);
   await registerAccounts(server, context, dependencies);
+  registerSync(server, context);
 
   return { server, context };
 }
