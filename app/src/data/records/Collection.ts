@@ -7,12 +7,12 @@ import type { Fields } from '@fishing-chart/core/sync/recordState';
 import { v4 as createUuid } from 'uuid';
 import type { SqlValue } from '../../device/sql';
 import type { Unsubscribe } from '../../device/subscription';
-import { splitIntoBatches } from '../bulkSql';
 import type { SqlExecutor } from '../Database';
 import { findDeletedVersions } from './history';
 import { writeLocalChanges, type FieldsUpdater } from './localWrites';
 import type { RecordStorage } from './RecordStorage';
 import type { RecordStore, RecordTransaction } from './RecordStore';
+import { restoreVersions } from './restoreVersions';
 
 export type StoredRecord<Kind extends RecordKind> = FieldsOf<Kind> & { id: string };
 
@@ -29,9 +29,6 @@ export interface RecordSyncStatus {
   /** The server's signature of the current fields, once they have synced. */
   signature: string | null;
 }
-
-/** Bounds the time for which a bulk write holds the JavaScript thread. */
-const WRITE_BATCH_SIZE = 2000;
 
 /**
  * Typed access to one kind of record. Each write validates against the kind's schema and is atomic;
@@ -120,7 +117,7 @@ export class Collection<Kind extends RecordKind> {
   ): Promise<void> {
     const updateFields: FieldsUpdater = (current) => {
       if (!current) throw new Error(`No ${this.storage.table.kind} record has id ${id}.`);
-      return this.applyChanges(current, changes);
+      return this.mergeChanges(current, changes);
     };
     return this.write([id], updateFields, transaction);
   }
@@ -133,7 +130,7 @@ export class Collection<Kind extends RecordKind> {
   ): Promise<void> {
     return this.write(
       ids,
-      (current) => current && this.applyChanges(current, changes),
+      (current) => current && this.mergeChanges(current, changes),
       transaction,
     );
   }
@@ -148,9 +145,9 @@ export class Collection<Kind extends RecordKind> {
 
   /** Undoes deletes, under the same ids, while the history still holds the records. */
   async restoreMany(ids: readonly string[], transaction?: RecordTransaction): Promise<void> {
-    const executor = transaction ?? this.store.database;
-    const versions = await findDeletedVersions(executor, this.storage.table.kind, ids);
-    await this.write(ids, (current, id) => current ?? versions.get(id) ?? null, transaction);
+    if (!transaction) return this.store.runTransaction((own) => this.restoreMany(ids, own));
+    const versions = await findDeletedVersions(transaction, this.storage.table.kind, ids);
+    await restoreVersions(transaction, this.store, versions);
   }
 
   /** Reports local and remote changes, once for each commit, inside a MobX action. */
@@ -173,7 +170,7 @@ export class Collection<Kind extends RecordKind> {
   }
 
   /** Keeps fields that the schema strips, which a newer release on another device wrote. */
-  private applyChanges(current: Fields, changes: Fields): Fields {
+  private mergeChanges(current: Fields, changes: Fields): Fields {
     const definedChanges = Object.entries(changes).filter(([, value]) => value !== undefined);
     return {
       ...current,
@@ -187,17 +184,6 @@ export class Collection<Kind extends RecordKind> {
     transaction?: RecordTransaction,
   ): Promise<void> {
     if (!transaction) return this.store.runTransaction((own) => this.write(ids, updateFields, own));
-    const { kind } = this.storage.table;
-    for (const batch of splitIntoBatches([...new Set(ids)], WRITE_BATCH_SIZE)) {
-      const changes = await writeLocalChanges(
-        transaction,
-        this.storage,
-        this.store.replica,
-        batch,
-        updateFields,
-      );
-      transaction.summary.changeSets.push({ kind, changes });
-      if (changes.length > 0) transaction.summary.enqueuedKinds.add(kind);
-    }
+    await writeLocalChanges(transaction, this.storage, this.store.replica, ids, updateFields);
   }
 }

@@ -82,6 +82,17 @@ export class RecordStorage {
     }
   }
 
+  async writeSignatures(
+    executor: SqlExecutor,
+    signaturesById: Record<string, string>,
+  ): Promise<void> {
+    await executor.execute(
+      `UPDATE ${this.table.name} AS record SET signature = signed.value
+       FROM json_each(?) AS signed WHERE record.id = signed.key`,
+      [JSON.stringify(signaturesById)],
+    );
+  }
+
   private upsertLiveRows(executor: SqlExecutor, rows: SqlValue[][]): Promise<void> {
     const { name, columns = {} } = this.table;
     const columnNames = [

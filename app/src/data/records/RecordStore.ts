@@ -6,7 +6,7 @@ import type { Database, SqlExecutor } from '../Database';
 import { applyMigrations } from '../migrations';
 import { Collection } from './Collection';
 import { RecordStorage, type StateChange } from './RecordStorage';
-import type { RecordTable, UntypedRecordTable } from './recordTable';
+import type { RecordPresentation, RecordTable, UntypedRecordTable } from './recordTable';
 import { Replica } from './Replica';
 import { SYNC_MIGRATIONS } from './syncSchema';
 
@@ -35,6 +35,14 @@ export class RecordStore {
   static async open(database: Database, clock: Clock): Promise<RecordStore> {
     await applyMigrations(database, 'sync', SYNC_MIGRATIONS);
     return new RecordStore(database, await Replica.load(database, clock));
+  }
+
+  get kinds(): string[] {
+    return [...this.storages.keys()];
+  }
+
+  getPresentation(kind: string): RecordPresentation | undefined {
+    return this.storages.get(kind)?.table.presentation;
   }
 
   /** Migrates `table` and includes its kind in sync. */

@@ -18,6 +18,16 @@ export class Replica {
     return new Replica(id, clock, json === null ? null : (JSON.parse(json) as ClockReading));
   }
 
+  /** Server time of the latest reply, or null before the first sync. */
+  get lastContactAtMs(): number | null {
+    return this.reading?.measuredAtMs ?? null;
+  }
+
+  async saveReading(executor: SqlExecutor, reading: ClockReading): Promise<void> {
+    await executor.execute('UPDATE replica SET clock_reading = ?', [JSON.stringify(reading)]);
+    this.reading = reading;
+  }
+
   getEditTime(): EditTime {
     return { deviceTimeMs: this.clock.now(), reading: this.reading };
   }

@@ -1,6 +1,7 @@
 import { isSameValue } from '@fishing-chart/core/sync/recordState';
+import { insertRows } from '../bulkSql';
 import type { SqlExecutor } from '../Database';
-import type { StateChange } from './RecordStorage';
+import type { SupersededVersion } from './history';
 
 /** Two values that were given to one field in the same second. */
 export interface Conflict {
@@ -23,6 +24,17 @@ export async function listConflicts(executor: SqlExecutor): Promise<Conflict[]> 
   }));
 }
 
+export function insertConflicts(executor: SqlExecutor, conflicts: Conflict[]): Promise<void> {
+  const rows = conflicts.map(({ kind, id, fieldName, localValue, remoteValue }) => [
+    kind,
+    id,
+    fieldName,
+    JSON.stringify(localValue),
+    JSON.stringify(remoteValue),
+  ]);
+  return insertRows(executor, 'INSERT OR REPLACE INTO conflicts', rows);
+}
+
 export async function deleteConflict(
   executor: SqlExecutor,
   { kind, id, fieldName }: Conflict,
@@ -38,16 +50,13 @@ export async function deleteConflict(
 export async function deleteSupersededConflicts(
   executor: SqlExecutor,
   kind: string,
-  changes: StateChange[],
+  superseded: SupersededVersion[],
 ): Promise<void> {
-  const overwrites = changes.filter(({ before }) => before?.fields);
-  if (overwrites.length === 0) return;
-  const changesById = new Map(overwrites.map((change) => [change.after.id, change]));
+  if (superseded.length === 0) return;
   for (const conflict of await listConflicts(executor)) {
-    const change = conflict.kind === kind && changesById.get(conflict.id);
-    if (!change) continue;
-    const { fieldName } = conflict;
-    if (!isSameValue(change.before?.fields?.[fieldName], change.after.fields?.[fieldName])) {
+    const { id, fieldName } = conflict;
+    const version = conflict.kind === kind && superseded.find((version) => version.id === id);
+    if (version && !isSameValue(version.fields[fieldName], version.successor?.[fieldName])) {
       await deleteConflict(executor, conflict);
     }
   }

@@ -5,15 +5,18 @@ import {
   type Fields,
   type RecordState,
 } from '@fishing-chart/core/sync/recordState';
-import type { SqlExecutor } from '../Database';
-import { deleteSupersededConflicts } from './conflicts';
-import { archiveVersions, type SupersededVersion } from './history';
+import { splitIntoBatches } from '../bulkSql';
+import { applyChanges } from './applyChanges';
 import { enqueueEntries, findEntries } from './outbox';
 import type { RecordStorage, StateChange } from './RecordStorage';
+import type { RecordTransaction } from './RecordStore';
 import type { Replica } from './Replica';
 
 /** Returns a record's new fields. Null, in or out, is a record that is deleted or never existed. */
 export type FieldsUpdater = (current: Fields | null, id: string) => Fields | null;
+
+/** Bounds the time for which a bulk write holds the JavaScript thread. */
+const BATCH_SIZE = 2000;
 
 interface Transition {
   after: RecordState;
@@ -39,21 +42,19 @@ function getTransition(
   return editedNames.length > 0 ? { after: { ...before, fields }, editedNames } : null;
 }
 
-/** Writes records together with their outbox entries and the versions that they supersede. */
-export async function writeLocalChanges(
-  transaction: SqlExecutor,
+async function writeBatch(
+  transaction: RecordTransaction,
   storage: RecordStorage,
   replica: Replica,
   ids: readonly string[],
   updateFields: FieldsUpdater,
-): Promise<StateChange[]> {
+): Promise<void> {
   const { table } = storage;
   const states = await storage.readStates(transaction, ids);
   const queued = await findEntries<PendingEdits>(transaction, table.kind, [...states.keys()]);
   const editTime = replica.getEditTime();
   const changes: StateChange[] = [];
   const entries: { id: string; payload: PendingEdits }[] = [];
-  const superseded: SupersededVersion[] = [];
 
   for (const id of ids) {
     const before = states.get(id);
@@ -64,12 +65,21 @@ export async function writeLocalChanges(
     for (const name of editedNames) edits[name] = editTime;
     changes.push({ before, after });
     entries.push({ id, payload: edits });
-    if (before?.fields) superseded.push({ id, fields: before.fields, successor: after.fields });
   }
 
-  await storage.writeStates(transaction, changes);
+  await applyChanges(transaction, storage, changes, 'edited', replica.estimateServerTimeMs());
   await enqueueEntries(transaction, table.kind, entries);
-  await archiveVersions(transaction, table, superseded, 'edited', replica.estimateServerTimeMs());
-  await deleteSupersededConflicts(transaction, table.kind, changes);
-  return changes;
+}
+
+/** Writes records together with their outbox entries. */
+export async function writeLocalChanges(
+  transaction: RecordTransaction,
+  storage: RecordStorage,
+  replica: Replica,
+  ids: readonly string[],
+  updateFields: FieldsUpdater,
+): Promise<void> {
+  for (const batch of splitIntoBatches([...new Set(ids)], BATCH_SIZE)) {
+    await writeBatch(transaction, storage, replica, batch, updateFields);
+  }
 }

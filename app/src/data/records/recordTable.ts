@@ -8,6 +8,9 @@ import type { Migration } from '../migrations';
 export const RECORD_COLUMNS = `id TEXT NOT NULL UNIQUE, generation INTEGER NOT NULL,
   fields TEXT NOT NULL, field_versions TEXT NOT NULL, signature TEXT`;
 
+/** Lower case: `['catch', 'catches']`. */
+export type Noun = [singular: string, plural: string];
+
 interface FieldPresentation<Value> {
   label: string;
   format: (value: Value, preferences: Preferences) => string;
@@ -15,8 +18,7 @@ interface FieldPresentation<Value> {
 
 /** How the sync screens show a kind of record. */
 export interface RecordPresentation<Values = Fields> {
-  /** Lower case: `['catch', 'catches']`. */
-  noun: [singular: string, plural: string];
+  noun: Noun;
   getTitle: (fields: Values) => string;
   /**
    * The fields that the user enters. Only these raise conflicts and keep earlier versions.

@@ -6,8 +6,8 @@ export const SYNC_MIGRATIONS: Migration[] = [
     `CREATE TABLE replica (
       id TEXT NOT NULL,
       clock_reading TEXT,
-      cursor TEXT,
-      cursor_kinds TEXT
+      cursor TEXT NOT NULL DEFAULT 'null',
+      cursor_kinds TEXT NOT NULL DEFAULT '[]'
     )`,
     'INSERT INTO replica (id) VALUES (lower(hex(randomblob(6))))',
     `CREATE TABLE tombstones (
@@ -36,7 +36,8 @@ export const SYNC_MIGRATIONS: Migration[] = [
       replaced_names TEXT NOT NULL,
       archived_at_ms INTEGER NOT NULL
     )`,
-    'CREATE INDEX history_by_time ON history (archived_at_ms)',
+    'CREATE INDEX history_by_record ON history (id)',
+    'CREATE INDEX history_by_batch ON history (archived_at_ms, kind, reason)',
     `CREATE TABLE conflicts (
       kind TEXT NOT NULL,
       id TEXT NOT NULL,
