@@ -51,8 +51,8 @@ function findNotationDoubt(position: Position, lat: Angle, lon: Angle): Position
   return createDoubt(
     position,
     lat.partCount === 1
-      ? 'This could be decimal degrees, or degrees and minutes.'
-      : 'The last two digits could be hundredths of a minute, or seconds.',
+      ? 'This looks like decimal degrees, but could be degrees and minutes.'
+      : 'The last two digits look like hundredths of a minute, but could be seconds.',
     {
       lat: Math.sign(position.lat) * lat.alternativeDeg,
       lon: wrapLongitude(applySign(lon, lon.alternativeDeg)),

@@ -12,7 +12,7 @@ import { checkMarkCount, type MarkFile } from './markFile';
 /** One waypoint, placemark, row or line, as its reader found it. */
 export interface MarkEntry {
   line: number;
-  reading: Pick<PositionReading, 'position' | 'doubt'> | Refusal;
+  reading: PositionReading | Refusal;
   name: string;
   notes: string[];
   /** Type and symbol names, the most specific first. */
@@ -51,7 +51,7 @@ function truncateText(text: string, maxLength: number): string {
 
 /** Turns entries into marks within a spot's limits, and records every change that it makes. */
 export class MarkCollector {
-  readonly file: MarkFile = { marks: [], unreadable: [], warnings: [] };
+  readonly file: MarkFile = { marks: [], unreadable: [], warnings: [], alternatives: new Map() };
   private unnamedCount = 0;
 
   addEntry(entry: MarkEntry): void {
@@ -66,14 +66,16 @@ export class MarkCollector {
     const notes = entry.notes.map((note) => note.trim());
     const name = this.readName(entry, notes);
     const depthM = this.readDepthM(entry, notes);
-    this.file.marks.push({
+    const mark = {
       name,
       position,
       type: getSpotType(entry.symbols),
       depthM,
       note: this.joinNotes(line, notes),
       createdAtMs: parseTimeMs(entry.timeText.trim()),
-    });
+    };
+    if (reading.alternative) this.file.alternatives.set(mark, reading.alternative);
+    this.file.marks.push(mark);
     checkMarkCount(this.file.marks.length);
   }
 

@@ -1,4 +1,5 @@
 import { formatCount } from '../../format/quantities';
+import type { Position } from '../../geo/position';
 import type { Mark } from '../mark';
 
 export const MAX_FILE_BYTES = 50_000_000;
@@ -16,16 +17,21 @@ export interface MarkFile {
   unreadable: LineMessage[];
   /** Entries whose mark was doubtful or had to be changed. */
   warnings: LineMessage[];
+  /** The other reading of each doubtful position that has one. */
+  alternatives: Map<Mark, Position>;
 }
 
 /** Refuses a whole file. `message` is text for the user. */
 export class MarkFileError extends Error {}
 
-export function checkFileSize(byteCount: number): void {
-  if (byteCount <= MAX_FILE_BYTES) return;
-  throw new MarkFileError(
+export function createTooLargeError(): MarkFileError {
+  return new MarkFileError(
     `This file is over ${MAX_FILE_BYTES / 1e6} MB. Export the marks without tracks, or in several files.`,
   );
+}
+
+export function checkFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTES) throw createTooLargeError();
 }
 
 export function checkMarkCount(markCount: number): void {

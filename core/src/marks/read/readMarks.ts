@@ -70,6 +70,7 @@ function readZip(bytes: Uint8Array): MarkFile {
     marks,
     unreadable: files.flatMap((file) => file.unreadable),
     warnings: files.flatMap((file) => file.warnings),
+    alternatives: new Map(),
   };
 }
 

@@ -86,5 +86,5 @@ export function readDecimalPosition(
   if (!(lon >= -180 && lon <= 360)) {
     return { refusal: 'The longitude is not a number from -180 to 180.' };
   }
-  return { position: { lat, lon: wrapLongitude(lon) }, doubt: null };
+  return { position: { lat, lon: wrapLongitude(lon) }, doubt: null, alternative: null };
 }

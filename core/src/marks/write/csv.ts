@@ -3,8 +3,6 @@ import type { Mark } from '../mark';
 import { escapeFormula } from '../spreadsheetText';
 import { formatDecimal } from './decimal';
 
-export const CSV_MIME_TYPE = 'text/csv';
-
 type CsvCell = string | number | null;
 
 /** Without it Excel reads the file as Windows-1252, which garbles macrons. */

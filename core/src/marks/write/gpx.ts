@@ -4,8 +4,6 @@ import type { Position } from '../../geo/position';
 import type { Mark } from '../mark';
 import { formatDecimal } from './decimal';
 
-export const GPX_MIME_TYPE = 'application/gpx+xml';
-
 export interface GpxTrack {
   name: string;
   /** A new segment starts after each gap in the recording. */
