@@ -1,0 +1,52 @@
+import 'react-native-get-random-values';
+
+import * as fileSystem from '@dr.pogodin/react-native-fs';
+import * as sqlite from '@op-engineering/op-sqlite';
+import netInfo from '@react-native-community/netinfo';
+import * as keepAwake from '@sayem314/react-native-keep-awake';
+import { createElement } from 'react';
+import { AppRegistry, AppState, Linking, Platform, Share } from 'react-native';
+import compassHeading from 'react-native-compass-heading';
+import geolocation from 'react-native-geolocation-service';
+import * as keychain from 'react-native-keychain';
+import * as permissions from 'react-native-permissions';
+import fileShare from 'react-native-share';
+import settings from './app.json';
+import type { Device } from './src/device/device';
+import { systemClock } from './src/phone/clock';
+import { createCompass, type CompassLibrary } from './src/phone/compass';
+import { createFiles, getFilesDirectory } from './src/phone/files';
+import { createKeychain } from './src/phone/keychain';
+import { createLifecycle } from './src/phone/lifecycle';
+import { createLinks } from './src/phone/links';
+import { createLocation } from './src/phone/location';
+import { createNetwork } from './src/phone/network';
+import { createPermissions } from './src/phone/permissions';
+import { createScreen } from './src/phone/screen';
+import { createSharing } from './src/phone/sharing';
+import { createSql } from './src/phone/sql';
+import { App } from './src/shell/App';
+import { RootStore } from './src/shell/RootStore';
+
+const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+const serverUrl = __DEV__ ? settings.debugServerUrl : `https://${settings.serverHost}`;
+
+const device: Device = {
+  clock: systemClock,
+  compass: createCompass(compassHeading as CompassLibrary),
+  crashReporter: { reportError: (error) => console.error(error) },
+  files: createFiles(fileSystem, platform),
+  keychain: createKeychain(keychain),
+  lifecycle: createLifecycle(AppState),
+  links: createLinks(Linking),
+  location: createLocation(geolocation, platform, systemClock),
+  network: createNetwork(netInfo, serverUrl),
+  permissions: createPermissions(permissions, platform),
+  screen: createScreen(keepAwake),
+  sharing: createSharing(Share, fileShare, fileSystem),
+  sql: createSql(sqlite),
+};
+
+const root = RootStore.start(device);
+
+AppRegistry.registerComponent(settings.name, () => () => createElement(App, { root }));
