@@ -11,6 +11,18 @@ export interface GridTile {
   root: number;
 }
 
+export interface LatticeBox {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+interface StoredOverhead {
+  box: LatticeBox;
+  readOverhead: () => Overhead;
+}
+
 /** The grids of any number of regions as one surface. Columns wrap around the world. */
 export class DepthGrid {
   readonly lattice: Lattice;
@@ -50,25 +62,37 @@ export class DepthGrid {
     return this.getCell(column, Math.floor(toLatticeY(this.lattice, lat)));
   }
 
-  /** Decodes the overheads whose bounding box passes `isNear`. Boxes are unwrapped to `nearX`. */
-  findOverheads(
-    nearX: number,
-    isNear: (minX: number, minY: number, maxX: number, maxY: number) => boolean,
-  ): Overhead[] {
+  /** Lists the overheads whose boxes meet `area`. Regions that overlap may repeat one. */
+  findOverheads(area: LatticeBox): StoredOverhead[] {
     const { worldSize } = this.lattice;
-    // Overlapping regions both hold the overheads near their seam.
-    const records = new Set<string>();
-    for (const { overheadBoxes: boxes, overheadOffsets: offsets, overheadJson } of this.files) {
-      for (let index = 0; index < offsets.length - 1; index++) {
-        const box = 4 * index;
-        const shiftX = worldSize * Math.round((nearX - boxes[box]!) / worldSize);
-        if (
-          isNear(boxes[box]! + shiftX, boxes[box + 1]!, boxes[box + 2]! + shiftX, boxes[box + 3]!)
-        ) {
-          records.add(strFromU8(overheadJson.subarray(offsets[index], offsets[index + 1])));
-        }
+    const overheads: StoredOverhead[] = [];
+    for (const file of this.files) {
+      const boxes = file.overheadBoxes;
+      for (let offset = 0; offset < boxes.length; offset += 4) {
+        const shiftX = worldSize * Math.round((area.minX - boxes[offset]!) / worldSize);
+        const minX = boxes[offset]! + shiftX;
+        const minY = boxes[offset + 1]!;
+        const maxX = boxes[offset + 2]! + shiftX;
+        const maxY = boxes[offset + 3]!;
+        if (minX > area.maxX || maxX < area.minX || minY > area.maxY || maxY < area.minY) continue;
+        const box = { minX, minY, maxX, maxY };
+        overheads.push({ box, readOverhead: () => readOverhead(file, offset / 4) });
       }
     }
-    return Array.from(records, (record) => JSON.parse(record) as Overhead);
+    return overheads;
   }
+}
+
+/**
+ * Joins the files that share a lattice with one that has data at `position`; null if none has.
+ * Regions of different catalogues, or half way through an update, can have different lattices.
+ */
+export function openGridAt(files: readonly GridFile[], position: Position): DepthGrid | null {
+  const home = files.find((file) => new DepthGrid([file]).getCellAt(position) !== NO_DATA_CELL);
+  return home ? new DepthGrid(files.filter((file) => file.worldSize === home.worldSize)) : null;
+}
+
+function readOverhead({ overheadJson, overheadOffsets }: GridFile, index: number): Overhead {
+  const json = overheadJson.subarray(overheadOffsets[index], overheadOffsets[index + 1]);
+  return JSON.parse(strFromU8(json)) as Overhead;
 }

@@ -27,6 +27,6 @@ export function toMinSafeCell(safeDepthM: number): number {
   return ZERO_DEPTH_CELL + Math.ceil(safeDepthM * STEPS_PER_METER - STEP_TOLERANCE);
 }
 
-export function toDepthM(depthCell: number): number {
+export function getCellDepthM(depthCell: number): number {
   return (depthCell - ZERO_DEPTH_CELL) / STEPS_PER_METER;
 }

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { wrapLongitude } from '../geo/antimeridian';
 import type { Position } from '../geo/position';
 import { RADIANS_PER_DEGREE } from '../geo/units';
@@ -14,11 +13,10 @@ const WGS84_ECCENTRICITY_SQUARED = 0.00669438;
  * The Web Mercator square, divided into `worldSize` x `worldSize` square cells. `x` runs east from
  * 180° W and `y` runs south; the cell (column, row) covers [column, column + 1] x [row, row + 1].
  */
-export const latticeSchema = z.object({
-  worldSize: z.number().int().positive().multipleOf(GRID_TILE_SIZE),
-});
-
-export type Lattice = z.infer<typeof latticeSchema>;
+export interface Lattice {
+  /** A multiple of `GRID_TILE_SIZE`, so that tiles also join across 180°. */
+  worldSize: number;
+}
 
 /** Creates the coarsest lattice whose cells are at most 25 m wide between the two latitudes. */
 export function createLattice(southLat: number, northLat: number): Lattice {

@@ -1,0 +1,45 @@
+import { searchAStar, type AddNeighbor } from './aStar';
+import type { Component, Portal } from './ComponentGraph';
+import type { Passage } from './passage';
+import { getLength, type Point } from './point';
+import type { EntryPoint } from './RouteEnd';
+import type { Steps } from './steps';
+
+const HEURISTIC_WEIGHT = 1.03;
+const START_KEY = -1;
+const GOAL_KEY = -2;
+
+/**
+ * Chooses the way round the islands: A* from portal to portal, taking each tile as open water.
+ * Consecutive points of the result are connected, but not necessarily by a straight line.
+ */
+export function searchCoarsePath(
+  { graph, start, spot }: Passage,
+  maxLength: number,
+): Steps<Point[] | null> {
+  const goal = toPortal(spot, GOAL_KEY);
+
+  function crossComponent(from: Portal, component: Component, addNeighbor: AddNeighbor<Portal>) {
+    if (component === spot.component) addNeighbor(goal, getLength(from, goal));
+    const portals = graph.getPortals(component);
+    for (let index = 0; index < portals.length; index++) {
+      addNeighbor(portals[index]!, getLength(from, portals[index]!));
+    }
+  }
+
+  return searchAStar<Portal>({
+    start: toPortal(start, START_KEY),
+    goal,
+    heuristicWeight: HEURISTIC_WEIGHT,
+    maxCost: maxLength,
+    expandNode(portal, addNeighbor, parent) {
+      // The parent has already reached every portal of the component that the two share.
+      const isFromFirst = portal.first === parent?.first || portal.first === parent?.second;
+      crossComponent(portal, isFromFirst ? portal.second : portal.first, addNeighbor);
+    },
+  });
+}
+
+function toPortal({ point, component }: EntryPoint, key: number): Portal {
+  return { key, x: point.x, y: point.y, first: component, second: component };
+}

@@ -1,0 +1,97 @@
+import { GRID_TILE_SIZE } from '../chart/lattice';
+import { getLength, type Point } from './point';
+import type { SafeWater } from './SafeWater';
+
+/** No checked leg comes nearer than this to a blocked cell. */
+export const MIN_CLEARANCE_M = 4;
+/** A leg pays a penalty for each blocked cell that is nearer than this. */
+const MARGIN_M = 50;
+
+/** What a blocked cell costs for being inside the margin at all. */
+const MARGIN_PENALTY = 2;
+/** What it costs in addition at half the margin. This grows without bound as the gap closes. */
+const PROXIMITY_PENALTY = 10;
+/** A cell beyond the end of a leg is mostly paid for by the leg that it lies beside. */
+const BEYOND_END_WEIGHT = 0.2;
+
+/**
+ * Returns a leg's length plus its penalties. Returns Infinity if it is within `MIN_CLEARANCE_M` of
+ * a blocked cell, or as soon as it is known to cost more than `maxCost`.
+ */
+export type GetLegCost = (from: Point, to: Point, maxCost: number) => number;
+
+/**
+ * This is the check on which a route's safety rests. The gap between the leg and a square is the
+ * widest of their separations along x, along y, along the leg and across it. That is never more
+ * than the true distance, and is positive only if the two do not touch.
+ */
+export function createLegCost(water: SafeWater, cellSizeM: number): GetLegCost {
+  const { minSafeCell } = water;
+  const minClearance = MIN_CLEARANCE_M / cellSizeM;
+  const margin = MARGIN_M / cellSizeM;
+
+  return function getLegCost(from, to, maxCost) {
+    const length = getLength(from, to);
+    if (length > maxCost) return Infinity;
+    const middleX = (from.x + to.x) / 2;
+    const middleY = (from.y + to.y) / 2;
+    const halfWidth = Math.abs(to.x - middleX);
+    const halfHeight = Math.abs(to.y - middleY);
+    const directionX = length === 0 ? 1 : (to.x - from.x) / length;
+    const directionY = length === 0 ? 0 : (to.y - from.y) / length;
+    // The width of a unit square, measured along the leg or across it.
+    const squareExtent = Math.abs(directionX) + Math.abs(directionY);
+    let nodeChildren: Uint32Array;
+    let nodeLeastCells: Uint16Array;
+    let cost = length;
+
+    /** Returns false if the leg is rejected. The square's center (x, y) is from the leg's middle. */
+    function addSquare(node: number, x: number, y: number, halfSize: number): boolean {
+      if (nodeLeastCells[node]! >= minSafeCell) return true;
+      const gapAcross = Math.abs(x * directionY - y * directionX) - halfSize * squareExtent;
+      if (gapAcross >= margin) return true;
+      const beyondEnd = Math.abs(x * directionX + y * directionY) - length / 2;
+      const gapAlong = beyondEnd - halfSize * squareExtent;
+      if (gapAlong >= margin) return true;
+
+      if (halfSize > 0.5) {
+        const quarter = halfSize / 2;
+        const first = 4 * node;
+        return (
+          addSquare(nodeChildren[first]!, x - quarter, y - quarter, quarter) &&
+          addSquare(nodeChildren[first + 1]!, x + quarter, y - quarter, quarter) &&
+          addSquare(nodeChildren[first + 2]!, x - quarter, y + quarter, quarter) &&
+          addSquare(nodeChildren[first + 3]!, x + quarter, y + quarter, quarter)
+        );
+      }
+
+      const gapX = Math.abs(x) - halfWidth - halfSize;
+      const gapY = Math.abs(y) - halfHeight - halfSize;
+      const gap = Math.max(gapX, gapY, gapAlong, gapAcross);
+      if (gap < minClearance) return false;
+      if (gap >= margin) return true;
+      const weight = Math.min(1, Math.max(BEYOND_END_WEIGHT, 0.5 - beyondEnd));
+      cost += weight * (MARGIN_PENALTY + PROXIMITY_PENALTY * (margin / gap - 1));
+      return cost <= maxCost;
+    }
+
+    const halfTile = GRID_TILE_SIZE / 2;
+    const lastRow = toTileIndex(middleY + halfHeight + margin);
+    for (let row = toTileIndex(middleY - halfHeight - margin); row <= lastRow; row++) {
+      const y = row * GRID_TILE_SIZE + halfTile - middleY;
+      const lastColumn = toTileIndex(middleX + halfWidth + margin);
+      for (let column = toTileIndex(middleX - halfWidth - margin); column <= lastColumn; column++) {
+        const x = column * GRID_TILE_SIZE + halfTile - middleX;
+        if (Math.abs(x * directionY - y * directionX) - halfTile * squareExtent >= margin) continue;
+        const { file, root } = water.getTile(column, row);
+        ({ nodeChildren, nodeLeastCells } = file);
+        if (!addSquare(root, x, y, halfTile)) return Infinity;
+      }
+    }
+    return cost;
+  };
+}
+
+function toTileIndex(coordinate: number): number {
+  return Math.floor(coordinate / GRID_TILE_SIZE);
+}

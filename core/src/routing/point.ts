@@ -1,0 +1,42 @@
+import { toLatticeX, toLatticeY, type Lattice } from '../chart/lattice';
+import { unwrapLongitude } from '../geo/antimeridian';
+import type { Position } from '../geo/position';
+
+/** Lattice coordinates. Lengths and costs in the router are in cells unless named otherwise. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Points made with the same `referenceLon` are continuous across 180°. */
+export function toPoint(lattice: Lattice, position: Position, referenceLon: number): Point {
+  return {
+    x: toLatticeX(lattice, unwrapLongitude(position.lon, referenceLon)),
+    y: toLatticeY(lattice, position.lat),
+  };
+}
+
+export function getLength(from: Point, to: Point): number {
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+export function getCellCenter({ x, y }: Point): Point {
+  return { x: Math.floor(x) + 0.5, y: Math.floor(y) + 0.5 };
+}
+
+/**
+ * Returns the fraction of the way from `from` to `to` at which their line meets the line through
+ * `otherFrom` and `otherTo`. It is not finite for parallel lines.
+ */
+export function intersectLines(from: Point, to: Point, otherFrom: Point, otherTo: Point): number {
+  const otherX = otherTo.x - otherFrom.x;
+  const otherY = otherTo.y - otherFrom.y;
+  const offset = (otherFrom.x - from.x) * otherY - (otherFrom.y - from.y) * otherX;
+  return offset / ((to.x - from.x) * otherY - (to.y - from.y) * otherX);
+}
