@@ -1,3 +1,5 @@
+import type { Bounds } from './bounds';
+
 /** GeoJSON polygon coordinates: closed rings of `[lon, lat]`, the exterior first. */
 export type PolygonRings = number[][][];
 
@@ -16,4 +18,16 @@ export function isPointInPolygon(rings: PolygonRings, lon: number, lat: number):
     }
   }
   return isInside;
+}
+
+/** `coordinates` are `[lon, lat]`, with longitudes that are continuous across the antimeridian. */
+export function getCoordinateBounds(coordinates: number[][]): Bounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon, lat] of coordinates) {
+    west = Math.min(west, lon!);
+    south = Math.min(south, lat!);
+    east = Math.max(east, lon!);
+    north = Math.max(north, lat!);
+  }
+  return [west, south, east, north];
 }
