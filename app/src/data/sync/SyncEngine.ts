@@ -3,7 +3,6 @@ import { reaction } from 'mobx';
 import type { Device } from '../../device/device';
 import type { Unsubscribe } from '../../device/subscription';
 import type { ApiClient } from '../ApiClient';
-import { clearRejections } from '../records/outbox';
 import type { RecordStore } from '../records/RecordStore';
 import type { Noun } from '../records/recordTable';
 import { OutboxQueue, type QueueHandler } from './OutboxQueue';
@@ -91,11 +90,6 @@ export class SyncEngine {
   async flushRecords(): Promise<void> {
     await this.recordLoop.runNow();
     if (this.recordLoop.lastError) throw this.recordLoop.lastError as Error;
-  }
-
-  async retryRejected(kind: string): Promise<void> {
-    await this.store.runTransaction((transaction) => clearRejections(transaction, kind));
-    await this.syncNow();
   }
 
   private get loops(): RetryLoop[] {

@@ -4,7 +4,12 @@ import { SignInRequiredError, UnreachableError } from '../../data/apiErrors';
 import type { SqlExecutor } from '../../data/Database';
 import { deleteConflict, listConflicts, type Conflict } from '../../data/records/conflicts';
 import { writeLocalChanges } from '../../data/records/localWrites';
-import { countEntries, countEntriesByKind, listRejectedEntries } from '../../data/records/outbox';
+import {
+  clearRejections,
+  countEntries,
+  countEntriesByKind,
+  listRejectedEntries,
+} from '../../data/records/outbox';
 import type { RecordStore } from '../../data/records/RecordStore';
 import type { SyncEngine } from '../../data/sync/SyncEngine';
 import type { Unsubscribe } from '../../device/subscription';
@@ -91,6 +96,14 @@ export class SyncStatusStore {
     if (otherCount > 0)
       phrases.push(formatCount(otherCount, phrases.length > 0 ? 'other change' : 'change'));
     return phrases.length > 0 ? phrases.join(', ') : null;
+  }
+
+  /** Sends the rejected entries of that kind again. Resolves to true if this one is still rejected. */
+  async retryRejection({ kind, id }: Rejection): Promise<boolean> {
+    await clearRejections(this.records.database, kind);
+    await this.engine.syncNow();
+    await this.refresh();
+    return !!this.summary?.rejections.some((rejection) => rejection.id === id);
   }
 
   /** The value that is not chosen stays in the history. */
