@@ -10,6 +10,7 @@ export interface SqlExecutor {
 /** Serializes all access to one connection, so no statement joins another caller's transaction. */
 export class Database implements SqlExecutor {
   private readonly queue = new SerialQueue();
+  private isClosed = false;
 
   private constructor(private readonly connection: SqlConnection) {}
 
@@ -46,12 +47,18 @@ export class Database implements SqlExecutor {
     });
   }
 
+  /** Later calls reject, such as one made when a reply arrives after sign-out. */
   close(): Promise<void> {
-    return this.queue.enqueue(() => this.connection.close());
+    return this.queue.enqueue(() => {
+      this.isClosed = true;
+      return this.connection.close();
+    });
   }
 
   private readonly directExecutor: SqlExecutor = {
     execute: <Row>(sql: string, params: SqlValue[] = []) =>
-      this.connection.execute(sql, params) as Promise<Row[]>,
+      this.isClosed
+        ? Promise.reject(new Error('The database is closed.'))
+        : (this.connection.execute(sql, params) as Promise<Row[]>),
   };
 }

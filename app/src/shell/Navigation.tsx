@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { syncScreens } from '../features/sync/syncScreens';
 import { fonts, textStyles, type Theme } from '../ui/theme';
 import { useTheme } from '../ui/useTheme';
 import { Tabs } from './Tabs';
@@ -20,6 +21,7 @@ const RootStack = createNativeStackNavigator({
   },
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
+    ...syncScreens,
   },
 });
 

@@ -1,6 +1,9 @@
 import type { Database } from '../data/Database';
 import { RecordStore } from '../data/records/RecordStore';
+import { SyncEngine } from '../data/sync/SyncEngine';
 import { PreferencesStore } from '../features/preferences/PreferencesStore';
+import { HistoryStore } from '../features/sync/HistoryStore';
+import { SyncStatusStore } from '../features/sync/SyncStatusStore';
 import type { DeviceStores } from './deviceStores';
 
 export type AccountStores = Awaited<ReturnType<typeof openAccountStores>>;
@@ -11,16 +14,24 @@ export async function openAccountStores(
   database: Database,
   userId: string,
 ) {
-  const { device } = deviceStores;
+  const { device, session } = deviceStores;
   const records = await RecordStore.open(database, device.clock);
+  const sync = new SyncEngine(device, records, session.createApiClient(userId), session);
   const preferences = await PreferencesStore.open(records);
+
+  // Last, because only the collections and queues that are open by now take part.
+  sync.start();
 
   return {
     userId,
     records,
+    sync,
+    syncStatus: new SyncStatusStore(records, sync),
+    history: new HistoryStore(records),
     preferences,
 
     async close() {
+      sync.stop();
       await database.close();
     },
   };
