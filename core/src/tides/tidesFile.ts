@@ -1,6 +1,7 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, zipSync } from 'fflate';
 import type { ForecastCell } from '../forecast/cells';
 import { MINUTE_MS } from '../time/durations';
+import { readZipEntry } from '../zipEntry';
 import type { QuadtreeMap } from './quadtreeMap';
 import type { TideStation } from './tideStation';
 import type { TideTurn } from './TideTable';
@@ -56,18 +57,16 @@ export function encodeTidesFile(
   return zipSync(entries, { mtime: ENTRY_MODIFIED_TIME });
 }
 
-function readEntry(file: Uint8Array, entryName: string): unknown {
-  const entry = unzipSync(file, { filter: ({ name }) => name === entryName })[entryName];
-  if (!entry) throw new Error(`The tides file has no entry named ${entryName}.`);
-  return JSON.parse(strFromU8(entry));
+function readJsonEntry(file: Uint8Array, entryName: string): unknown {
+  return JSON.parse(strFromU8(readZipEntry(file, entryName)));
 }
 
 export function readTidesIndex(file: Uint8Array): TidesIndex {
-  return readEntry(file, INDEX_ENTRY_NAME) as TidesIndex;
+  return readJsonEntry(file, INDEX_ENTRY_NAME) as TidesIndex;
 }
 
 export function readTideTurns(file: Uint8Array, stationName: string): TideTurn[] {
-  const table = readEntry(file, getTableEntryName(stationName)) as StoredTable;
+  const table = readJsonEntry(file, getTableEntryName(stationName)) as StoredTable;
   let timeMs = 0;
   return table.intervalsMinutes.map((intervalMinutes, index) => {
     timeMs += intervalMinutes * MINUTE_MS;

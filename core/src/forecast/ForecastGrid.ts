@@ -1,0 +1,102 @@
+import type { Weather } from '../api/forecast';
+import { normalizeBearingDeg } from '../geo/greatCircle';
+import { HOUR_MS } from '../time/durations';
+import { containsCell, countCells, getCellIndex, type CellRange, type ForecastCell } from './cells';
+
+export interface ForecastHeader {
+  /** Shown to the user, such as `NOAA GFS`. */
+  model: string;
+  /** The time of the first hour. */
+  runMs: number;
+  hourCount: number;
+  range: CellRange;
+}
+
+/** Converts between a value and its one-byte code. */
+interface Quantizer {
+  encode(value: number): number;
+  decode(code: number): number;
+}
+
+const MISSING_CODE = 255;
+const DIRECTION_STEP_DEG = 10;
+
+const WHOLE_UNITS: Quantizer = { encode: Math.round, decode: (code) => code };
+const TENTHS: Quantizer = {
+  encode: (value) => Math.round(value * 10),
+  decode: (code) => code / 10,
+};
+const DIRECTION: Quantizer = {
+  encode: (deg) =>
+    Math.floor(normalizeBearingDeg(deg + DIRECTION_STEP_DEG / 2) / DIRECTION_STEP_DEG),
+  decode: (code) => code * DIRECTION_STEP_DEG,
+};
+/** Tenths up to 10 mm, then whole millimeters. */
+const RAINFALL: Quantizer = {
+  encode: (mm) => Math.round(mm <= 10 ? mm * 10 : mm + 90),
+  decode: (code) => (code <= 100 ? code / 10 : code - 90),
+};
+
+const QUANTIZERS: Record<keyof Weather, Quantizer> = {
+  windKn: WHOLE_UNITS,
+  windDirDeg: DIRECTION,
+  gustKn: WHOLE_UNITS,
+  swellM: TENTHS,
+  swellPeriodS: WHOLE_UNITS,
+  swellDirDeg: DIRECTION,
+  primarySwellM: TENTHS,
+  primarySwellPeriodS: WHOLE_UNITS,
+  primarySwellDirDeg: DIRECTION,
+  rainMm: RAINFALL,
+};
+
+export const WEATHER_FIELDS = Object.keys(QUANTIZERS) as (keyof Weather)[];
+
+function countCodes({ range, hourCount }: ForecastHeader): number {
+  return WEATHER_FIELDS.length * countCells(range) * hourCount;
+}
+
+/** Hourly weather for a rectangle of cells. */
+export class ForecastGrid {
+  private readonly codesPerField: number;
+
+  /** `codes` is ordered by field, then by cell as in `listCells`, then by hour. */
+  constructor(
+    readonly header: ForecastHeader,
+    readonly codes: Uint8Array = new Uint8Array(countCodes(header)).fill(MISSING_CODE),
+  ) {
+    if (codes.length !== countCodes(header)) {
+      throw new Error(`Expected ${countCodes(header)} forecast codes, got ${codes.length}.`);
+    }
+    this.codesPerField = codes.length / WEATHER_FIELDS.length;
+  }
+
+  /** The weather at the hour nearest `timeMs`; null outside the grid's cells or hours. */
+  getWeather(cell: ForecastCell, timeMs: number): Weather | null {
+    const { runMs, hourCount, range } = this.header;
+    const hourIndex = Math.round((timeMs - runMs) / HOUR_MS);
+    if (hourIndex < 0 || hourIndex >= hourCount || !containsCell(range, cell)) return null;
+
+    const weather = {} as Weather;
+    let offset = getCellIndex(range, cell) * hourCount + hourIndex;
+    for (const field of WEATHER_FIELDS) {
+      const code = this.codes[offset]!;
+      weather[field] = code === MISSING_CODE ? null : QUANTIZERS[field].decode(code);
+      offset += this.codesPerField;
+    }
+    return weather;
+  }
+
+  /** Sets one hour of every cell. `weatherByCell` is in the order of `listCells`. */
+  setHour(hourIndex: number, weatherByCell: readonly Weather[]): void {
+    let offset = hourIndex;
+    for (const field of WEATHER_FIELDS) {
+      const quantizer = QUANTIZERS[field];
+      for (const { [field]: value } of weatherByCell) {
+        this.codes[offset] =
+          value === null ? MISSING_CODE : Math.min(quantizer.encode(value), MISSING_CODE - 1);
+        offset += this.header.hourCount;
+      }
+    }
+  }
+}
