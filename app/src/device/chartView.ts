@@ -79,13 +79,16 @@ export interface ChartPress {
   queryFeatures(layerIds: string[], radiusPx: number): Promise<Feature[]>;
 }
 
+export interface CameraProps {
+  /** The camera moves whenever this is a new object. The first move is never animated. */
+  move: CameraMove;
+}
+
 export interface ChartMapProps {
   /** Constant while mounted: on a phone, a new style reloads every source. */
   baseStyle: StyleSpecification;
   /** Applied to the base style's layer `BACKGROUND_LAYER_ID`. */
   backgroundColor: string;
-  /** The camera moves whenever this is a new object. */
-  cameraMove: CameraMove;
   isInteractive: boolean;
   accessibilityLabel: string;
   onPress?: (press: ChartPress) => void;
@@ -94,15 +97,16 @@ export interface ChartMapProps {
   onGestureStart?: () => void;
   /** The camera came to rest. */
   onViewportChange?: (viewport: Viewport) => void;
-  /** `TileSource` and `GeoJsonSource` elements, at any depth. */
+  /** One `Camera`, and `TileSource` and `GeoJsonSource` elements, at any depth. */
   children: ReactNode;
 }
 
 export const BACKGROUND_LAYER_ID = 'background';
 
-/** A MapLibre map. Each source is a component, so that updating one leaves the others alone. */
+/** A MapLibre map. Each part is a component, so that updating one leaves the others alone. */
 export interface ChartView {
   Map: ComponentType<ChartMapProps>;
+  Camera: ComponentType<CameraProps>;
   TileSource: ComponentType<TileSourceProps>;
   GeoJsonSource: ComponentType<GeoJsonSourceProps>;
 }

@@ -1,6 +1,14 @@
 import { getBoundsCenter, type Bounds } from '@fishing-chart/core/geo/bounds';
 import type { Position } from '@fishing-chart/core/geo/position';
-import { action, computedStruct, makeObservable, observable, observableRef, reaction } from 'mobx';
+import {
+  action,
+  compareStructural,
+  computedStruct,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+} from 'mobx';
 import { z } from 'zod';
 import type { KeyValueStore } from '../../data/KeyValueStore';
 import {
@@ -89,6 +97,12 @@ export class ChartCamera {
       },
       { fireImmediately: true },
     );
+    reaction(
+      () => camera.savedState,
+      // A failed write only changes where the next launch starts.
+      (state) => void keyValues.set(STORAGE_KEY, state).catch(() => {}),
+      { equals: compareStructural },
+    );
     return camera;
   }
 
@@ -141,10 +155,11 @@ export class ChartCamera {
     this.viewport = viewport;
   }
 
-  /** Saves the view for the next launch. */
-  save(): Promise<void> {
-    const state: SavedState = { center: this.center, zoom: this.zoom, isCourseUp: this.isCourseUp };
-    return this.keyValues.set(STORAGE_KEY, state);
+  /** Rounded to about a kilometer, so that following the boat does not write on every fix. */
+  private get savedState(): SavedState {
+    const roundValue = (value: number) => Number(value.toFixed(2));
+    const center = { lat: roundValue(this.center.lat), lon: roundValue(this.center.lon) };
+    return { center, zoom: roundValue(this.zoom), isCourseUp: this.isCourseUp };
   }
 
   /** The zoom that the camera is at, or is animating towards. */

@@ -1,9 +1,9 @@
 import type { Position } from '@fishing-chart/core/geo/position';
 import type { Feature, GeoJSON } from 'geojson';
-import type { LucideIcon } from 'lucide-react-native';
 import { observable, type ObservableMap } from 'mobx';
 import type { ReactNode } from 'react';
 import type { ChartLayer, ClusterOptions } from '../../../device/chartView';
+import type { IconComponent } from '../../../ui/Icon';
 import type { OverlayTier } from '../style/overlayTiers';
 
 export interface ChartOverlayProps {
@@ -23,11 +23,11 @@ export interface ChartOverlayProps {
 export interface ChartButtonProps {
   /** `primary` is at the thumb and `emergency` at the top; each `tool` is a row of the tools menu. */
   slot: 'primary' | 'emergency' | 'tool';
-  icon: LucideIcon;
+  icon: IconComponent;
   label: string;
   /** Marks a tool that is switched on. */
   isActive?: boolean;
-  onPress: () => void;
+  onPress: () => unknown;
 }
 
 export interface ChartBannerProps {
@@ -39,7 +39,7 @@ export interface ChartPanelProps {
   title: string;
   subtitle?: string;
   /** Adds a close button. */
-  onClose?: () => void;
+  onClose?: () => unknown;
   /** The close button's accessible name; `Close` by default. */
   closeLabel?: string;
   /**
@@ -66,4 +66,18 @@ export class ChartRegistry {
   readonly banners = createEntries<ChartBannerProps>();
   readonly panels = createEntries<ChartPanelProps>();
   readonly longPressHandlers = createEntries<LongPressHandler>();
+
+  get topPanel(): ChartPanelProps | undefined {
+    return [...this.panels.values()].pop();
+  }
+
+  listButtons(slot: ChartButtonProps['slot']): ChartButtonProps[] {
+    return [...this.buttons.values()].filter((button) => button.slot === slot);
+  }
+
+  closeCoveredTransientPanels(): void {
+    for (const panel of [...this.panels.values()].slice(0, -1)) {
+      if (panel.isTransient) panel.onClose?.();
+    }
+  }
 }

@@ -1,6 +1,9 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { ChartPalette } from './palette';
 
+/** Holds the sprites and glyphs; relative to `app/assets`. */
+export const CHART_ASSET_DIRECTORY = 'chart';
+
 /** Every label must set `text-font` to one of these: no other glyphs ship with the app. */
 export const UPRIGHT_FONT = ['Barlow-SemiBold'];
 export const ITALIC_FONT = ['Barlow-MediumItalic'];
