@@ -2,6 +2,7 @@ import { AccountDeletion } from './accounts/AccountDeletion';
 import type { DeliveryDependencies } from './accounts/CodeSender';
 import { registerAccounts } from './accounts/registerAccounts';
 import { Sessions } from './accounts/Sessions';
+import { registerCharts, type ChartsDependencies } from './charts/registerCharts';
 import type { ServerContext } from './context';
 import { openDatabase } from './database/database';
 import { registerAuthentication } from './http/authentication';
@@ -17,6 +18,7 @@ export type ServerDependencies = Pick<
   'databaseUrl' | 'publicUrl' | 'secret' | 'now'
 > &
   HttpOptions &
+  ChartsDependencies &
   DeliveryDependencies;
 
 function createContext({ databaseUrl, publicUrl, secret, now }: ServerDependencies): ServerContext {
@@ -47,6 +49,7 @@ export async function createServer(
   registerHealthRoutes(server, context.database);
   await registerAccounts(server, context, dependencies);
   registerSync(server, context);
+  registerCharts(server, dependencies);
 
   return { server, context };
 }
