@@ -1,6 +1,6 @@
 import { createServer } from '@fishing-chart/server/createServer';
 import type { LogStream } from '@fishing-chart/server/http/logging';
-import { RecordingInbox } from '@fishing-chart/server/test-support/RecordingInbox';
+import { Inbox } from './Inbox';
 
 interface BackendOptions {
   /** A migrated database. */
@@ -9,11 +9,12 @@ interface BackendOptions {
   /** 0 picks a free port. */
   port: number;
   logStream: LogStream;
+  packsDirectory?: string;
 }
 
 /** Starts the real server on loopback, with a fake in place of each outside service. */
 export async function startBackend({ port, ...options }: BackendOptions) {
-  const inbox = new RecordingInbox();
+  const inbox = new Inbox();
   const { server, context } = await createServer({
     ...options,
     secret: 'development-secret-never-for-production',
@@ -21,6 +22,7 @@ export async function startBackend({ port, ...options }: BackendOptions) {
     mailer: inbox,
     sms: inbox,
   });
+  inbox.registerRoute(server);
   const url = await server.listen({ host: '127.0.0.1', port });
   return { url, context, inbox, stop: () => server.close() };
 }

@@ -85,7 +85,7 @@ export class ApiClient {
     } catch (error) {
       if (!isUnauthorized(error)) throw error;
       await this.credentials.requireSignIn(refreshedToken);
-      throw new SignInRequiredError('The server rejected a refreshed access token');
+      throw new SignInRequiredError();
     }
   }
 
@@ -108,7 +108,7 @@ export class ApiClient {
       throw new RefusedError(response.status, code, message);
     } catch (error) {
       if (error instanceof RefusedError) throw error;
-      throw new UnreachableError('No valid reply from the server', { cause: error });
+      throw new UnreachableError();
     } finally {
       cancelTimeout();
     }

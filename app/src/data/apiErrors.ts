@@ -1,8 +1,14 @@
-/** No reply came from our server: no signal, a timeout, or a page from a proxy or captive portal. */
-export class UnreachableError extends Error {}
+import { UserFacingError } from './UserFacingError';
 
-/** The server replied with an error. `message` is the server's, and can be shown to the user. */
-export class RefusedError extends Error {
+/** No reply came from our server: no signal, a timeout, or a page from a proxy or captive portal. */
+export class UnreachableError extends UserFacingError {
+  constructor(message = 'That needs signal. Try again when you have some.') {
+    super(message);
+  }
+}
+
+/** The server replied with an error. `message` is the server's. */
+export class RefusedError extends UserFacingError {
   constructor(
     readonly status: number,
     readonly code: string,
@@ -18,12 +24,14 @@ export class RefusedError extends Error {
 }
 
 /** The client's account has no valid session. Queues pause until the user signs in again. */
-export class SignInRequiredError extends Error {}
+export class SignInRequiredError extends UserFacingError {
+  constructor(message = 'Sign in again first, in Settings.') {
+    super(message);
+  }
+}
 
 /** Text for the user. `unreachableMessage` names what needs signal: "Sign-in needs signal." */
 export function describeApiError(error: unknown, unreachableMessage: string): string {
   if (error instanceof UnreachableError) return unreachableMessage;
-  if (error instanceof RefusedError) return error.message;
-  if (error instanceof SignInRequiredError) return 'Sign in again first, in Settings.';
-  return 'Something went wrong. Try again.';
+  return error instanceof UserFacingError ? error.message : 'Something went wrong. Try again.';
 }

@@ -3,12 +3,13 @@ import { createTransport } from 'nodemailer';
 import type { Mailer } from './mailer';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
-/** Mail carries sign-in codes, so TLS is required unless `url` has `?requireTLS=false`. */
+/** Mail carries sign-in codes, so TLS is required unless the relay is on this machine. */
 export function createSmtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const transport = createTransport({
     url,
-    requireTLS: true,
+    requireTLS: !LOOPBACK_HOSTS.includes(new URL(url).hostname),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,

@@ -3,9 +3,10 @@ import { computed, computedStruct, makeObservable, observableRef, runInAction } 
 import { z } from 'zod';
 import { ApiClient, type Credentials } from '../../data/ApiClient';
 import { RefusedError, SignInRequiredError } from '../../data/apiErrors';
+import { SerialQueue } from '../../data/SerialQueue';
 import type { Device } from '../../device/device';
 
-export type SessionDevice = Pick<Device, 'clock' | 'keychain' | 'network'>;
+type SessionDevice = Pick<Device, 'clock' | 'keychain' | 'network'>;
 
 const KEYCHAIN_KEY = 'session';
 
@@ -14,18 +15,26 @@ const stateSchema = z.object({
   needsSignIn: z.boolean(),
   /** Refresh tokens of sign-outs that the server has not confirmed. */
   tokensToRevoke: z.array(z.string()),
+  /** Deleted accounts whose data is still on the device. */
+  userIdsToErase: z.array(z.string()),
 });
 type State = z.infer<typeof stateSchema>;
 
-const INITIAL_STATE: State = { session: null, needsSignIn: false, tokensToRevoke: [] };
+const INITIAL_STATE: State = {
+  session: null,
+  needsSignIn: false,
+  tokensToRevoke: [],
+  userIdsToErase: [],
+};
 
-/** Who is signed in on this device. Only `signOut` clears `user`; no reply from the server does. */
+/** Who is signed in on this device. No refusal from the server ever clears `user`. */
 export class SessionStore {
   /** Sends no token. */
   readonly publicApi: ApiClient;
+  isConnected = true;
 
   private readonly refreshesByToken = new Map<string, Promise<void>>();
-  private lastUpdate: Promise<unknown> = Promise.resolve();
+  private readonly updates = new SerialQueue();
 
   private constructor(
     private readonly device: SessionDevice,
@@ -34,6 +43,7 @@ export class SessionStore {
     this.publicApi = new ApiClient(device);
     makeObservable<this, 'state'>(this, {
       state: observableRef,
+      isConnected: observableRef,
       user: computedStruct,
       needsSignIn: computed,
     });
@@ -45,6 +55,7 @@ export class SessionStore {
     const state = json === null ? INITIAL_STATE : stateSchema.parse(JSON.parse(json));
     const store = new SessionStore(device, state);
     device.network.watchConnectivity((isConnected) => {
+      runInAction(() => (store.isConnected = isConnected));
       if (isConnected) void store.revokeTokens();
     });
     void store.revokeTokens();
@@ -86,6 +97,25 @@ export class SessionStore {
     await this.replaceSession(null);
   }
 
+  /** Deletes the account on the server and signs out. `eraseDeletedAccounts` finishes the job. */
+  async deleteAccount(userId: string): Promise<void> {
+    await this.createApiClient(userId).sendRequest({ method: 'DELETE', path: '/auth/user' });
+    await this.updateState(({ session, userIdsToErase }) => ({
+      ...(session?.user.id === userId && { session: null, needsSignIn: false }),
+      userIdsToErase: [...userIdsToErase, userId],
+    }));
+  }
+
+  /** An account stays listed until `eraseAccount` resolves, so a crash only delays its erasure. */
+  async eraseDeletedAccounts(eraseAccount: (userId: string) => Promise<void>): Promise<void> {
+    for (const userId of this.state.userIdsToErase) {
+      await eraseAccount(userId);
+      await this.updateState(({ userIdsToErase }) => ({
+        userIdsToErase: userIdsToErase.filter((id) => id !== userId),
+      }));
+    }
+  }
+
   async updateUser(user: User): Promise<void> {
     await this.updateState(({ session }) =>
       session?.user.id === user.id ? { session: { ...session, user } } : {},
@@ -95,7 +125,7 @@ export class SessionStore {
   private getSession(userId: string): Session {
     const { session, needsSignIn } = this.state;
     if (session?.user.id !== userId || needsSignIn) {
-      throw new SignInRequiredError('The account has no valid session');
+      throw new SignInRequiredError();
     }
     return session;
   }
@@ -155,12 +185,10 @@ export class SessionStore {
 
   /** Updates run one at a time, and each takes effect only once the keychain holds it. */
   private updateState(getChanges: (state: State) => Partial<State>): Promise<void> {
-    const update = this.lastUpdate.then(async () => {
+    return this.updates.enqueue(async () => {
       const state = { ...this.state, ...getChanges(this.state) };
       await this.device.keychain.setSecret(KEYCHAIN_KEY, JSON.stringify(state));
       runInAction(() => (this.state = state));
     });
-    this.lastUpdate = Promise.allSettled([update]);
-    return update;
   }
 }

@@ -1,0 +1,45 @@
+import { observer } from 'mobx-react-lite';
+import { useAccountStores } from '../../shell/storeContexts';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+
+const DEPTH_OPTIONS = [
+  { value: 'm', label: 'Metres' },
+  { value: 'ft', label: 'Feet' },
+] as const;
+
+const SPEED_OPTIONS = [
+  { value: 'kn', label: 'Knots' },
+  { value: 'km/h', label: 'km/h' },
+] as const;
+
+const POSITION_OPTIONS = [
+  { value: 'ddm', label: '36° 47.500′' },
+  { value: 'dd', label: '36.79167°' },
+  { value: 'dms', label: '36° 47′ 30″' },
+] as const;
+
+export const UnitSettings = observer(function UnitSettings() {
+  const { preferences } = useAccountStores();
+  return (
+    <>
+      <SegmentedControl
+        label="Depth"
+        options={DEPTH_OPTIONS}
+        value={preferences.depthUnit}
+        onChange={(depthUnit) => preferences.update({ depthUnit })}
+      />
+      <SegmentedControl
+        label="Speed"
+        options={SPEED_OPTIONS}
+        value={preferences.speedUnit}
+        onChange={(speedUnit) => preferences.update({ speedUnit })}
+      />
+      <SegmentedControl
+        label="Positions"
+        options={POSITION_OPTIONS}
+        value={preferences.positionFormat}
+        onChange={(positionFormat) => preferences.update({ positionFormat })}
+      />
+    </>
+  );
+});
