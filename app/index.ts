@@ -1,6 +1,7 @@
 import 'react-native-get-random-values';
 
 import * as fileSystem from '@dr.pogodin/react-native-fs';
+import * as mapLibre from '@maplibre/maplibre-react-native';
 import * as sqlite from '@op-engineering/op-sqlite';
 import netInfo from '@react-native-community/netinfo';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
@@ -13,6 +14,7 @@ import * as permissions from 'react-native-permissions';
 import fileShare from 'react-native-share';
 import settings from './app.json';
 import type { Device } from './src/device/device';
+import { createChartView } from './src/phone/chartView';
 import { systemClock } from './src/phone/clock';
 import { createCompass, type CompassLibrary } from './src/phone/compass';
 import { createFiles, getFilesDirectory } from './src/phone/files';
@@ -32,6 +34,7 @@ const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 const serverUrl = __DEV__ ? settings.debugServerUrl : `https://${settings.serverHost}`;
 
 const device: Device = {
+  chartView: createChartView(mapLibre, getFilesDirectory(fileSystem)),
   clock: systemClock,
   compass: createCompass(compassHeading as CompassLibrary),
   crashReporter: { reportError: (error) => console.error(error) },

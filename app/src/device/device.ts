@@ -1,3 +1,4 @@
+import type { ChartView } from './chartView';
 import type { Clock } from './clock';
 import type { Compass } from './compass';
 import type { CrashReporter } from './crashReporter';
@@ -14,6 +15,7 @@ import type { Sql } from './sql';
 
 /** Everything that the app needs from the platform. Each entry point passes in its own. */
 export interface Device {
+  chartView: ChartView;
   clock: Clock;
   compass: Compass;
   crashReporter: CrashReporter;

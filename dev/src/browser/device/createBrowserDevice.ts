@@ -3,6 +3,7 @@ import { systemClock } from '@fishing-chart/app/phone/clock';
 import type { PhoneStorage } from '../PhoneStorage';
 import type { Simulator } from '../Simulator';
 import { BrowserFiles } from './BrowserFiles';
+import { createBrowserChartView } from './chartView';
 import { createBrowserKeychain } from './keychain';
 import { createSimulatedLifecycle } from './lifecycle';
 import { createBrowserNetwork } from './network';
@@ -19,6 +20,7 @@ export function createBrowserDevice(storage: PhoneStorage, simulator: Simulator)
   const network = createBrowserNetwork(simulator);
 
   return {
+    chartView: createBrowserChartView(files),
     clock: systemClock,
     compass: createSimulatedCompass(simulator),
     crashReporter: { reportError: (error) => reportError(error) },
