@@ -1,8 +1,12 @@
 import type { SpotType } from '@fishing-chart/core/api/spot';
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
 import { RADIANS_PER_DEGREE } from '@fishing-chart/core/geo/units';
-import type { Viewport } from '../../device/chartView';
-import type { SpotStore } from './SpotStore';
+import { compareStructural, computed } from 'mobx';
+import { LiveQuery } from '../../../data/LiveQuery';
+import type { Viewport } from '../../../device/chartView';
+import type { CrashReporter } from '../../../device/crashReporter';
+import type { ChartCamera } from '../../chart/ChartCamera';
+import type { SpotStore } from '../SpotStore';
 
 /** One spot, or a cluster; a cluster's `id`, `name` and `type` are those of one of its spots. */
 export interface SpotMarker {
@@ -37,7 +41,7 @@ function getCellSizePx(zoom: number): number {
   return zoom >= FISHING_ZOOM ? 20 : 36;
 }
 
-export function getMarkerWindow({ bounds, zoom }: Pick<Viewport, 'bounds' | 'zoom'>): MarkerWindow {
+function getMarkerWindow({ bounds, zoom }: Viewport): MarkerWindow {
   const degreesPerPx = 360 / (WORLD_WIDTH_AT_ZOOM_0_PX * 2 ** Math.floor(zoom));
   const stepDeg = WINDOW_STEP_PX * degreesPerPx;
   const snapToStep = (deg: number, stepCount: number) =>
@@ -75,10 +79,7 @@ function mergeOverlappingMarkers(markers: SpotMarker[], window: MarkerWindow): S
 }
 
 /** Clusters in SQLite, so the JavaScript thread handles a screenful of markers at most. */
-export async function findSpotMarkers(
-  spots: SpotStore,
-  window: MarkerWindow,
-): Promise<SpotMarker[]> {
+async function findSpotMarkers(spots: SpotStore, window: MarkerWindow): Promise<SpotMarker[]> {
   const [west, south, east, north] = window.bounds;
   const markers = await spots.queryRows<SpotMarker>(
     `SELECT id, json_extract(fields, '$.name') AS name, type, cell.lat, cell.lon, spotCount
@@ -92,4 +93,19 @@ export async function findSpotMarkers(
     [south, north, west, east, west + 360, east - 360, window.cellLatDeg, window.cellLonDeg],
   );
   return mergeOverlappingMarkers(markers, window);
+}
+
+/** The markers in and around the camera's view. */
+export function createMarkerQuery(
+  spots: SpotStore,
+  camera: Pick<ChartCamera, 'viewport'>,
+  crashReporter: CrashReporter,
+): LiveQuery<SpotMarker[]> {
+  const markerWindow = computed(() => camera.viewport && getMarkerWindow(camera.viewport), {
+    equals: compareStructural,
+  });
+  return new LiveQuery(async () => {
+    const window = markerWindow.get();
+    return window ? findSpotMarkers(spots, window) : [];
+  }, crashReporter);
 }

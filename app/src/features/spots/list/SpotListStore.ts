@@ -3,14 +3,15 @@ import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
 import type { Position } from '@fishing-chart/core/geo/position';
 import { RADIANS_PER_DEGREE } from '@fishing-chart/core/geo/units';
 import { action, makeObservable, observable, observableRef } from 'mobx';
-import { IN_JSON_ARRAY } from '../../data/bulkSql';
-import { LiveQuery } from '../../data/LiveQuery';
-import type { CrashReporter } from '../../device/crashReporter';
-import type { SqlValue } from '../../device/sql';
-import type { ClosedAreaStore } from '../closedAreas/ClosedAreaStore';
-import type { SpotStore } from './SpotStore';
+import { IN_JSON_ARRAY } from '../../../data/bulkSql';
+import { LiveQuery } from '../../../data/LiveQuery';
+import type { CrashReporter } from '../../../device/crashReporter';
+import type { SqlValue } from '../../../device/sql';
+import type { ClosedAreaStore } from '../../closedAreas/ClosedAreaStore';
+import type { SpotStore } from '../SpotStore';
 
-export type SpotOrder = 'date' | 'distance' | 'name';
+export const SPOT_ORDERS = ['date', 'distance', 'name'] as const;
+export type SpotOrder = (typeof SPOT_ORDERS)[number];
 
 interface SpotFilter {
   searchText: string;
@@ -38,7 +39,7 @@ export class SpotListStore {
   order: SpotOrder = 'date';
   /** Null outside selection mode. */
   selectedIds: ReadonlySet<string> | null = null;
-  /** Where distances are measured from. It does not follow the boat, so rows hold still. */
+  /** Where the distance order starts. It does not follow the boat, so rows hold still. */
   origin: Position | null = null;
   readonly page: LiveQuery<SpotPage>;
 
