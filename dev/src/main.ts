@@ -3,6 +3,8 @@ import { createServer as createViteServer } from 'vite';
 import { z } from 'zod';
 import { startBackend } from './backend';
 import { runCommand } from './commandLine';
+import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './samples/sampleAccounts';
+import { seedSamples } from './samples/seedSamples';
 import { createServerProxy, createViteConfig } from './viteConfig';
 
 const DEFAULT_PORT = 5173;
@@ -37,6 +39,7 @@ await runCommand(async () => {
     port: 0,
     logStream: { write: printWarningsOnly },
   });
+  await seedSamples(backend.context);
   const vite = await createViteServer({
     ...createViteConfig(),
     server: { port, strictPort: true, proxy: createServerProxy(backend.url) },
@@ -46,4 +49,5 @@ await runCommand(async () => {
   });
 
   console.log(`Open ${publicUrl} in Chromium.`);
+  console.log(`Sample account: ${SAMPLE_ACCOUNTS.skipper.email}, password ${SAMPLE_PASSWORD}`);
 });

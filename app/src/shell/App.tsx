@@ -22,13 +22,13 @@ const Content = observer(function Content({ root }: { root: RootStore }) {
       />
     );
   }
-  if (deviceStores && !deviceStores.session.user) return null;
+  if (deviceStores && !deviceStores.session.user) return <Navigation isSignedIn={false} />;
   if (!accountStores || accountStores.userId !== deviceStores?.session.user?.id) {
     return <LoadingState message="Opening your chart…" />;
   }
   return (
     <AccountStoresContext value={accountStores}>
-      <Navigation />
+      <Navigation isSignedIn />
     </AccountStoresContext>
   );
 });

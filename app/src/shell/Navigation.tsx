@@ -3,26 +3,39 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { syncScreens } from '../features/sync/syncScreens';
+import { signInScreens, useNeedsSignIn } from '../features/account/signIn/signInScreens';
 import { fonts, textStyles, type Theme } from '../ui/theme';
 import { useTheme } from '../ui/useTheme';
+import { Settings } from './Settings';
 import { Tabs } from './Tabs';
 
-const RootStack = createNativeStackNavigator({
-  screenOptions: {
-    headerBackButtonDisplayMode: 'minimal',
-    headerTitleStyle: {
-      fontFamily: fonts.strong,
-      fontSize: textStyles.heading.fontSize,
-      fontWeight: 'normal',
-    },
+const screenOptions: NativeStackNavigationOptions = {
+  headerBackButtonDisplayMode: 'minimal',
+  headerTitleStyle: {
+    fontFamily: fonts.strong,
+    fontSize: textStyles.heading.fontSize,
+    fontWeight: 'normal',
   },
+};
+
+const SignedOutNavigation = createStaticNavigation(
+  createNativeStackNavigator({ screenOptions, screens: signInScreens }),
+);
+
+const RootStack = createNativeStackNavigator({
+  screenOptions,
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...syncScreens,
+    Settings,
   },
+  groups: { SignInAgain: { if: useNeedsSignIn, screens: signInScreens } },
 });
 
 type RootStackType = typeof RootStack;
@@ -49,8 +62,9 @@ function toNavigationTheme({ palette, colors }: Theme): NavigationTheme {
   };
 }
 
-export function Navigation() {
+export function Navigation({ isSignedIn }: { isSignedIn: boolean }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  if (!isSignedIn) return <SignedOutNavigation theme={navigationTheme} />;
   return <RootNavigation theme={navigationTheme} />;
 }

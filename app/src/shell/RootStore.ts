@@ -2,6 +2,7 @@ import { action, makeObservable, observable, observableRef, reaction, runInActio
 import { Database } from '../data/Database';
 import { SerialQueue } from '../data/SerialQueue';
 import type { Device } from '../device/device';
+import { eraseAccountStorage, getAccountDatabaseName } from '../features/account/accountStorage';
 import { openAccountStores, type AccountStores } from './accountStores';
 import { openDeviceStores, type DeviceStores } from './deviceStores';
 
@@ -57,13 +58,14 @@ export class RootStore {
 
     const userId = deviceStores.session.user?.id;
     const previousStores = this.accountStores;
-    if (previousStores?.userId === userId) return;
+    if (previousStores && previousStores.userId === userId) return;
 
     runInAction(() => (this.accountStores = null));
     await previousStores?.close();
+    await deviceStores.session.eraseDeletedAccounts((id) => eraseAccountStorage(this.device, id));
     if (userId === undefined) return;
 
-    const accountStores = await this.openOnDatabase(`account-${userId}.db`, (database) =>
+    const accountStores = await this.openOnDatabase(getAccountDatabaseName(userId), (database) =>
       openAccountStores(deviceStores, database, userId),
     );
     runInAction(() => (this.accountStores = accountStores));

@@ -1,5 +1,7 @@
 import type { SimulatedPhone } from '../simulatedPhone';
+import { AccountsSection } from './AccountsSection';
 import { BoatSection } from './BoatSection';
+import { InboxSection } from './InboxSection';
 import { LinksSection } from './LinksSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PhoneSection } from './PhoneSection';
@@ -7,6 +9,8 @@ import { PhoneSection } from './PhoneSection';
 export function Panel({ phone }: { phone: SimulatedPhone }) {
   return (
     <>
+      <AccountsSection phone={phone} />
+      <InboxSection />
       <BoatSection phone={phone} />
       <PhoneSection phone={phone} />
       <PermissionsSection phone={phone} />

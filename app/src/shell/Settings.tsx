@@ -1,0 +1,10 @@
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SyncSettingsRows } from '../features/sync/SyncSettingsRows';
+
+export function Settings() {
+  return (
+    <SettingsScreen>
+      <SyncSettingsRows />
+    </SettingsScreen>
+  );
+}
