@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react-lite';
+import { useDeviceStores } from '../../../shell/storeContexts';
+import { Text } from '../../../ui/Text';
+import { fonts, spacing } from '../../../ui/theme';
+import { createStyleHook } from '../../../ui/useTheme';
+import { observeDerived } from '../observeDerived';
+import { createCreditText } from './creditText';
+
+/** Small print: at the largest text sizes it would otherwise cover the chart. */
+const MAX_FONT_SCALE = 1.2;
+
+export const ChartCredit = observer(function ChartCredit() {
+  const styles = useStyles();
+  const { chartCamera, packs } = useDeviceStores();
+  const { caution, credit } = observeDerived(() =>
+    createCreditText(packs, chartCamera.viewport?.bounds),
+  );
+  return (
+    <Text
+      variant="small"
+      color="textMuted"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.strip}
+    >
+      <Text variant="small" style={styles.caution}>
+        {caution}
+      </Text>{' '}
+      {credit}
+    </Text>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  strip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 2,
+    backgroundColor: colors.surface,
+    opacity: 0.92,
+  },
+  caution: { fontFamily: fonts.strong },
+}));

@@ -1,0 +1,56 @@
+import { observer } from 'mobx-react-lite';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
+import { Instruments } from '../boat/Instruments';
+import { useChartContext } from '../extensions/chartContext';
+import { ChartControl, CONTROL_INSET } from './ChartControl';
+import { PlaceSearchButton } from './PlaceSearch';
+
+const EmergencyButtons = observer(function EmergencyButtons() {
+  const buttons = useChartContext().registry.listButtons('emergency');
+  return buttons.map(({ icon, label, onPress }) => (
+    <ChartControl key={label} icon={icon} label={label} color="danger" onPress={onPress} />
+  ));
+});
+
+const Banners = observer(function Banners() {
+  const { banners } = useChartContext().registry;
+  if (banners.size === 0) return null;
+  return (
+    <ScrollView style={styles.bannerList} contentContainerStyle={styles.bannerContent}>
+      {[...banners].map(([key, banner]) => (
+        <View key={key} style={styles.banner}>
+          {banner.children}
+        </View>
+      ))}
+    </ScrollView>
+  );
+});
+
+export function TopControls() {
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.instruments}>
+          <Instruments />
+        </View>
+        <PlaceSearchButton />
+        <EmergencyButtons />
+      </View>
+      <Banners />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    paddingLeft: spacing.md,
+    paddingRight: CONTROL_INSET,
+    pointerEvents: 'box-none',
+  },
+  instruments: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  bannerList: { flexGrow: 0, maxWidth: sizes.maxContentWidth },
+  bannerContent: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  banner: { ...floatingShadow, borderRadius: radii.control },
+});
