@@ -1,0 +1,82 @@
+import {
+  deserialize,
+  GeometryType,
+  parseProperties,
+  type DeserializeContext,
+} from 'flatgeobuf/generic';
+import { createReadStream } from 'node:fs';
+import { Readable } from 'node:stream';
+import type { SourceRecord } from '../features/createFeatures';
+import type { VectorDataset } from './gdal';
+
+type FeatureDecoder = DeserializeContext['fromFeature'];
+type Geometry = NonNullable<ReturnType<Parameters<FeatureDecoder>[1]['geometry']>>;
+
+/** Streams one layer through FlatGeobuf, which GDAL writes several times faster than GeoJSON. */
+export function readRecords(
+  dataset: VectorDataset,
+  options: string[],
+  onRecord: (record: SourceRecord) => void,
+): Promise<void> {
+  const fromFeature: FeatureDecoder = (_id, feature, header) => {
+    const geometry = feature.geometry();
+    if (geometry) {
+      const columns = parseProperties(feature, header.columns);
+      splitGeometry(geometry, header.geometryType || geometry.type(), columns).forEach(onRecord);
+    }
+    return {};
+  };
+  return dataset.convert(
+    'FlatGeobuf',
+    ['-lco', 'SPATIAL_INDEX=NO', ...options],
+    async (filePath) => {
+      const stream = Readable.toWeb(createReadStream(filePath)) as ReadableStream;
+      const features = deserialize(stream, { fromFeature });
+      while (!(await features.next()).done);
+    },
+  );
+}
+
+function splitGeometry(
+  geometry: Geometry,
+  type: GeometryType,
+  columns: SourceRecord['columns'],
+): SourceRecord[] {
+  if (geometry.partsLength() > 0) {
+    return Array.from({ length: geometry.partsLength() }, (_, index) =>
+      geometry.parts(index),
+    ).flatMap((part) => {
+      if (!part) return [];
+      return splitGeometry(
+        part,
+        type === GeometryType.MultiPolygon ? GeometryType.Polygon : part.type(),
+        columns,
+      );
+    });
+  }
+  const coordinates = geometry.xyArray();
+  if (!coordinates?.length) return [];
+
+  switch (type) {
+    case GeometryType.Point:
+    case GeometryType.MultiPoint: {
+      const zValues = geometry.zArray();
+      return Array.from({ length: coordinates.length / 2 }, (_, index) => ({
+        type: 'point',
+        paths: [coordinates.subarray(2 * index, 2 * index + 2)],
+        columns: zValues ? { ...columns, z: zValues[index] } : columns,
+      }));
+    }
+    case GeometryType.LineString:
+    case GeometryType.MultiLineString:
+    case GeometryType.Polygon: {
+      const ends = Array.from(geometry.endsArray() ?? [coordinates.length / 2]);
+      const paths = ends.map((end, index) =>
+        coordinates.subarray(2 * (ends[index - 1] ?? 0), 2 * end),
+      );
+      return [{ type: type === GeometryType.Polygon ? 'polygon' : 'line', paths, columns }];
+    }
+    default:
+      throw new Error(`the geometry type ${GeometryType[type]} is not supported`);
+  }
+}

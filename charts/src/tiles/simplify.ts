@@ -1,0 +1,63 @@
+import { getSquaredSegmentDistance, type Path, type Shape } from '../geometry/shape';
+import type { JunctionSet } from './JunctionSet';
+
+/**
+ * Douglas-Peucker between junctions. Neighboring areas and the contour between them keep the same
+ * vertices, so no sliver opens between them however far the map is overzoomed.
+ */
+export function simplifyShape(shape: Shape, tolerance: number, junctions: JunctionSet): Shape {
+  if (shape.type === 'point') return shape;
+  return { ...shape, paths: shape.paths.map((path) => simplifyPath(path, tolerance, junctions)) };
+}
+
+function simplifyPath(path: Path, tolerance: number, junctions: JunctionSet): Path {
+  const output = path.slice(0, 2);
+  let start = 0;
+  for (let end = 2; end < path.length; end += 2) {
+    if (!junctions.has(path[end]!, path[end + 1]!)) continue;
+    const pendingEnds = [end];
+    while (pendingEnds.length > 0) {
+      const next = pendingEnds[pendingEnds.length - 1]!;
+      const farthest = findFarthestVertex(path, start, next, tolerance);
+      if (farthest === null) {
+        output.push(path[next]!, path[next + 1]!);
+        start = next;
+        pendingEnds.pop();
+      } else {
+        pendingEnds.push(farthest);
+      }
+    }
+  }
+  return output;
+}
+
+/** Returns null if every vertex is within `tolerance`. The path's direction has no effect. */
+function findFarthestVertex(
+  path: Path,
+  start: number,
+  end: number,
+  tolerance: number,
+): number | null {
+  const from = precedesVertex(path, start, end) ? start : end;
+  const to = start + end - from;
+  const x0 = path[from]!;
+  const y0 = path[from + 1]!;
+  const x1 = path[to]!;
+  const y1 = path[to + 1]!;
+  let farthest: number | null = null;
+  let maxDistance = tolerance * tolerance;
+  for (let index = start + 2; index < end; index += 2) {
+    const distance = getSquaredSegmentDistance(path[index]!, path[index + 1]!, x0, y0, x1, y1);
+    const winsTie =
+      distance === maxDistance && farthest !== null && precedesVertex(path, index, farthest);
+    if (distance > maxDistance || winsTie) {
+      farthest = index;
+      maxDistance = distance;
+    }
+  }
+  return farthest;
+}
+
+function precedesVertex(path: Path, a: number, b: number): boolean {
+  return (path[a]! - path[b]! || path[a + 1]! - path[b + 1]!) < 0;
+}
