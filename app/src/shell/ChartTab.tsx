@@ -1,3 +1,5 @@
+import { ChartScreen } from '../features/chart/ChartScreen';
+
 export function ChartTab() {
-  return null;
+  return <ChartScreen />;
 }
