@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { POSITION_FORMATS } from '../format/position';
 import { DEPTH_UNITS, SPEED_UNITS } from '../format/quantities';
-
-export const MIN_SAFE_DEPTH_M = 0.5;
-export const MAX_SAFE_DEPTH_M = 30;
+import { MAX_SAFE_DEPTH_M, MIN_SAFE_DEPTH_M } from '../routing/safeDepth';
 
 /** Holds only the values that the user chose, so a default can never overwrite one. */
 export const preferencesSchema = z
