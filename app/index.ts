@@ -4,6 +4,7 @@ import * as fileSystem from '@dr.pogodin/react-native-fs';
 import * as mapLibre from '@maplibre/maplibre-react-native';
 import * as sqlite from '@op-engineering/op-sqlite';
 import netInfo from '@react-native-community/netinfo';
+import * as documentPicker from '@react-native-documents/picker';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
 import { createElement } from 'react';
 import { AppRegistry, AppState, Linking, Platform, Share } from 'react-native';
@@ -17,6 +18,7 @@ import type { Device } from './src/device/device';
 import { createChartView } from './src/phone/chartView';
 import { systemClock } from './src/phone/clock';
 import { createCompass, type CompassLibrary } from './src/phone/compass';
+import { createDocuments } from './src/phone/documents';
 import { createFiles, getFilesDirectory } from './src/phone/files';
 import { createKeychain } from './src/phone/keychain';
 import { createLifecycle } from './src/phone/lifecycle';
@@ -38,6 +40,7 @@ const device: Device = {
   clock: systemClock,
   compass: createCompass(compassHeading as CompassLibrary),
   crashReporter: { reportError: (error) => console.error(error) },
+  documents: createDocuments(documentPicker, fileSystem),
   files: createFiles(fileSystem, platform),
   keychain: createKeychain(keychain),
   lifecycle: createLifecycle(AppState),

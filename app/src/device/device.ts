@@ -2,6 +2,7 @@ import type { ChartView } from './chartView';
 import type { Clock } from './clock';
 import type { Compass } from './compass';
 import type { CrashReporter } from './crashReporter';
+import type { Documents } from './documents';
 import type { Files } from './files';
 import type { Keychain } from './keychain';
 import type { Lifecycle } from './lifecycle';
@@ -19,6 +20,7 @@ export interface Device {
   clock: Clock;
   compass: Compass;
   crashReporter: CrashReporter;
+  documents: Documents;
   files: Files;
   keychain: Keychain;
   lifecycle: Lifecycle;

@@ -1,7 +1,12 @@
 import type { Database } from '../data/Database';
 import { RecordStore } from '../data/records/RecordStore';
 import { SyncEngine } from '../data/sync/SyncEngine';
+import { Exporter } from '../features/export/Exporter';
+import { ImportStore } from '../features/import/ImportStore';
 import { PreferencesStore } from '../features/preferences/PreferencesStore';
+import { SpotListStore } from '../features/spots/list/SpotListStore';
+import { createSpotArchiveSource } from '../features/spots/spotArchive';
+import { SpotStore } from '../features/spots/SpotStore';
 import { HistoryStore } from '../features/sync/HistoryStore';
 import { SyncStatusStore } from '../features/sync/SyncStatusStore';
 import type { DeviceStores } from './deviceStores';
@@ -18,6 +23,7 @@ export async function openAccountStores(
   const records = await RecordStore.open(database, device.clock);
   const sync = new SyncEngine(device, records, session.createApiClient(userId), session);
   const preferences = await PreferencesStore.open(records);
+  const spots = await SpotStore.open(records);
 
   // Last, because only the collections and queues that are open by now take part.
   sync.start();
@@ -29,6 +35,10 @@ export async function openAccountStores(
     syncStatus: new SyncStatusStore(records, sync),
     history: new HistoryStore(records),
     preferences,
+    spots,
+    spotList: new SpotListStore(spots, deviceStores.closedAreas, device.crashReporter),
+    markImport: new ImportStore(device, spots, deviceStores.closedAreas),
+    exporter: new Exporter(device, [createSpotArchiveSource(spots)]),
 
     async close() {
       sync.stop();

@@ -6,6 +6,7 @@ import { AppearanceStore } from '../features/appearance/AppearanceStore';
 import { ChartCamera } from '../features/chart/ChartCamera';
 import { ClosedAreaStore } from '../features/closedAreas/ClosedAreaStore';
 import { PackLibrary } from '../features/downloads/PackLibrary';
+import { IncomingDocuments } from '../features/import/IncomingDocuments';
 import { PlaceStore } from '../features/places/PlaceStore';
 import { PositionFeed } from '../features/position/PositionFeed';
 
@@ -27,6 +28,7 @@ export async function openDeviceStores(device: Device, database: Database) {
     position,
     places: new PlaceStore(device, packs),
     closedAreas: new ClosedAreaStore(device, packs),
+    incomingDocuments: new IncomingDocuments(device.links),
     chartCamera: await ChartCamera.open(keyValues, position),
   };
 }

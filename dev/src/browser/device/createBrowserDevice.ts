@@ -2,6 +2,7 @@ import type { Device } from '@fishing-chart/app/device/device';
 import { systemClock } from '@fishing-chart/app/phone/clock';
 import type { PhoneStorage } from '../PhoneStorage';
 import type { Simulator } from '../Simulator';
+import { BrowserDocuments } from './BrowserDocuments';
 import { BrowserFiles } from './BrowserFiles';
 import { createBrowserChartView } from './chartView';
 import { createBrowserKeychain } from './keychain';
@@ -24,6 +25,7 @@ export function createBrowserDevice(storage: PhoneStorage, simulator: Simulator)
     clock: systemClock,
     compass: createSimulatedCompass(simulator),
     crashReporter: { reportError: (error) => reportError(error) },
+    documents: new BrowserDocuments(),
     files,
     keychain: createBrowserKeychain(storage),
     lifecycle: createSimulatedLifecycle(simulator),

@@ -2,6 +2,7 @@ import type { SimulatedPhone } from '../simulatedPhone';
 import { AccountsSection } from './AccountsSection';
 import { BoatSection } from './BoatSection';
 import { InboxSection } from './InboxSection';
+import { DocumentsSection } from './DocumentsSection';
 import { LinksSection } from './LinksSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PhoneSection } from './PhoneSection';
@@ -15,6 +16,7 @@ export function Panel({ phone }: { phone: SimulatedPhone }) {
       <PhoneSection phone={phone} />
       <PermissionsSection phone={phone} />
       <LinksSection phone={phone} />
+      <DocumentsSection phone={phone} />
     </>
   );
 }
