@@ -11,13 +11,18 @@ export interface PositionMatch extends PositionReading {
 /** How many tokens of a name, such as the number in `Mark 12,`, may adjoin the position. */
 const MAX_SKIPPED_TOKEN_COUNT = 6;
 
+function trimSeparators(run: Token[]): Token[] {
+  const isContent = run.map((token) => token.kind !== 'separator');
+  return run.slice(isContent.indexOf(true), isContent.lastIndexOf(true) + 1);
+}
+
 function splitAtWords(tokens: Token[]): Token[][] {
   const runs: Token[][] = [[]];
   for (const token of tokens) {
     if (token.kind === 'word') runs.push([]);
     else runs[runs.length - 1]!.push(token);
   }
-  return runs.filter((run) => run.length > 0);
+  return runs.map(trimSeparators).filter((run) => run.length > 0);
 }
 
 /** Among other numbers, only two precise angles that are written alike count as a position. */
@@ -32,9 +37,7 @@ function areWrittenAlike(first: Angle, second: Angle): boolean {
 function matchTokens(tokens: Token[], isWholeRun: boolean): PositionMatch | null {
   const firstToken = tokens[0]!;
   const lastToken = tokens[tokens.length - 1]!;
-  if (!isWholeRun && (firstToken.kind === 'separator' || lastToken.kind === 'separator')) {
-    return null;
-  }
+  if (firstToken.kind === 'separator' || lastToken.kind === 'separator') return null;
   const angles = readAnglePair(tokens);
   if (!angles || 'refusal' in angles || !areWrittenAlike(...angles)) return null;
   const reading = combineAngles(...angles);

@@ -24,8 +24,6 @@ export interface Column {
   role: ColumnRole;
   /** Meters per unit of a depth column. */
   unitM: number;
-  /** True for a column that continues an angle, such as `Lat min`. */
-  isAnglePart: boolean;
 }
 
 const MAX_HEADING_LENGTH = 80;
@@ -41,6 +39,10 @@ export function identifyColumn(heading: string): Column | null {
   return {
     role,
     unitM: words.split(' ').map(findDepthUnitM).find(Boolean) ?? 1,
-    isAnglePart: /\b(?:min|sec)/.test(words) && !/\bdeg/.test(words),
   };
+}
+
+/** True for `Lat min` or `Sec`, and for the blank that a merged heading leaves. */
+export function isAnglePartHeading(heading: string): boolean {
+  return heading === '' || (/min|sec/i.test(heading) && !/deg|depth/i.test(heading));
 }

@@ -12,10 +12,26 @@ const POSITION_SEARCH_LENGTH = 500;
 const EDGE_PUNCTUATION_PATTERN = /^[\s,;:|"•*–—-]+|^[)\].][\s,;:|"–—-]*|[\s,;:|"@=([–—-]{1,20}$/g;
 const DEPTH_PATTERN =
   /^(\d+(?:[.,]\d+)?\s?(?:m|ft|metres|feet|fathoms))(?:$|\s*[,;|\t–—-]| deep\b)/i;
+/** A closing quotation mark after a number would be read as seconds. */
+const QUOTED_CELL_PATTERN = /(^|[,;\t])"([^"]*)"(?=$|[,;\t])/g;
+const LONE_LONGITUDE_PATTERN =
+  /^ *(?:(?:lon[a-z]*|lng)\W{0,3})?[EW]? ?-?1[67]\d\W[^a-z,;\t]{1,14}[EW]? *$/i;
 const POSITION_LIKE_PATTERN = /\d[.,°º' -]+\d/;
 
 function trimPunctuation(text: string): string {
   return text.replace(EDGE_PUNCTUATION_PATTERN, '');
+}
+
+/** Drops blank lines, and joins a longitude on a line of its own to the line above. */
+function splitLines(pastedText: string): TextLine[] {
+  const lines: TextLine[] = [];
+  pastedText.split('\n').forEach((rawText, index) => {
+    const text = expandMapLinks(rawText).replace(QUOTED_CELL_PATTERN, '$1$2');
+    const previous = lines[lines.length - 1];
+    if (previous?.line === index && LONE_LONGITUDE_PATTERN.test(text)) previous.text += ` ${text}`;
+    else if (trimPunctuation(text) !== '') checkMarkCount(lines.push({ line: index + 1, text }));
+  });
+  return lines;
 }
 
 /**
@@ -23,11 +39,6 @@ function trimPunctuation(text: string): string {
  * alone on the line above; whatever else follows the position is the depth and the note.
  */
 export function readLines(pastedText: string): MarkFile {
-  const lines: TextLine[] = [];
-  pastedText.split('\n').forEach((text, index) => {
-    if (trimPunctuation(text) !== '') checkMarkCount(lines.push({ line: index + 1, text }));
-  });
-
   const collector = new MarkCollector();
   let heading: TextLine | null = null;
   const rejectHeading = () => {
@@ -35,8 +46,7 @@ export function readLines(pastedText: string): MarkFile {
     heading = null;
   };
 
-  for (const { line, text: rawText } of lines) {
-    const text = expandMapLinks(rawText);
+  for (const { line, text } of splitLines(pastedText)) {
     const reading = findPosition(text.slice(0, POSITION_SEARCH_LENGTH));
     if ('refusal' in reading) {
       rejectHeading();

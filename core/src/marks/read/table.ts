@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { parsePosition, parsePositionCells } from '../position/parsePosition';
 import { unescapeFormula } from '../spreadsheetText';
-import { identifyColumn, type Column, type ColumnRole } from './columns';
+import { identifyColumn, isAnglePartHeading, type Column, type ColumnRole } from './columns';
 import { findDepthUnitM } from './depth';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
@@ -51,16 +51,21 @@ export function findTableHeader(text: string): TableHeader | null {
 
 /** The first column of an angle, with any minute, second and hemisphere columns of its own. */
 function findAngleIndexes(header: TableHeader, axis: 'lat' | 'lon'): number[] {
-  const parts = findIndexes(header, axis).filter(
-    (columnIndex, order) => order === 0 || header.columns[columnIndex]?.isAnglePart,
-  );
-  return [...parts, ...findIndexes(header, `${axis}Hemisphere`)];
+  const [firstIndex] = findIndexes(header, axis);
+  if (firstIndex === undefined) return [];
+  const indexes = [firstIndex];
+  for (const heading of header.headings.slice(firstIndex + 1)) {
+    if (!isAnglePartHeading(heading)) break;
+    indexes.push(firstIndex + indexes.length);
+  }
+  return [...indexes, ...findIndexes(header, `${axis}Hemisphere`)];
 }
 
 /** The column indexes that each field is read from. */
 function mapColumns(header: TableHeader) {
   const lat = findAngleIndexes(header, 'lat');
-  const lon = findAngleIndexes(header, 'lon');
+  // A column of notes with no heading may follow the longitude.
+  const lon = findAngleIndexes(header, 'lon').slice(0, lat.length);
   const notes = findIndexes(header, 'note');
   const descriptions = notes.filter((index) => /^desc/i.test(header.headings[index]!));
   const names = [...findIndexes(header, 'name'), ...findIndexes(header, 'label'), ...descriptions];

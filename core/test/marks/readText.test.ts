@@ -1,0 +1,140 @@
+import { describe, expect, test } from 'vitest';
+import { readMarkText } from '../../src/marks/read/readMarks';
+
+const POSITION = { lat: expect.closeTo(-36.70583, 4), lon: expect.closeTo(175.03, 4) };
+
+describe('a table', () => {
+  test.each([
+    ['commas', 'name,lat,lon,depth\nReef,-36.70583,175.03,18.5'],
+    ['semicolons and decimal commas', 'NAME;LAT;LONG;DEPTH\r\nReef;-36,70583;175,03;18,5\r\n'],
+    ['quoted decimal commas', 'Name,Lat,Lon,Depth\nReef,"-36,70583","175,03","18,5"'],
+    [
+      'tabs and another order',
+      'Longitude\tDepth (m)\tLatitude\tSpot\n175.03\t-18.5\t-36.70583\tReef',
+    ],
+    ['a separator line', 'sep=|\nwaypoint_name|Y|X|depthM\nReef|-36.70583|175.03|18.5 m'],
+    [
+      'a title and empty rows',
+      'My marks (lat, long),,,\n,,,\nName,Lat,Lon,Depth\n\nReef,-36.70583,175.03,18.5\n,,,',
+    ],
+    ['padded cells', ' Name , Lat , Lon , Depth \n Reef , −36.70583 , +175.03 , 18.50 '],
+    ['minutes', "Name,Lat,Lon,Depth\nReef,36°42.350'S,175°01.800'E,18.5"],
+    ['seconds', 'Name,Lat,Lon,Depth\nReef,"36°42\'21""S",175°01\'48"E,18.5'],
+    ['one position column', 'Mark,GPS co-ordinates,Depth\nReef,S36 42.350 E175 01.800,18.5'],
+    [
+      'split angles',
+      'Name,Lat deg,Lat min,N/S,Lon deg,Lon min,E/W,Depth\nReef,36,42.35,S,175,1.8,E,18.5',
+    ],
+    [
+      'split angles under merged headings',
+      'Name,Latitude,,,Longitude,,,Depth\nReef,36,42.35,S,175,1.8,E,18.5',
+    ],
+    [
+      'split angles under plain headings',
+      'Name,Lat,Min,Sec,Long,Min,Sec,Depth\nReef,-36,42,21,175,1,48,18.5',
+    ],
+    ['spreadsheet number formats', 'Name,Lat,Lon,Depth\nReef,(36.70583),1.7503E+02,1.85E+01'],
+    ['a description for a name', 'Description,Lat,Lon,Depth\nReef,-36.70583,175.03,18.5'],
+  ])('with %s gives the same mark', (_description, text) => {
+    expect(readMarkText(text)).toMatchObject({
+      marks: [{ name: 'Reef', position: POSITION, depthM: 18.5, note: '' }],
+      unreadable: [],
+      warnings: [],
+    });
+  });
+
+  test.each([
+    ['Depth (ft)', '100', 30.48],
+    ['Depth', '10 fathoms', 18.288],
+    ['Depth', '65535', null],
+    ['Depth', 'n/a', null],
+  ])('reads %j of %j as %s m', (heading, cell, depthM) => {
+    expect(readMarkText(`Lat,Lon,${heading}\n-36.7,175.03,${cell}`).marks[0].depthM).toBe(depthM);
+  });
+
+  test.each(['18-20', '2500', '1,200'])('moves the depth %j into the note', (depth) => {
+    expect(readMarkText(`Lat;Lon;Depth\n-36.7;175.03;${depth}`)).toMatchObject({
+      marks: [{ depthM: null, note: `Depth: ${depth}` }],
+      warnings: [{ line: 2 }],
+    });
+  });
+
+  test('names the columns that it leaves out', () => {
+    expect(readMarkText('Lat,Lon,Colour\n-36.7,175.03,red').warnings).toEqual([
+      { line: 1, message: 'Columns not imported: Colour.' },
+    ]);
+  });
+
+  test('offers minutes as the other reading of unsigned decimals', () => {
+    const { marks, alternatives } = readMarkText('Lat,Lon\n36.42350,175.01800');
+    expect(alternatives.get(marks[0])).toEqual(POSITION);
+  });
+
+  test.each([
+    ['B,,175.03,5\n', /latitude is missing/],
+    ['B,36 72.1 S,175 01.8 E,5\n', /Minutes must be under 60/],
+    ['B,-36,7,175,03,5\n', /more cells than the header/],
+    ['B,-36.7,17', /cut off/],
+  ])('reports the row %j', (row, message) => {
+    expect(readMarkText(`Name,Lat,Lon,Depth\nA,-36.7,175.03,5\n\n${row}`)).toMatchObject({
+      marks: [{ name: 'A' }],
+      unreadable: [{ line: 4, message: expect.stringMatching(message) }],
+    });
+  });
+
+  test('refuses a file that ends inside a quoted cell', () => {
+    expect(() => readMarkText('Lat,Lon,Note\n-36.7,175.03,"Good on')).toThrow(/Line 2 .* cut off/);
+  });
+});
+
+describe('pasted lines', () => {
+  test.each([
+    ['Reef edge S36 42.350 E175 01.800', 'Reef edge'],
+    ["• Bob's spot – 36°42.350'S, 175°01.800'E.", "Bob's spot"],
+    ['Mark 12 36 42.350S 175 01.800E', 'Mark 12'],
+    ['Mark 12 36 42 21 S 175 01 48 E', 'Mark 12'],
+    ['40 m pin (-36.70583, 175.03)', '40 m pin'],
+    ['Tiri North -36.70583, 175.03', 'Tiri North'],
+    ['Tiri East S36 42.350 E175 01.800', 'Tiri East'],
+    ['Spot X: 36 42.350S 175 01.800E', 'Spot X'],
+    ['36 42.350S 175 01.800E Ōtata west', 'Ōtata west'],
+    ['-36.70583, 175.03 West reef', 'West reef'],
+    ['S36 42.350 E175 01.800 3 Mile Reef', '3 Mile Reef'],
+    ['007,-36.70583,175.03', '007'],
+    ['"Reef","-36.70583","175.03"', 'Reef'],
+    ['Reef 2;-36,70583;175,03', 'Reef 2'],
+    ['Reef\nS36 42.350 E175 01.800', 'Reef'],
+    ['Reef\nLat 36 42.350 S\nLong 175 01.800 E', 'Reef'],
+    ['Reef https://maps.google.com/?q=-36.70583,175.03', 'Reef'],
+  ])('reads %j', (text, name) => {
+    expect(readMarkText(text)).toMatchObject({
+      marks: [{ name, position: POSITION, note: '' }],
+      unreadable: [],
+      warnings: [],
+    });
+  });
+
+  test('reads a depth and a note after the position', () => {
+    expect(readMarkText('Reef S36 42.350 E175 01.800 18m, best at dusk').marks).toMatchObject([
+      { name: 'Reef', depthM: 18, note: 'best at dusk' },
+    ]);
+  });
+
+  test('warns of a doubtful position', () => {
+    expect(readMarkText('Reef 36 42.35 175 01.80')).toMatchObject({
+      marks: [{ position: POSITION }],
+      warnings: [{ line: 1, message: expect.stringContaining('south is assumed') }],
+    });
+  });
+
+  test.each([
+    ['Typo S36 72.350 E175 01.800', /Minutes must be under 60/],
+    ['Typo 36 42.35 175 61.80', /Minutes must be under 60/],
+    ['Half S36 42.350', /half a position/],
+    ['See you Saturday', /No position/],
+  ])('reports the line %j', (text, message) => {
+    expect(readMarkText(`Reef -36.7, 175.03\n\n${text}`).unreadable).toEqual([
+      { line: 3, message: expect.stringMatching(message) },
+    ]);
+  });
+});
