@@ -1,15 +1,9 @@
-import { createServer } from '@fishing-chart/server/createServer';
-import type { LogStream } from '@fishing-chart/server/http/logging';
+import { createServer, type ServerDependencies } from '@fishing-chart/server/createServer';
 import { Inbox } from './Inbox';
 
-interface BackendOptions {
-  /** A migrated database. */
-  databaseUrl: string;
-  publicUrl: string;
+interface BackendOptions extends Omit<ServerDependencies, 'secret' | 'now' | 'mailer' | 'sms'> {
   /** 0 picks a free port. */
   port: number;
-  logStream: LogStream;
-  packsDirectory?: string;
 }
 
 /** Starts the real server on loopback, with a fake in place of each outside service. */

@@ -5,6 +5,7 @@ import { Sessions } from './accounts/Sessions';
 import { registerCharts, type ChartsDependencies } from './charts/registerCharts';
 import type { ServerContext } from './context';
 import { openDatabase } from './database/database';
+import { registerForecast, type ForecastDependencies } from './forecast/registerForecast';
 import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpOptions } from './http/createHttpServer';
 import { registerHealthRoutes } from './http/health';
@@ -17,6 +18,7 @@ export type ServerDependencies = Pick<
   ServerContext,
   'databaseUrl' | 'publicUrl' | 'secret' | 'now'
 > &
+  ForecastDependencies &
   HttpOptions &
   ChartsDependencies &
   DeliveryDependencies;
@@ -47,6 +49,7 @@ export async function createServer(
   registerAuthentication(server, context.sessions);
 
   registerHealthRoutes(server, context.database);
+  registerForecast(server, context, dependencies);
   await registerAccounts(server, context, dependencies);
   registerSync(server, context);
   registerCharts(server, dependencies);

@@ -13,7 +13,7 @@ import type { Server } from './server';
 
 export interface HttpOptions {
   logStream: LogStream;
-  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For is believed. */
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   trustedProxies?: string[];
 }
 
@@ -21,6 +21,14 @@ export interface HttpOptions {
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 /** Allows a photo upload on a weak connection. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Node keeps a connection that was busy when the server closed until its keep-alive timeout. */
+function closeConnectionsWhenDrained(server: Server): void {
+  server.addHook('onResponse', (_request, _reply, done) => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+    done();
+  });
+}
 
 /** Fastify with validation, error replies, logging and security headers, and no routes. */
 export async function createHttpServer(options: HttpOptions): Promise<Server> {
@@ -38,6 +46,7 @@ export async function createHttpServer(options: HttpOptions): Promise<Server> {
   server.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'There is nothing at this address.');
   });
+  closeConnectionsWhenDrained(server);
   await server.register(helmet);
   return server;
 }
