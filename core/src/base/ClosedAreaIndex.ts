@@ -29,8 +29,13 @@ export class ClosedAreaIndex {
     }
   }
 
+  /** Gives each name once, since two sources may both hold an area. */
   findAreasAt(position: Position): ClosedArea[] {
-    const candidates = this.areasByBand.get(getLatitudeBand(position.lat)) ?? [];
-    return candidates.filter((area) => isPositionInArea(area, position));
+    const matches: ClosedArea[] = [];
+    for (const area of this.areasByBand.get(getLatitudeBand(position.lat)) ?? []) {
+      if (!isPositionInArea(area, position)) continue;
+      if (!matches.some((match) => match.name === area.name)) matches.push(area);
+    }
+    return matches;
   }
 }

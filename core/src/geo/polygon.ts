@@ -31,3 +31,13 @@ export function getCoordinateBounds(coordinates: number[][]): Bounds {
   }
   return [west, south, east, north];
 }
+
+export function toRing([west, south, east, north]: Bounds): [lon: number, lat: number][] {
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+}

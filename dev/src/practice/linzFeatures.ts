@@ -1,5 +1,5 @@
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
-import type { PolygonRings } from '@fishing-chart/core/geo/polygon';
+import { toRing, type PolygonRings } from '@fishing-chart/core/geo/polygon';
 import { toLonLat, type Position } from '@fishing-chart/core/geo/position';
 import type { Feature } from 'geojson';
 
@@ -22,16 +22,6 @@ export function createPolygon(coordinates: PolygonRings, properties: Attributes 
   return { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates } };
 }
 
-export function createRectangle(
-  [west, south, east, north]: Bounds,
-  properties: Attributes = {},
-): Feature {
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
-  return createPolygon([ring], properties);
+export function createRectangle(bounds: Bounds, properties: Attributes = {}): Feature {
+  return createPolygon([toRing(bounds)], properties);
 }

@@ -8,6 +8,7 @@ import type { BasePackContents } from '@fishing-chart/core/base/basePack';
 import { computedStruct, makeObservable, observableRef, runInAction } from 'mobx';
 import { z } from 'zod';
 import type { KeyValueStore } from '../../data/KeyValueStore';
+import { SerialQueue } from '../../data/SerialQueue';
 import type { Files } from '../../device/files';
 import {
   getPartialPath,
@@ -38,7 +39,8 @@ type Manifest = z.infer<typeof manifestSchema>;
 
 /** The packs on this device. Every path that it gives out is of a whole, verified file. */
 export class PackLibrary {
-  private queueTail: Promise<unknown> = Promise.resolve();
+  /** Changes run one at a time, so that two packs that finish together are both recorded. */
+  private readonly changes = new SerialQueue();
 
   private constructor(
     private readonly files: Files,
@@ -90,17 +92,19 @@ export class PackLibrary {
 
   /** Replaces any older version of the region. Its files must be at their verified paths. */
   installRegion(region: RegionPack): Promise<void> {
-    return this.enqueue(() =>
+    return this.changes.enqueue(() =>
       this.updateManifest({ regions: [...this.listRegionsExcept(region.id), region] }),
     );
   }
 
   uninstallRegion(regionId: string): Promise<void> {
-    return this.enqueue(() => this.updateManifest({ regions: this.listRegionsExcept(regionId) }));
+    return this.changes.enqueue(() =>
+      this.updateManifest({ regions: this.listRegionsExcept(regionId) }),
+    );
   }
 
   installBasePack(base: BasePack): Promise<void> {
-    return this.enqueue(() => this.updateManifest({ base, isBaseDownloaded: true }));
+    return this.changes.enqueue(() => this.updateManifest({ base, isBaseDownloaded: true }));
   }
 
   /**
@@ -108,7 +112,7 @@ export class PackLibrary {
    * an archive. It never replaces a downloaded one.
    */
   installBundledBasePack(base: BasePack): Promise<void> {
-    return this.enqueue(async () => {
+    return this.changes.enqueue(async () => {
       if (this.manifest.isBaseDownloaded || this.manifest.base?.version === base.version) return;
       for (const file of listPackFiles(base)) {
         await this.files.copyAsset(`${BUNDLED_ASSET_DIRECTORY}/${file.name}`, getPartialPath(file));
@@ -122,7 +126,7 @@ export class PackLibrary {
 
   /** Removes every file that belongs neither to an installed pack nor to a pending one. */
   removeUnusedFiles(listPendingPacks: () => Pack[]): Promise<void> {
-    return this.enqueue(async () => {
+    return this.changes.enqueue(async () => {
       const { regions, base } = this.manifest;
       const installedPacks = base ? [...regions, base] : regions;
       for (const entryName of await this.files.listDirectory(PACKS_DIRECTORY)) {
@@ -141,12 +145,5 @@ export class PackLibrary {
     const manifest = { ...this.manifest, ...changes };
     await this.keyValues.set(MANIFEST_KEY, manifest);
     runInAction(() => (this.manifest = manifest));
-  }
-
-  /** Runs changes one at a time, so that two packs that finish together are both recorded. */
-  private enqueue(task: () => Promise<void>): Promise<void> {
-    const result = this.queueTail.then(task);
-    this.queueTail = result.catch(() => undefined);
-    return result;
   }
 }

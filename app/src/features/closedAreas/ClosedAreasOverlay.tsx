@@ -1,0 +1,75 @@
+import { CLOSED_AREA_RULES, type ClosedArea } from '@fishing-chart/core/base/closedAreas';
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useMemo, useState } from 'react';
+import { useDeviceStores } from '../../shell/storeContexts';
+import { Banner } from '../../ui/Banner';
+import { useToaster } from '../../ui/Toast';
+import { ChartBanner, ChartOverlay, useChartPalette } from '../chart/extensions/chartExtensions';
+import {
+  createBoundaryLayers,
+  createClosedAreaFeatures,
+  createTintLayers,
+} from './closedAreaLayers';
+import { ClosedAreaPanel } from './ClosedAreaPanel';
+
+type SelectArea = (area: ClosedArea) => void;
+
+export const ClosedAreasOverlay = observer(function ClosedAreasOverlay() {
+  const { areas } = useDeviceStores().closedAreas;
+  const palette = useChartPalette();
+  const data = useMemo(() => createClosedAreaFeatures(areas), [areas]);
+  const [selectedArea, setSelectedArea] = useState<ClosedArea>();
+
+  return (
+    <>
+      {/* The tint takes no taps, so that a tap on a rock inside an area still describes the rock. */}
+      <ChartOverlay
+        id="closed-area-tints"
+        tier="areas"
+        data={data}
+        layers={createTintLayers(palette)}
+      />
+      <ChartOverlay
+        id="closed-area-boundaries"
+        tier="areas"
+        data={data}
+        layers={createBoundaryLayers(palette)}
+        onPress={(feature) => setSelectedArea(areas[Number(feature.properties?.index)])}
+      />
+      <EntryWarnings onSelect={setSelectedArea} />
+      {selectedArea && (
+        <ClosedAreaPanel area={selectedArea} onClose={() => setSelectedArea(undefined)} />
+      )}
+    </>
+  );
+});
+
+const EntryWarnings = observer(function EntryWarnings({ onSelect }: { onSelect: SelectArea }) {
+  const { closedAreas, position } = useDeviceStores();
+  const areas = position.lastFix ? closedAreas.findAreasAt(position.lastFix) : [];
+  return areas.map((area) => <EntryWarning key={area.name} area={area} onSelect={onSelect} />);
+});
+
+/** Mounted while the boat is in `area`. If another screen hides the banner, a toast says the same. */
+function EntryWarning({ area, onSelect }: { area: ClosedArea; onSelect: SelectArea }) {
+  const navigation = useNavigation();
+  const { showToast } = useToaster();
+  const title = `You’re in ${area.name}`;
+  const { summary } = CLOSED_AREA_RULES[area.kind];
+
+  useEffect(() => {
+    if (!navigation.isFocused()) showToast({ message: `${title}. ${summary}`, isError: true });
+  }, [navigation, showToast, title, summary]);
+
+  return (
+    <ChartBanner>
+      <Banner
+        tone="warning"
+        title={title}
+        message={summary}
+        action={{ label: 'Details', onPress: () => onSelect(area) }}
+      />
+    </ChartBanner>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ClosedArea } from '@fishing-chart/core/base/closedAreas';
+import { formatDate } from '@fishing-chart/core/format/time';
+
+export function describeProvenance({ source, dataDate }: ClosedArea): string {
+  const date = dataDate ? `as of ${formatDate(Date.parse(dataDate))}` : 'date unknown';
+  return `Source: ${source}, ${date}. It may be out of date.`;
+}
