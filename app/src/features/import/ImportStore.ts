@@ -8,8 +8,8 @@ import {
 } from '@fishing-chart/core/marks/read/markFile';
 import { readMarkFile, readMarkText } from '@fishing-chart/core/marks/read/readMarks';
 import { action, makeObservable, observableRef } from 'mobx';
-import type { Clock } from '../../device/clock';
-import type { Documents, OpenedDocument } from '../../device/documents';
+import type { Device } from '../../device/device';
+import type { OpenedDocument } from '../../device/documents';
 import type { ClosedAreaStore } from '../closedAreas/ClosedAreaStore';
 import type { SpotStore } from '../spots/SpotStore';
 
@@ -48,7 +48,7 @@ export class ImportStore {
   lastImport: CompletedImport | null = null;
 
   constructor(
-    private readonly device: { clock: Clock; documents: Documents },
+    private readonly device: Pick<Device, 'clock' | 'documents'>,
     private readonly spots: SpotStore,
     private readonly closedAreas: Pick<ClosedAreaStore, 'load' | 'isFishingBannedAt'>,
   ) {

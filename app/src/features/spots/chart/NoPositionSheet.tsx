@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react-lite';
+import { useDeviceStores } from '../../../shell/storeContexts';
+import { Button } from '../../../ui/Button';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+
+interface NoPositionSheetProps {
+  onTypePosition: () => void;
+  onClose: () => void;
+}
+
+export const NoPositionSheet = observer(function NoPositionSheet({
+  onTypePosition,
+  onClose,
+}: NoPositionSheetProps) {
+  const { position } = useDeviceStores();
+  const isAllowed = position.permission === 'granted';
+
+  const buttons = (
+    <>
+      {!isAllowed && (
+        <Button label="Allow location" onPress={() => position.requestPermission().then(onClose)} />
+      )}
+      <Button label="Type a position" variant="secondary" onPress={onTypePosition} />
+    </>
+  );
+  return (
+    <Sheet
+      title={isAllowed ? 'No GPS position yet' : 'Location is off'}
+      onClose={onClose}
+      footer={buttons}
+    >
+      <Text>
+        {isAllowed
+          ? 'Give the phone a clear view of the sky.'
+          : 'The app needs your location to save where you are.'}{' '}
+        You can still press and hold on the chart to save a spot there.
+      </Text>
+    </Sheet>
+  );
+});

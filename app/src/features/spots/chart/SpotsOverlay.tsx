@@ -1,0 +1,43 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
+import { ChartButton, useChartLongPress } from '../../chart/extensions/chartExtensions';
+import { NewSpotSheet } from '../form/NewSpotSheet';
+import { createDraftAt, createDraftAtFix, EMPTY_DRAFT, type SpotDraft } from '../form/spotDraft';
+import { NoPositionSheet } from './NoPositionSheet';
+import { SpotMarkerOverlay } from './SpotMarkerOverlay';
+import { SpotPanel, type SpotPanelSlots } from './SpotPanel';
+
+/** Everything that spots add to the Chart screen. */
+export const SpotsOverlay = observer(function SpotsOverlay(slots: SpotPanelSlots) {
+  const { places, position } = useDeviceStores();
+  const { selectedSpot } = useAccountStores().spots;
+  const [sheet, setSheet] = useState<SpotDraft | 'noPosition' | null>(null);
+  const closeSheet = () => setSheet(null);
+
+  async function startDraftAtFix() {
+    setSheet((await createDraftAtFix(position, places)) ?? 'noPosition');
+  }
+  useChartLongPress(
+    (pressedPosition) => void createDraftAt(pressedPosition, places).then(setSheet),
+  );
+
+  return (
+    <>
+      <SpotMarkerOverlay />
+      <ChartButton
+        slot="primary"
+        icon={Plus}
+        label="Save a spot"
+        onPress={() => void startDraftAtFix()}
+      />
+      {selectedSpot && <SpotPanel key={selectedSpot.id} spot={selectedSpot} {...slots} />}
+      {sheet === 'noPosition' ? (
+        <NoPositionSheet onTypePosition={() => setSheet(EMPTY_DRAFT)} onClose={closeSheet} />
+      ) : (
+        sheet && <NewSpotSheet draft={sheet} onClose={closeSheet} />
+      )}
+    </>
+  );
+});
