@@ -6,9 +6,8 @@ const BEARER_PATTERN = /^Bearer (\S+)$/i;
 /** Requires a bearer token, before the body is read, on every route that is not `isPublic`. */
 export function registerAuthentication(server: Server, sessions: Sessions): void {
   server.decorateRequest('userId', '');
-  server.addHook('onRequest', async (request, reply) => {
+  server.addHook('onRequest', async (request) => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
-    void reply.header('cache-control', 'no-store');
     const accessToken = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1] ?? '';
     request.userId = (await sessions.verifyAccessToken(accessToken)).userId;
   });

@@ -30,6 +30,14 @@ function closeConnectionsWhenDrained(server: Server): void {
   });
 }
 
+/** iOS writes replies to its disk cache unless told not to. A route may override the header. */
+function disableCaching(server: Server): void {
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+}
+
 /** Fastify with validation, error replies, logging and security headers, and no routes. */
 export async function createHttpServer(options: HttpOptions): Promise<Server> {
   const server = Fastify({
@@ -47,6 +55,7 @@ export async function createHttpServer(options: HttpOptions): Promise<Server> {
     throw new HttpError(404, 'not_found', 'There is nothing at this address.');
   });
   closeConnectionsWhenDrained(server);
+  disableCaching(server);
   await server.register(helmet);
   return server;
 }
