@@ -9,6 +9,7 @@ import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { ChartPanel } from '../../chart/extensions/chartExtensions';
+import { ClosedAreaWarning } from '../../closedAreas/ClosedAreaWarning';
 import { EditSpotSheet } from '../form/EditSpotSheet';
 import { formatSpotSummary } from '../spotTypes';
 import { BearingReadouts } from './BearingReadouts';
@@ -53,6 +54,7 @@ export const SpotPanel = observer(function SpotPanel({
         footer={actions}
       >
         <BearingReadouts target={spot.position} />
+        <ClosedAreaWarning position={spot.position} activity="fishing" />
         {spot.note !== '' && <Text selectable>{spot.note}</Text>}
         <Text selectable variant="caption" color="textMuted">
           {positionText} · Saved {formatDate(spot.createdAtMs)}

@@ -10,6 +10,7 @@ import { Row } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { ClosedAreaWarning } from '../../closedAreas/ClosedAreaWarning';
 import { SPOT_TYPE_OPTIONS } from '../spotIcons';
 import { PositionField } from './PositionField';
 import { createSpotFormSchema, type SpotFormResult, type SpotFormValues } from './spotForm';
@@ -46,6 +47,7 @@ export function SpotFormSheet({
   const { isDirty } = formState;
   const type = useController({ control, name: 'type' });
   const position = useController({ control, name: 'position' });
+  const { reading } = position.field.value;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const startsWithPosition = initialValues.position.text === '';
 
@@ -77,7 +79,9 @@ export function SpotFormSheet({
     >
       {warning}
       {startsWithPosition && positionField}
-
+      {'position' in reading && (
+        <ClosedAreaWarning position={reading.position} activity="fishing" />
+      )}
       <SegmentedControl
         label="Type"
         isLabelHidden
