@@ -9,7 +9,7 @@ const TIDE_STATIONS = [
   { name: 'Practice Tiritiri Matangi', lat: -36.61, lon: 174.88 },
   { name: 'Practice Mātiatia Bay', lat: -36.781, lon: 174.975 },
   { name: 'Practice Waiheke Channel', lat: -36.8, lon: 175.175 },
-];
+] as const;
 
 /** Writes the starter's source with the Gulf's names, invented closed areas and invented tides. */
 export async function writePracticeBaseSource(directory: string): Promise<void> {
