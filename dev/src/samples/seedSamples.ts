@@ -2,22 +2,29 @@ import { hashPassword } from '@fishing-chart/server/accounts/passwords';
 import { insertUser, type UserRow } from '@fishing-chart/server/accounts/users';
 import type { ServerContext } from '@fishing-chart/server/context';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sampleAccounts';
+import { SAMPLE_SPOTS } from './sampleSpots';
+import { seedRecords } from './seedRecords';
 
-/** Resolves undefined if the account exists. */
-async function createAccount(
+async function findOrCreateAccount(
   context: ServerContext,
   { displayName, email }: { displayName: string; email: string },
-): Promise<UserRow | undefined> {
-  return insertUser(context.database, {
+): Promise<UserRow> {
+  await insertUser(context.database, {
     display_name: displayName,
     email,
     password_hash: await hashPassword(SAMPLE_PASSWORD),
     created_at: new Date(context.now()),
   });
+  return context.database
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
 }
 
-/** Creates each missing sample account with its data. An existing one is left as it is. */
+/** Adds whatever the sample accounts lack. It runs at every start, so each step is idempotent. */
 export async function seedSamples(context: ServerContext): Promise<void> {
-  await createAccount(context, SAMPLE_ACCOUNTS.skipper);
-  await createAccount(context, SAMPLE_ACCOUNTS.crew);
+  const skipper = await findOrCreateAccount(context, SAMPLE_ACCOUNTS.skipper);
+  await findOrCreateAccount(context, SAMPLE_ACCOUNTS.crew);
+  await seedRecords(context, skipper.id, 'spot', SAMPLE_SPOTS);
 }

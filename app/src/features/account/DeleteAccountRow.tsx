@@ -27,7 +27,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     <Sheet title="Delete your account?" onClose={onClose} footer={deleteButton}>
       <Text>
         Your spots, catches, photos and messages will be erased from our server and from this phone.
-        This can’t be undone. To keep your spots, export them from the Spots tab first.
+        This can’t be undone. To keep your spots, export them first.
       </Text>
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}

@@ -1,4 +1,4 @@
-import { MAX_SAFE_DEPTH_M, MIN_SAFE_DEPTH_M } from '@fishing-chart/core/api/preferences';
+import { MAX_SAFE_DEPTH_M, MIN_SAFE_DEPTH_M } from '@fishing-chart/core/routing/safeDepth';
 import { convertDepth, toDepthM, type DepthUnit } from '@fishing-chart/core/format/quantities';
 import { z } from 'zod';
 

@@ -75,11 +75,24 @@ const SOUNDINGS = [
   { x: 650, y: 168, depthM: 28 },
 ];
 
+/** Percentages of the sky's width and height, clear of the title at its center. */
+const STARS = [
+  { x: 6, y: 30, radius: 0.8 },
+  { x: 17, y: 11, radius: 1.1 },
+  { x: 34, y: 6, radius: 0.7 },
+  { x: 41, y: 76, radius: 0.8 },
+  { x: 56, y: 12, radius: 0.9 },
+  { x: 74, y: 7, radius: 0.7 },
+  { x: 88, y: 16, radius: 1.3 },
+  { x: 95, y: 36, radius: 0.8 },
+];
+
 function useSceneColors() {
   return useTheme().palette === 'day' ? DAY_COLORS : NIGHT_COLORS;
 }
 
 function Sky() {
+  const isNight = useTheme().palette === 'night';
   const colors = useSceneColors();
   return (
     <Svg width="100%" height="100%">
@@ -91,6 +104,10 @@ function Sky() {
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill="url(#sky)" />
+      {isNight &&
+        STARS.map(({ x, y, radius }) => (
+          <Circle key={x} cx={`${x}%`} cy={`${y}%`} r={radius} fill={colors.sun} />
+        ))}
     </Svg>
   );
 }
