@@ -1,3 +1,4 @@
+import { ExportEverythingRow } from '../features/export/ExportEverythingRow';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SyncSettingsRows } from '../features/sync/SyncSettingsRows';
 
@@ -5,6 +6,7 @@ export function Settings() {
   return (
     <SettingsScreen>
       <SyncSettingsRows />
+      <ExportEverythingRow />
     </SettingsScreen>
   );
 }
