@@ -1,12 +1,16 @@
 import { ChartSignInBanner } from '../features/account/SignInBanner';
 import { ChartScreen } from '../features/chart/ChartScreen';
 import { SettingsChartButton } from '../features/settings/SettingsButton';
+import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
+import { SpotsOverlay } from '../features/spots/chart/SpotsOverlay';
 
 export function ChartTab() {
   return (
     <ChartScreen>
       <ChartSignInBanner />
       <SettingsChartButton />
+      <SpotsOverlay />
+      <IncomingDocumentOpener />
     </ChartScreen>
   );
 }

@@ -8,6 +8,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { importScreens } from '../features/import/importScreens';
 import { syncScreens } from '../features/sync/syncScreens';
 import { signInScreens, useNeedsSignIn } from '../features/account/signIn/signInScreens';
 import { fonts, textStyles, type Theme } from '../ui/theme';
@@ -32,6 +33,7 @@ const RootStack = createNativeStackNavigator({
   screenOptions,
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
+    ...importScreens,
     ...syncScreens,
     Settings,
   },

@@ -3,8 +3,10 @@ import {
   type MaterialTopTabNavigationOptions,
 } from '@react-navigation/material-top-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { ChartTab } from './ChartTab';
+import { SpotsTab } from './SpotsTab';
 import { TabBar } from './TabBar';
 
 function createTabOptions(icon: IconComponent): MaterialTopTabNavigationOptions {
@@ -19,5 +21,6 @@ export const Tabs = createMaterialTopTabNavigator({
   screenOptions: { swipeEnabled: false, animationEnabled: false, lazy: true },
   screens: {
     Chart: { screen: ChartTab, options: createTabOptions(MapIcon) },
+    Spots: { screen: SpotsTab, options: createTabOptions(MapPin) },
   },
 });

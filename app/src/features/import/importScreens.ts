@@ -1,0 +1,5 @@
+import { ImportScreen } from './ImportScreen';
+
+export const importScreens = {
+  ImportMarks: { screen: ImportScreen, options: { title: 'Import marks' } },
+};

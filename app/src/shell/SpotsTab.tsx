@@ -1,0 +1,5 @@
+import { SpotsScreen } from '../features/spots/list/SpotsScreen';
+
+export function SpotsTab() {
+  return <SpotsScreen />;
+}
