@@ -46,6 +46,8 @@ describe('a table', () => {
   test.each([
     ['Depth (ft)', '100', 30.48],
     ['Depth', '10 fathoms', 18.288],
+    ['Depth', '"1,250.5"', 1250.5],
+    ['Depth', '"1.250,5"', 1250.5],
     ['Depth', '65535', null],
     ['Depth', 'n/a', null],
   ])('reads %j of %j as %s m', (heading, cell, depthM) => {
@@ -72,6 +74,7 @@ describe('a table', () => {
 
   test.each([
     ['B,,175.03,5\n', /latitude is missing/],
+    ['B,#DIV/0!,175.03,5\n', /is not a latitude/],
     ['B,36 72.1 S,175 01.8 E,5\n', /Minutes must be under 60/],
     ['B,-36,7,175,03,5\n', /more cells than the header/],
     ['B,-36.7,17', /cut off/],

@@ -159,7 +159,7 @@ test.each([
   ['line.kml', '<kml><Placemark><LineString/></Placemark></kml>', /route, track or area/],
   ['damaged.gpx', createGpx('<wpt>\n<name></wpt>'), /damaged at line 4/],
   ['page.gpx', '<html><body>Sign in</body></html>', /not a GPX or KML file/],
-  ['empty.gpx', '', /No marks were found/],
+  ['empty.gpx', '', /is empty/],
   ['many.gpx', createGpx('<wpt/>'.repeat(100_001)), /more than 100,000 marks/],
   ['marks.usr', '\x03\0', /export your marks as GPX/],
   ['ARCHIVE.FSH', 'RL90', /export your marks as GPX/],

@@ -91,6 +91,7 @@ function areAngleParts(numbers: NumberToken[]): boolean {
   return numbers.every(
     (token, index) =>
       index < UNIT_BY_INDEX.length &&
+      token.wholeDigits !== '' &&
       (token.unit === null || token.unit === UNIT_BY_INDEX[index]) &&
       (token.sign === null || index === 0) &&
       (token.fractionDigits === '' || index === numbers.length - 1),
@@ -103,6 +104,7 @@ export function readAngle(tokens: Token[]): Angle | Refusal | null {
   let hemisphere: Hemisphere | null = null;
   let axis: Angle['axis'] = null;
   for (const token of tokens) {
+    if (token.kind === 'word') return null;
     if (token.kind === 'number') numbers.push(token);
     else if (token.kind === 'latLabel' || token.kind === 'lonLabel') {
       if (axis) return null;

@@ -8,10 +8,6 @@ import { tokenizePosition, type Token } from './tokens';
 
 const MAX_TEXT_LENGTH = 2000;
 
-function removeWords(tokens: Token[]): Token[] {
-  return tokens.filter((token) => token.kind !== 'word');
-}
-
 /** Reads a position as people type or paste it. `refusal` and `doubt` are text for the user. */
 export function parsePosition(text: string): PositionReading | Refusal {
   if (text.length > MAX_TEXT_LENGTH) return { refusal: 'This is too long to be one position.' };
@@ -24,11 +20,11 @@ export function parsePosition(text: string): PositionReading | Refusal {
     const match = findPosition(expandedText);
     if (!('refusal' in match)) return match;
   }
-  return readPosition(removeWords(tokens));
+  return readPosition(tokens.filter((token) => token.kind !== 'word'));
 }
 
 function tokenizeCell(text: string): Token[] {
-  return removeWords(tokenizePosition(normalizeNumberCell(text.slice(0, MAX_TEXT_LENGTH))));
+  return tokenizePosition(normalizeNumberCell(text.slice(0, MAX_TEXT_LENGTH)));
 }
 
 function parseAngleCell(text: string, tokens: Token[], axisName: string): Angle | Refusal {

@@ -27,7 +27,7 @@ export type Token = NumberToken | HemisphereToken | PlainToken;
 const LETTER = 'a-z\\u00c0-\\u024f\\u0370-\\u1fff';
 const MINUS = '\\-\\u2010-\\u2015\\u2212';
 const NUMBER_PATTERN =
-  `([+${MINUS}])?(\\d+)(?:\\.(\\d+))?(?:\\.(\\d+))?` +
+  `([+${MINUS}])?(\\d+|(?<=[\\s°])(?=\\.\\d))(?:\\.(\\d+))?(?:\\.(\\d+))?` +
   // Admiralty style puts the minute mark before the decimal point: 42'.35
   `(?:['′’]\\.(\\d+))?` +
   `(?:\\s*(?:([°º˚⁰*^]|(?:deg(?:rees?)?|d|o)(?![${LETTER}]))` +
@@ -37,15 +37,18 @@ const TOKEN_PATTERN = new RegExp(
   `${NUMBER_PATTERN}|([${LETTER}]+(?:['’][${LETTER}]+)*)|[,;/|&\\t\\n]`,
   'gi',
 );
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 const SIGN_PREFIX_PATTERN = /[\s,;/|:=([{@"“]/;
 const HEMISPHERE_PATTERN = /^(?:[nsew]|north|south|east|west|nth|sth)$/i;
 
-/** Rewrites decimal commas and `36d 42m 21s` without changing the length of `text`. */
+/** Rewrites full-width forms, `36d 42m 21s` and decimal commas, keeping the length of `text`. */
 function normalizeNotation(text: string): string {
-  const withUnits = text.replace(
-    /(\dd\s*[\d.,]+)m(?:(\s*[\d.,]+)s)?/g,
-    (_match, head: string, seconds?: string) => `${head}'${seconds ? `${seconds}"` : ''}`,
-  );
+  const withUnits = text
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
+    .replace(
+      /(\dd\s*[\d.,]+)m(?:(\s*[\d.,]+)s)?/g,
+      (_match, head: string, seconds?: string) => `${head}'${seconds ? `${seconds}"` : ''}`,
+    );
   if (/\d\.\d/.test(withUnits) || (withUnits.match(/\d,\d/g) ?? []).length < 2) return withUnits;
   return withUnits.replace(/(\d+),(\d+)/g, '$1.$2');
 }
@@ -93,7 +96,7 @@ export function tokenizePosition(text: string): Token[] {
   const normalizedText = normalizeNotation(text);
   const tokens: Token[] = [];
   for (const match of normalizedText.matchAll(TOKEN_PATTERN)) {
-    if (match[2]) tokens.push(...createNumberTokens(match, normalizedText));
+    if (match[2] !== undefined) tokens.push(...createNumberTokens(match, normalizedText));
     else if (match[9]) tokens.push(createWordToken(match[9], match.index));
     else tokens.push({ kind: 'separator', startIndex: match.index, endIndex: match.index + 1 });
   }

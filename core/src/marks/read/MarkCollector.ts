@@ -90,7 +90,7 @@ export class MarkCollector {
 
   /** Adds an over-long name to `notes`. */
   private readName({ line, name }: MarkEntry, notes: string[]): string {
-    const fullName = name.trim().replace(/[\t\n\r]\s*/g, ' ');
+    const fullName = name.trim().replace(/[\t\n\r\u00a0]\s*/g, ' ');
     if (fullName === '') return `Mark ${++this.unnamedCount}`;
     if (fullName.length <= MAX_SPOT_NAME_LENGTH) return fullName;
     notes.unshift(fullName);

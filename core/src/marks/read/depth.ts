@@ -9,6 +9,8 @@ const DEPTH_UNITS: [RegExp, number][] = [
 const MAX_TEXT_LENGTH = 40;
 const DEPTH_PATTERN = /^[-+]?(\d+(?:[.,]\d*)?(?:e\+?\d+)?)\s*([a-z']*)\.?$/i;
 const NO_VALUE_PATTERN = /^(?:[-–—?]*|#?n\/?a|null|none|nan|unknown)$/i;
+/** 1 250, or 1,250.5 and 1.250,5, whose decimal mark shows what the first mark is. */
+const THOUSANDS_PATTERN = /^(-?\d)(?:[ ']|[.,](?=\d{3}[.,]))(\d{3})/;
 /** 1,200 is 1.2 in some locales and 1200 in others. */
 const AMBIGUOUS_COMMA_PATTERN = /^-?[1-6],\d{3}(?!\d)/;
 
@@ -24,7 +26,7 @@ export function findDepthUnitM(word: string): number | null {
 
 /** Reads `18`, `-18,5` or `60 ft`. `defaultUnitM` applies where `text` names no unit. */
 export function parseDepthM(text: string, defaultUnitM: number): number | null | 'invalid' {
-  const trimmedText = text.trim();
+  const trimmedText = text.normalize('NFKC').trim().replace(THOUSANDS_PATTERN, '$1$2');
   if (NO_VALUE_PATTERN.test(trimmedText)) return null;
   if (trimmedText.length > MAX_TEXT_LENGTH || AMBIGUOUS_COMMA_PATTERN.test(trimmedText))
     return 'invalid';

@@ -35,6 +35,7 @@ function decodeText(bytes: Uint8Array): string {
 
 function readAnyText(rawText: string): MarkFile {
   const text = rawText.replace(/\r\n?/g, '\n');
+  if (text === '') throw new MarkFileError('This file is empty. Export or copy it again.');
   if (/^\s*</.test(text)) {
     const rootName = /<(?:\w+:)?(gpx|kml|document)\b/i.exec(text)?.[1];
     if (rootName) return rootName.toLowerCase() === 'gpx' ? readGpx(text) : readKml(text);

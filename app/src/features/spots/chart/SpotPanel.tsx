@@ -54,7 +54,7 @@ export const SpotPanel = observer(function SpotPanel({
         footer={actions}
       >
         <BearingReadouts target={spot.position} />
-        <ClosedAreaWarning position={spot.position} activity="fishing" />
+        <ClosedAreaWarning position={spot.position} />
         {spot.note !== '' && <Text selectable>{spot.note}</Text>}
         <Text selectable variant="caption" color="textMuted">
           {positionText} · Saved {formatDate(spot.createdAtMs)}

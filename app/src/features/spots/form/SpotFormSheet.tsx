@@ -79,9 +79,7 @@ export function SpotFormSheet({
     >
       {warning}
       {startsWithPosition && positionField}
-      {'position' in reading && (
-        <ClosedAreaWarning position={reading.position} activity="fishing" />
-      )}
+      {'position' in reading && <ClosedAreaWarning position={reading.position} />}
       <SegmentedControl
         label="Type"
         isLabelHidden
