@@ -1,21 +1,9 @@
 import type { SpotFields } from '@fishing-chart/core/api/spot';
+import { createSpotFields } from '@fishing-chart/core/test-support/spotFields';
 import { RecordStore } from '../../src/data/records/RecordStore';
 import { SpotStore } from '../../src/features/spots/SpotStore';
 import { ManualClock } from './ManualClock';
 import { openMemoryDatabase } from './nodeSql';
-
-export function createSpotFields(overrides: Partial<SpotFields> = {}): SpotFields {
-  const position = { lat: -36.8, lon: 174.8 };
-  return {
-    type: 'fishing',
-    name: 'Reef',
-    position,
-    depthM: null,
-    note: '',
-    createdAtMs: 0,
-    ...overrides,
-  };
-}
 
 /** A store on real SQLite that holds one spot for each element of `initialSpots`. */
 export async function openSpotStore(initialSpots: Partial<SpotFields>[] = []): Promise<SpotStore> {

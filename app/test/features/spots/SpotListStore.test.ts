@@ -1,6 +1,7 @@
+import { createSpotFields } from '@fishing-chart/core/test-support/spotFields';
 import { expect, test } from 'vitest';
 import { SpotListStore } from '../../../src/features/spots/list/SpotListStore';
-import { createSpotFields, openSpotStore } from '../../support/spotStore';
+import { openSpotStore } from '../../support/spotStore';
 
 /** One area across the antimeridian, whose polygon fills only the north of its bounds. */
 const closedAreas = {

@@ -1,3 +1,4 @@
+import { createSpotFields } from '@fishing-chart/core/test-support/spotFields';
 import { expect, test } from 'vitest';
 import { parsePositionInput } from '../../../src/features/spots/form/positionInput';
 import {
@@ -5,7 +6,6 @@ import {
   createSpotFormValues,
   pickEditedFields,
 } from '../../../src/features/spots/form/spotForm';
-import { createSpotFields } from '../../support/spotStore';
 
 const SPOT = createSpotFields({ position: { lat: -36.123456789, lon: 175.987654321 }, depthM: 18 });
 const VALUES = createSpotFormValues(SPOT, { depthUnit: 'ft', positionFormat: 'ddm' });
