@@ -4,10 +4,12 @@ import { NO_DATA_CELL } from './gridCell';
 import { getTilePattern, NO_DATA_PATTERN, type GridFile } from './gridFile';
 import { GRID_TILE_SIZE, toLatticeX, toLatticeY, type Lattice } from './lattice';
 import type { Overhead } from './overhead';
+import type { QuadtreePage } from './quadtree';
 
 export interface GridTile {
   file: GridFile;
   pattern: number;
+  page: QuadtreePage;
   root: number;
 }
 
@@ -40,9 +42,9 @@ export class DepthGrid {
     for (let index = 0; index < this.files.length; index++) {
       const file = this.files[index]!;
       const pattern = getTilePattern(file, tileColumn, tileRow);
-      if (pattern !== NO_DATA_PATTERN) return { file, pattern, root: file.patternRoots[pattern]! };
+      if (pattern !== NO_DATA_PATTERN) return readTile(file, pattern);
     }
-    return { file: this.files[0]!, pattern: NO_DATA_PATTERN, root: NO_DATA_CELL };
+    return readTile(this.files[0]!, NO_DATA_PATTERN);
   }
 
   getCell(column: number, row: number): number {
@@ -52,9 +54,9 @@ export class DepthGrid {
     );
     let node = tile.root;
     for (let size = GRID_TILE_SIZE / 2; size >= 1; size /= 2) {
-      node = tile.file.nodeChildren[4 * node + (row & size ? 2 : 0) + (column & size ? 1 : 0)]!;
+      node = tile.page.children[4 * node + (row & size ? 2 : 0) + (column & size ? 1 : 0)]!;
     }
-    return node;
+    return tile.page.leafNodes.indexOf(node);
   }
 
   getCellAt({ lat, lon }: Position): number {
@@ -90,6 +92,11 @@ export class DepthGrid {
 export function openGridAt(files: readonly GridFile[], position: Position): DepthGrid | null {
   const home = files.find((file) => new DepthGrid([file]).getCellAt(position) !== NO_DATA_CELL);
   return home ? new DepthGrid(files.filter((file) => file.worldSize === home.worldSize)) : null;
+}
+
+function readTile(file: GridFile, pattern: number): GridTile {
+  const page = file.pages[file.patternPages[pattern]!]!;
+  return { file, pattern, page, root: file.patternRoots[pattern]! };
 }
 
 function readOverhead({ overheadJson, overheadOffsets }: GridFile, index: number): Overhead {

@@ -2,10 +2,11 @@ import { strToU8 } from 'fflate';
 import { unwrapLongitude } from '../geo/antimeridian';
 import { createUniformBorderRuns, findBorderRuns, type BorderRun } from './borderRuns';
 import { NO_DATA_CELL } from './gridCell';
-import { NO_DATA_PATTERN, writeGridFile } from './gridFile';
+import { getOffsets, NO_DATA_PATTERN, writeGridFile } from './gridFile';
 import { toLatticeX, toLatticeY, type Lattice } from './lattice';
 import type { Overhead } from './overhead';
-import { QuadtreeTable, serializeQuadtree } from './quadtree';
+import { PatternTable } from './PatternTable';
+import { serializeQuadtree } from './quadtree';
 
 /** Opaque to callers. It is small and survives `postMessage`, so workers can produce it. */
 export interface EncodedGridTile {
@@ -54,33 +55,22 @@ function encodeTiles(tiles: readonly EncodedGridTile[]) {
   const getTileIndex = (tile: EncodedGridTile) =>
     (tile.tileRow - northTileRow) * tileColumnCount + tile.tileColumn - westTileColumn;
 
-  const nodes = new QuadtreeTable();
-  const tilePatterns = new Uint32Array(tileColumnCount * tileRowCount).fill(NO_DATA_PATTERN);
-  const patternsByRoot = new Map([[NO_DATA_CELL, NO_DATA_PATTERN]]);
-  const patternRuns = [createUniformBorderRuns(NO_DATA_CELL)];
   // Nodes are numbered as they are met, so a fixed order makes the file reproducible.
-  for (const tile of [...tiles].sort((a, b) => getTileIndex(a) - getTileIndex(b))) {
-    const root = nodes.addTree(tile.quadtree);
-    const pattern = patternsByRoot.get(root) ?? patternRuns.push(tile.borderRuns) - 1;
-    patternsByRoot.set(root, pattern);
-    tilePatterns[getTileIndex(tile)] = pattern;
+  const sortedTiles = tiles
+    .filter((tile) => tile.quadtree[0] !== NO_DATA_CELL)
+    .sort((a, b) => getTileIndex(a) - getTileIndex(b));
+  const patterns = new PatternTable();
+  const tilePatterns = new Uint32Array(tileColumnCount * tileRowCount).fill(NO_DATA_PATTERN);
+  for (const tile of sortedTiles) {
+    tilePatterns[getTileIndex(tile)] = patterns.addPattern(tile.quadtree, tile.borderRuns);
   }
-
-  const runs = patternRuns.flat();
   return {
     westTileColumn,
     northTileRow,
     tileColumnCount,
     tileRowCount,
     tilePatterns,
-    patternRoots: Uint32Array.from(patternsByRoot.keys()),
-    patternRunOffsets: getOffsets(patternRuns),
-    nodeChildren: new Uint32Array(nodes.children),
-    nodeLeastCells: new Uint16Array(nodes.leastCells),
-    runLastOffsets: Uint8Array.from(runs, (run) => run.lastOffset),
-    runCells: Uint16Array.from(runs, (run) => run.cell),
-    runParents: Uint8Array.from(runs, (run) => run.parent),
-    runParentCells: Uint16Array.from(runs, (run) => run.parentCell),
+    ...patterns.buildArrays(),
   };
 }
 
@@ -103,11 +93,4 @@ function encodeOverheads(lattice: Lattice, overheads: readonly Overhead[]) {
 function getRange(values: number[]): [min: number, max: number] {
   const sorted = new Float64Array(values).sort();
   return [sorted[0] ?? 0, sorted[sorted.length - 1] ?? 0];
-}
-
-/** Returns the offset of each list in their concatenation, then the total length. */
-function getOffsets(lists: unknown[][]): Uint32Array {
-  const offsets = new Uint32Array(lists.length + 1);
-  lists.forEach((list, index) => (offsets[index + 1] = offsets[index]! + list.length));
-  return offsets;
 }

@@ -1,4 +1,5 @@
 import { GRID_TILE_SIZE } from './lattice';
+import type { QuadtreePage } from './quadtree';
 
 export const GRID_FORMAT_VERSION = 1;
 
@@ -18,14 +19,12 @@ export interface GridFile {
   tileRowCount: number;
   /** For each tile, in rows, the index of its pattern. Identical tiles share a pattern. */
   tilePatterns: Uint32Array;
-  /** For each pattern, the root node of its quadtree. */
-  patternRoots: Uint32Array;
+  /** For each pattern, the index of the page that holds its quadtree, and its root node there. */
+  patternPages: Uint16Array;
+  patternRoots: Uint16Array;
   /** For each pattern, the index of its first border run; then the total run count. */
   patternRunOffsets: Uint32Array;
-  /** Four for each node: north-west, north-east, south-west, south-east. See quadtree.ts. */
-  nodeChildren: Uint32Array;
-  /** For each node, the least cell value in its square. */
-  nodeLeastCells: Uint16Array;
+  pages: QuadtreePage[];
   /** The fields of `BorderRun`, one array each. */
   runLastOffsets: Uint8Array;
   runCells: Uint16Array;
@@ -43,6 +42,7 @@ export function writeGridFile(file: GridFile): Uint8Array {
   const header = Int32Array.of(
     MAGIC,
     GRID_FORMAT_VERSION,
+    file.pages.length,
     file.worldSize,
     file.westTileColumn,
     file.northTileRow,
@@ -51,10 +51,10 @@ export function writeGridFile(file: GridFile): Uint8Array {
   );
   const arrays = [
     file.tilePatterns,
+    file.patternPages,
     file.patternRoots,
     file.patternRunOffsets,
-    file.nodeChildren,
-    file.nodeLeastCells,
+    ...file.pages.flatMap((page) => [page.children, page.leafNodes]),
     file.runLastOffsets,
     file.runCells,
     file.runParents,
@@ -101,6 +101,7 @@ export function readGridFile(fileBytes: Uint8Array): GridFile {
   if (version !== GRID_FORMAT_VERSION) {
     throw new Error(`Grid file has format version ${version}, expected ${GRID_FORMAT_VERSION}`);
   }
+  const pageCount = readWord();
   return {
     worldSize: readWord(),
     westTileColumn: readWord(),
@@ -108,10 +109,13 @@ export function readGridFile(fileBytes: Uint8Array): GridFile {
     tileColumnCount: readWord(),
     tileRowCount: readWord(),
     tilePatterns: readArray<Uint32Array>(Uint32Array),
-    patternRoots: readArray<Uint32Array>(Uint32Array),
+    patternPages: readArray<Uint16Array>(Uint16Array),
+    patternRoots: readArray<Uint16Array>(Uint16Array),
     patternRunOffsets: readArray<Uint32Array>(Uint32Array),
-    nodeChildren: readArray<Uint32Array>(Uint32Array),
-    nodeLeastCells: readArray<Uint16Array>(Uint16Array),
+    pages: Array.from({ length: pageCount }, () => ({
+      children: readArray<Uint16Array>(Uint16Array),
+      leafNodes: readArray<Uint16Array>(Uint16Array),
+    })),
     runLastOffsets: readArray<Uint8Array>(Uint8Array),
     runCells: readArray<Uint16Array>(Uint16Array),
     runParents: readArray<Uint8Array>(Uint8Array),
@@ -129,6 +133,13 @@ export function getTilePattern(file: GridFile, tileColumn: number, tileRow: numb
   const row = tileRow - file.northTileRow;
   if (column >= file.tileColumnCount || row < 0 || row >= file.tileRowCount) return NO_DATA_PATTERN;
   return file.tilePatterns[row * file.tileColumnCount + column]!;
+}
+
+/** Returns the offset of each list in their concatenation, then the total length. */
+export function getOffsets(lists: unknown[][]): Uint32Array {
+  const offsets = new Uint32Array(lists.length + 1);
+  lists.forEach((list, index) => (offsets[index + 1] = offsets[index]! + list.length));
+  return offsets;
 }
 
 function padToWord(byteLength: number): number {

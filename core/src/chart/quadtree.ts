@@ -2,11 +2,21 @@ import { DEEPEST_CELL } from './gridCell';
 import { GRID_TILE_SIZE } from './lattice';
 
 /**
- * Nodes up to this one are leaves: node N is a square of any size whose cells all have value N.
- * A leaf is its own four children, so a descent needs no special case for it.
+ * The quadtrees of many tiles, with identical subtrees stored once. A node stands for a square of
+ * cells, and a leaf for a square of any size whose cells all have one value.
+ *
+ * Nodes are numbered in order of their least cell value, and the leaf comes first among those of
+ * each value. So a square has no cell below `value` exactly when `node >= leafNodes[value]`.
  */
-export const LAST_LEAF_NODE = DEEPEST_CELL;
+export interface QuadtreePage {
+  /** Four for each node: north-west, north-east, south-west, south-east. A leaf's are itself. */
+  children: Uint16Array;
+  /** For each cell value, its leaf. */
+  leafNodes: Uint16Array;
+}
 
+const MAX_PAGE_NODE_COUNT = 2 ** 16;
+const MAX_TILE_BRANCH_COUNT = (GRID_TILE_SIZE ** 2 - 1) / 3;
 const BRANCH_MARKER = 0xffff;
 
 /** Lists a tile's quadtree in preorder: a leaf as its cell value, a branch as `BRANCH_MARKER`. */
@@ -35,20 +45,23 @@ export function serializeQuadtree(cells: Uint16Array): Uint16Array {
   return new Uint16Array(preorder);
 }
 
-/** The nodes of all the quadtrees of a file. Identical subtrees are stored once. */
-export class QuadtreeTable {
-  readonly children: number[] = [];
-  readonly leastCells: number[] = [];
+export class QuadtreePageBuilder {
+  private readonly children: number[] = [];
+  private readonly leastCells: number[] = [];
   private readonly nodesByChildren = new Map<string, number>();
 
   constructor() {
-    for (let leaf = 0; leaf <= LAST_LEAF_NODE; leaf++) {
+    for (let leaf = 0; leaf <= DEEPEST_CELL; leaf++) {
       this.children.push(leaf, leaf, leaf, leaf);
       this.leastCells.push(leaf);
     }
   }
 
-  /** Adds the result of `serializeQuadtree` and returns its root node. */
+  get isFull(): boolean {
+    return this.leastCells.length + MAX_TILE_BRANCH_COUNT > MAX_PAGE_NODE_COUNT;
+  }
+
+  /** Adds the result of `serializeQuadtree` and returns its root's provisional number. */
   addTree(preorder: Uint16Array): number {
     let index = 0;
     const readNode = (): number => {
@@ -57,6 +70,21 @@ export class QuadtreeTable {
       return this.addBranch([readNode(), readNode(), readNode(), readNode()]);
     };
     return readNode();
+  }
+
+  /** `finalNodes` maps provisional numbers to the page's. */
+  buildPage(): { page: QuadtreePage; finalNodes: Uint16Array } {
+    const { leastCells } = this;
+    const sortedNodes = [...leastCells.keys()].sort(
+      (a, b) => leastCells[a]! - leastCells[b]! || a - b,
+    );
+    const finalNodes = new Uint16Array(sortedNodes.length);
+    sortedNodes.forEach((node, finalNode) => (finalNodes[node] = finalNode));
+    const children = new Uint16Array(this.children.length).map((_, index) => {
+      const node = sortedNodes[Math.floor(index / 4)]!;
+      return finalNodes[this.children[4 * node + (index % 4)]!]!;
+    });
+    return { page: { children, leafNodes: finalNodes.slice(0, DEEPEST_CELL + 1) }, finalNodes };
   }
 
   private addBranch(children: number[]): number {

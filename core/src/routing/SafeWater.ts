@@ -1,6 +1,5 @@
-import type { DepthGrid, GridTile } from '../chart/DepthGrid';
+import type { DepthGrid } from '../chart/DepthGrid';
 import { GRID_TILE_SIZE } from '../chart/lattice';
-import { LAST_LEAF_NODE } from '../chart/quadtree';
 import type { Point } from './point';
 
 /** A quadtree square whose cells are all safe or all blocked. */
@@ -9,6 +8,13 @@ export interface Square {
   north: number;
   size: number;
   isSafe: boolean;
+}
+
+interface Quadtree {
+  root: number;
+  children: Uint16Array;
+  /** A node contains a blocked cell exactly when it is less than this. */
+  firstSafeNode: number;
 }
 
 const TILE_SHIFT = Math.log2(GRID_TILE_SIZE);
@@ -22,36 +28,44 @@ export function toKey(column: number, row: number): number {
 
 /** The grid at one safe depth. */
 export class SafeWater {
-  private readonly tiles = new Map<number, GridTile>();
+  private readonly quadtrees = new Map<number, Quadtree>();
 
   constructor(
     readonly grid: DepthGrid,
     readonly minSafeCell: number,
   ) {}
 
-  getTile(tileColumn: number, tileRow: number): GridTile {
+  getQuadtree(tileColumn: number, tileRow: number): Quadtree {
     const key = toKey(tileColumn, tileRow);
-    let tile = this.tiles.get(key);
-    if (!tile) {
-      tile = this.grid.getTile(tileColumn, tileRow);
-      this.tiles.set(key, tile);
+    let quadtree = this.quadtrees.get(key);
+    if (!quadtree) {
+      const { page, root } = this.grid.getTile(tileColumn, tileRow);
+      quadtree = {
+        root,
+        children: page.children,
+        firstSafeNode: page.leafNodes[this.minSafeCell]!,
+      };
+      this.quadtrees.set(key, quadtree);
     }
-    return tile;
+    return quadtree;
   }
 
   /** For a safe cell, this is the largest safe square that contains it. */
   getSquare(column: number, row: number): Square {
-    const { file, root } = this.getTile(column >> TILE_SHIFT, row >> TILE_SHIFT);
-    const { nodeChildren, nodeLeastCells } = file;
+    const { root, children, firstSafeNode } = this.getQuadtree(
+      column >> TILE_SHIFT,
+      row >> TILE_SHIFT,
+    );
     let node = root;
     let size = GRID_TILE_SIZE;
-    let isSafe = nodeLeastCells[node]! >= this.minSafeCell;
-    while (!isSafe && node > LAST_LEAF_NODE) {
-      size >>= 1;
-      node = nodeChildren[4 * node + (row & size ? 2 : 0) + (column & size ? 1 : 0)]!;
-      isSafe = nodeLeastCells[node]! >= this.minSafeCell;
+    while (node < firstSafeNode) {
+      const half = size >> 1;
+      const child = children[4 * node + (row & half ? 2 : 0) + (column & half ? 1 : 0)]!;
+      if (child === node) break;
+      node = child;
+      size = half;
     }
-    return { west: column & -size, north: row & -size, size, isSafe };
+    return { west: column & -size, north: row & -size, size, isSafe: node >= firstSafeNode };
   }
 
   getSquareAt({ x, y }: Point): Square {

@@ -15,8 +15,8 @@ const PROXIMITY_PENALTY = 10;
 const BEYOND_END_WEIGHT = 0.2;
 
 /**
- * Returns a leg's length plus its penalties. Returns Infinity if it is within `MIN_CLEARANCE_M` of
- * a blocked cell, or as soon as it is known to cost more than `maxCost`.
+ * Returns a leg's length plus its penalties. Returns Infinity if it is within the least clearance
+ * of a blocked cell, or as soon as it is known to cost more than `maxCost`.
  */
 export type GetLegCost = (from: Point, to: Point, maxCost: number) => number;
 
@@ -25,9 +25,12 @@ export type GetLegCost = (from: Point, to: Point, maxCost: number) => number;
  * widest of their separations along x, along y, along the leg and across it. That is never more
  * than the true distance, and is positive only if the two do not touch.
  */
-export function createLegCost(water: SafeWater, cellSizeM: number): GetLegCost {
-  const { minSafeCell } = water;
-  const minClearance = MIN_CLEARANCE_M / cellSizeM;
+export function createLegCost(
+  water: SafeWater,
+  cellSizeM: number,
+  minClearanceM = MIN_CLEARANCE_M,
+): GetLegCost {
+  const minClearance = minClearanceM / cellSizeM;
   const margin = MARGIN_M / cellSizeM;
 
   return function getLegCost(from, to, maxCost) {
@@ -41,13 +44,13 @@ export function createLegCost(water: SafeWater, cellSizeM: number): GetLegCost {
     const directionY = length === 0 ? 0 : (to.y - from.y) / length;
     // The width of a unit square, measured along the leg or across it.
     const squareExtent = Math.abs(directionX) + Math.abs(directionY);
-    let nodeChildren: Uint32Array;
-    let nodeLeastCells: Uint16Array;
+    let children: Uint16Array;
+    let firstSafeNode: number;
     let cost = length;
 
     /** Returns false if the leg is rejected. The square's center (x, y) is from the leg's middle. */
     function addSquare(node: number, x: number, y: number, halfSize: number): boolean {
-      if (nodeLeastCells[node]! >= minSafeCell) return true;
+      if (node >= firstSafeNode) return true;
       const gapAcross = Math.abs(x * directionY - y * directionX) - halfSize * squareExtent;
       if (gapAcross >= margin) return true;
       const beyondEnd = Math.abs(x * directionX + y * directionY) - length / 2;
@@ -58,17 +61,17 @@ export function createLegCost(water: SafeWater, cellSizeM: number): GetLegCost {
         const quarter = halfSize / 2;
         const first = 4 * node;
         return (
-          addSquare(nodeChildren[first]!, x - quarter, y - quarter, quarter) &&
-          addSquare(nodeChildren[first + 1]!, x + quarter, y - quarter, quarter) &&
-          addSquare(nodeChildren[first + 2]!, x - quarter, y + quarter, quarter) &&
-          addSquare(nodeChildren[first + 3]!, x + quarter, y + quarter, quarter)
+          addSquare(children[first]!, x - quarter, y - quarter, quarter) &&
+          addSquare(children[first + 1]!, x + quarter, y - quarter, quarter) &&
+          addSquare(children[first + 2]!, x - quarter, y + quarter, quarter) &&
+          addSquare(children[first + 3]!, x + quarter, y + quarter, quarter)
         );
       }
 
       const gapX = Math.abs(x) - halfWidth - halfSize;
       const gapY = Math.abs(y) - halfHeight - halfSize;
       const gap = Math.max(gapX, gapY, gapAlong, gapAcross);
-      if (gap < minClearance) return false;
+      if (gap <= minClearance) return false;
       if (gap >= margin) return true;
       const weight = Math.min(1, Math.max(BEYOND_END_WEIGHT, 0.5 - beyondEnd));
       cost += weight * (MARGIN_PENALTY + PROXIMITY_PENALTY * (margin / gap - 1));
@@ -83,9 +86,9 @@ export function createLegCost(water: SafeWater, cellSizeM: number): GetLegCost {
       for (let column = toTileIndex(middleX - halfWidth - margin); column <= lastColumn; column++) {
         const x = column * GRID_TILE_SIZE + halfTile - middleX;
         if (Math.abs(x * directionY - y * directionX) - halfTile * squareExtent >= margin) continue;
-        const { file, root } = water.getTile(column, row);
-        ({ nodeChildren, nodeLeastCells } = file);
-        if (!addSquare(root, x, y, halfTile)) return Infinity;
+        const quadtree = water.getQuadtree(column, row);
+        ({ children, firstSafeNode } = quadtree);
+        if (!addSquare(quadtree.root, x, y, halfTile)) return Infinity;
       }
     }
     return cost;
