@@ -1,4 +1,4 @@
-import { formatDepth, type DepthUnit } from '../format/quantities';
+import { convertDepth, formatDepth, toDepthM, type DepthUnit } from '../format/quantities';
 import { getDistanceM } from '../geo/greatCircle';
 import type { Position } from '../geo/position';
 import {
@@ -37,6 +37,9 @@ export interface TapDescription {
   lines: string[];
 }
 
+/** Absorbs binary rounding: a float32 source stores 2.3 m as 2.29999995. */
+export const DEPTH_ROUNDING_TOLERANCE = 0.001;
+
 /** Points this close are one object, such as a buoy and its light. */
 const COLOCATION_DISTANCE_M = 5;
 const CARDINAL_PURPOSES = ['north', 'east', 'south', 'west'];
@@ -50,17 +53,24 @@ function formatList(list: string): string {
   return [...new Set(list.split(','))].join(', ').replace(/, (?=[^,]*$)/, ' and ');
 }
 
+/** Rounds towards danger, like the figure on the chart: a depth down, and a drying height up. */
 function describeDepth(depthM: number, unit: DepthUnit): string {
-  const { text } = formatDepth(Math.abs(depthM), unit);
+  const tenths = Math.floor(convertDepth(depthM, unit) * 10 + DEPTH_ROUNDING_TOLERANCE);
+  const { text } = formatDepth(toDepthM(Math.abs(tenths) / 10, unit), unit);
   return depthM < 0 ? `dries ${text}` : `${text} deep`;
 }
 
 function describeDepthRange(area: TileLayers['depthAreas'], unit: DepthUnit): string {
-  if (area.minDepthM < 0) return 'dries at low tide';
+  if (area.minDepthM < 0) {
+    const { maxDepthM = 0 } = area;
+    return maxDepthM > 0
+      ? `dries in parts, up to ${describeDepth(maxDepthM, unit)}`
+      : 'dries at low tide';
+  }
   const minDepth = formatDepth(area.minDepthM, unit);
   if (area.dredged) return `dredged to ${minDepth.text}`;
   if (area.maxDepthM === undefined || area.maxDepthM <= area.minDepthM) {
-    return `${minDepth.text} or deeper`;
+    return `${minDepth.text} or more`;
   }
   return `${minDepth.value} to ${formatDepth(area.maxDepthM, unit).text}`;
 }
@@ -158,9 +168,9 @@ export function describeTap(
     .flatMap((group) =>
       DESCRIBED_LAYERS.flatMap((layer) => group.filter((feature) => feature.layer === layer)),
     )
-    .map((feature) => {
+    .flatMap((feature) => {
       const text = describeFeature(feature, surroundings, unit);
-      return 'name' in feature.properties ? `${text} (${feature.properties.name})` : text;
+      return 'name' in feature.properties ? [text, feature.properties.name ?? ''] : text;
     });
-  return { position, lines: [...new Set(lines)] };
+  return { position, lines: [...new Set(lines.filter(Boolean))] };
 }

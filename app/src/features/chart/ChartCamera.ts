@@ -1,15 +1,8 @@
+import { getMetersPerPixel } from '@fishing-chart/core/chart/scale';
 import { getBoundsCenter, type Bounds } from '@fishing-chart/core/geo/bounds';
+import { getDistanceM } from '@fishing-chart/core/geo/greatCircle';
 import type { Position } from '@fishing-chart/core/geo/position';
-import {
-  action,
-  compareStructural,
-  computedStruct,
-  makeObservable,
-  observable,
-  observableRef,
-  reaction,
-} from 'mobx';
-import { z } from 'zod';
+import { action, computedStruct, makeObservable, observable, observableRef, reaction } from 'mobx';
 import type { KeyValueStore } from '../../data/KeyValueStore';
 import {
   MAX_ZOOM,
@@ -20,28 +13,18 @@ import {
   type Viewport,
 } from '../../device/chartView';
 import type { PositionFeed } from '../position/PositionFeed';
+import { loadCameraState, persistCameraState, type CameraState } from './cameraState';
 import { createBoundsTarget } from './cameraTarget';
 
-const STORAGE_KEY = 'chart.camera';
-const NEW_ZEALAND_BOUNDS: Bounds = [166, -47.5, 179, -34];
-const COUNTRY_ZOOM = 4;
 /** About two nautical miles across a phone. */
 const BOATING_ZOOM = 12.5;
 /** Flying to a position from further out than this also zooms in. */
 const MIN_BOATING_ZOOM = 9;
 
-const savedStateSchema = z.object({
-  center: z.object({ lat: z.number(), lon: z.number() }),
-  zoom: z.number(),
-  isCourseUp: z.boolean(),
-});
-type SavedState = z.infer<typeof savedStateSchema>;
-
-const DEFAULT_STATE: SavedState = {
-  center: getBoundsCenter(NEW_ZEALAND_BOUNDS),
-  zoom: COUNTRY_ZOOM,
-  isCourseUp: false,
-};
+/** GPS noise at anchor would otherwise animate the map, and drain the battery, all night. */
+const MIN_FOLLOW_OFFSET_PX = 2;
+const MIN_PINCH_ZOOM_CHANGE = 0.1;
+const MAX_PINCH_OFFSET_PX = 80;
 
 /** The Chart screen's camera. Any screen can move it, whether or not the chart is mounted. */
 export class ChartCamera {
@@ -55,11 +38,12 @@ export class ChartCamera {
   private padding: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
   /** True when a gesture has superseded `move`. */
   private hasUserMoved = false;
+  /** Set during a gesture that interrupted following. */
+  private zoomBeforeGesture: number | null = null;
 
   private constructor(
-    private readonly keyValues: KeyValueStore,
     private readonly position: PositionFeed,
-    { center, zoom, isCourseUp }: SavedState,
+    { center, zoom, isCourseUp }: CameraState,
   ) {
     this.isCourseUp = isCourseUp;
     this.move = {
@@ -68,7 +52,8 @@ export class ChartCamera {
       padding: this.padding,
       animation: 'none',
     };
-    makeObservable(this, {
+    makeObservable<this, 'hasUserMoved'>(this, {
+      hasUserMoved: observable,
       move: observableRef,
       viewport: observableRef,
       isFollowing: observable,
@@ -76,6 +61,7 @@ export class ChartCamera {
       center: computedStruct,
       flyTo: action,
       fitBounds: action,
+      revealPosition: action,
       zoomBy: action,
       followBoat: action,
       toggleCourseUp: action,
@@ -86,31 +72,27 @@ export class ChartCamera {
   }
 
   static async open(keyValues: KeyValueStore, position: PositionFeed): Promise<ChartCamera> {
-    const savedState = await keyValues.get(STORAGE_KEY, savedStateSchema);
-    const camera = new ChartCamera(keyValues, position, savedState ?? DEFAULT_STATE);
+    const camera = new ChartCamera(position, await loadCameraState(keyValues));
     reaction(
       () => position.lastFix,
-      (_fix, previousFix) => {
-        if (!camera.isFollowing) return;
-        if (previousFix) camera.centerOnBoat(camera.zoom, 'ease');
-        else camera.centerOnBoat(camera.closeZoom, 'none');
+      (fix, previousFix) => {
+        if (fix && camera.isFollowing) camera.followFix(fix, !previousFix);
       },
       { fireImmediately: true },
     );
-    reaction(
-      () => camera.savedState,
-      // A failed write only changes where the next launch starts.
-      (state) => void keyValues.set(STORAGE_KEY, state).catch(() => {}),
-      { equals: compareStructural },
-    );
+    persistCameraState(keyValues, () => ({
+      center: camera.center,
+      zoom: camera.zoom,
+      isCourseUp: camera.isCourseUp,
+    }));
     return camera;
   }
 
-  /** The center of the view, or of the pending move while the map has not been shown. */
+  /** The position that the camera is at, or is animating towards. */
   get center(): Position {
-    if (this.viewport) return this.viewport.center;
     const { target } = this.move;
-    return 'center' in target ? target.center : getBoundsCenter(target.bounds);
+    if ('bounds' in target) return this.viewport?.center ?? getBoundsCenter(target.bounds);
+    return this.hasUserMoved && this.viewport ? this.viewport.center : target.center;
   }
 
   /** Without `zoom`, keeps the current zoom unless it is too far out to make out a spot. */
@@ -124,10 +106,15 @@ export class ChartCamera {
     this.requestMove(createBoundsTarget(bounds), 'fly', 0);
   }
 
+  /** Brings a tapped position clear of the panel. A stray tap under way never stops following. */
+  revealPosition({ lat, lon }: Position): void {
+    if (this.isFollowing && this.position.lastFix) return;
+    this.requestMove({ center: { lat, lon }, zoom: this.zoom }, 'ease');
+  }
+
   zoomBy(zoomDelta: number): void {
     const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, this.zoom + zoomDelta));
-    if (this.isFollowing && this.position.lastFix) this.centerOnBoat(zoom, 'ease');
-    else this.requestMove({ center: this.center, zoom }, 'ease');
+    this.requestMove({ center: this.center, zoom }, 'ease');
   }
 
   followBoat(): void {
@@ -147,19 +134,21 @@ export class ChartCamera {
   }
 
   handleGestureStart(): void {
+    this.zoomBeforeGesture ??= this.isFollowing ? this.zoom : null;
     this.isFollowing = false;
     this.hasUserMoved = true;
   }
 
+  /** A pan stops following. A pinch resumes it, unless it was aimed away from the boat. */
   handleViewportChange(viewport: Viewport): void {
     this.viewport = viewport;
-  }
-
-  /** Rounded to about a kilometer, so that following the boat does not write on every fix. */
-  private get savedState(): SavedState {
-    const roundValue = (value: number) => Number(value.toFixed(2));
-    const center = { lat: roundValue(this.center.lat), lon: roundValue(this.center.lon) };
-    return { center, zoom: roundValue(this.zoom), isCourseUp: this.isCourseUp };
+    const { lastFix } = this.position;
+    const zoomChange = viewport.zoom - (this.zoomBeforeGesture ?? viewport.zoom);
+    this.zoomBeforeGesture = null;
+    if (!lastFix || Math.abs(zoomChange) < MIN_PINCH_ZOOM_CHANGE) return;
+    if (this.getOffsetPx(lastFix) > MAX_PINCH_OFFSET_PX) return;
+    this.isFollowing = true;
+    this.centerOnBoat(viewport.zoom, 'ease');
   }
 
   /** The zoom that the camera is at, or is animating towards. */
@@ -173,12 +162,26 @@ export class ChartCamera {
     return this.zoom < MIN_BOATING_ZOOM ? BOATING_ZOOM : this.zoom;
   }
 
+  private get followBearingDeg(): number {
+    if (!this.isCourseUp) return 0;
+    return Math.round(this.position.heading?.trueDeg ?? this.move.bearingDeg);
+  }
+
+  private getOffsetPx(position: Position): number {
+    return getDistanceM(this.center, position) / getMetersPerPixel(position.lat, this.zoom);
+  }
+
+  private followFix(fix: Position, isFirstFix: boolean): void {
+    const hasTurned = this.followBearingDeg !== this.move.bearingDeg;
+    if (isFirstFix) this.centerOnBoat(this.closeZoom, 'none');
+    else if (hasTurned || this.getOffsetPx(fix) >= MIN_FOLLOW_OFFSET_PX) {
+      this.centerOnBoat(this.zoom, 'ease');
+    }
+  }
+
   private centerOnBoat(zoom: number, animation: CameraMove['animation']): void {
-    const { lastFix, heading } = this.position;
-    if (!lastFix) return;
-    const bearingDeg = this.isCourseUp ? heading?.trueDeg : 0;
-    const center = { lat: lastFix.lat, lon: lastFix.lon };
-    this.requestMove({ center, zoom }, animation, bearingDeg);
+    const { lat, lon } = this.position.lastFix ?? this.center;
+    this.requestMove({ center: { lat, lon }, zoom }, animation, this.followBearingDeg);
   }
 
   private requestMove(

@@ -85,6 +85,8 @@ export function createMap(container: HTMLElement, getProps: () => ChartMapProps)
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
     dragRotate: false,
+    // Each frame of a fade is costly where Chromium has no GPU.
+    fadeDuration: 0,
     attributionControl: false,
     locale: { 'Map.Title': accessibilityLabel },
     transformRequest: (url) => ({

@@ -43,9 +43,11 @@ interface BoatState {
 function listBoatFeatures({ lastFix, currentFix, heading }: BoatState): Feature[] {
   if (!currentFix) return lastFix ? [createBoatPoint(lastFix, 'boat-stale')] : [];
   if (!heading) return [createBoatPoint(currentFix, 'boat-no-heading')];
+  // Whole degrees, as in the readout, so that noise does not redraw the map.
+  const trueDeg = Math.round(heading.trueDeg);
   return [
-    createHeadingLine(currentFix, heading),
-    createBoatPoint(currentFix, 'boat', heading.trueDeg),
+    createHeadingLine(currentFix, { ...heading, trueDeg }),
+    createBoatPoint(currentFix, 'boat', trueDeg),
   ];
 }
 

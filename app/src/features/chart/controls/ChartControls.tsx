@@ -48,8 +48,8 @@ export function ChartControls() {
       <View style={styles.spacer} />
       <BottomControls />
       <View style={styles.bottom} onLayout={handleBottomLayout}>
-        <ChartCredit />
         <PanelHost maxHeight={windowHeight * MAX_PANEL_HEIGHT_RATIO} />
+        <ChartCredit />
       </View>
     </View>
   );

@@ -35,7 +35,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 2,
     backgroundColor: colors.surface,
-    opacity: 0.92,
   },
   caution: { fontFamily: fonts.strong },
 }));

@@ -37,7 +37,7 @@ export function createCreditText({ regions, basePack }: CreditedPacks, view: Bou
       ...visibleRegions.map((region) => region.notice),
     ]),
     credit: joinSentences([
-      oldestDate && `Data of ${formatDate(Date.parse(oldestDate))}`,
+      oldestDate && `Data as at ${formatDate(Date.parse(oldestDate))}`,
       ...visibleRegions.map((region) => region.credit),
     ]),
   };

@@ -34,6 +34,7 @@ export function MainChart() {
     );
     const features = await queryTileFeatures(press, styleLayers);
     setDescription(describeTap(press.position, features, depthUnit));
+    chartCamera.revealPosition(press.position);
   }
 
   return (

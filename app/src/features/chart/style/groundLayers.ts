@@ -5,6 +5,8 @@ import { getIconImage } from './symbols';
 
 export const SAFETY_CONTOUR_LAYER_ID = 'safety-contour';
 
+const IS_PATTERNED_AREA = matchKind('kelp', 'marineFarm', 'unsurveyed');
+
 /** Water, seabed and land, bottom first. */
 export function createGroundLayers({ palette, safeDepthM }: StyleOptions): RegionLayer[] {
   const minDepthM: ExpressionSpecification = ['get', 'minDepthM'];
@@ -76,7 +78,7 @@ export function createGroundLayers({ palette, safeDepthM }: StyleOptions): Regio
       layout: { 'line-join': 'round' },
       paint: {
         'line-color': palette.contour,
-        'line-width': interpolateByZoom([7, 0.4], [14, 1]),
+        'line-width': interpolateByZoom([7, 0.3], [11, 0.6], [14, 1]),
       },
     },
     {
@@ -98,22 +100,32 @@ export function createGroundLayers({ palette, safeDepthM }: StyleOptions): Regio
       id: 'patterned-areas',
       type: 'fill',
       'source-layer': 'areas',
-      filter: ['all', IS_POLYGON, matchKind('kelp', 'marineFarm', 'unsurveyed')],
+      filter: ['all', IS_POLYGON, IS_PATTERNED_AREA],
       paint: {
         'fill-pattern': getIconImage(palette, ['concat', 'pattern-', ['get', 'kind']]),
         'fill-antialias': false,
       },
     },
     {
-      // These can span whole gulfs, so only cable areas are tinted.
+      // Transparent, because a tint would change the depth colors. It answers a tap.
       id: 'regulated-areas',
       type: 'fill',
       'source-layer': 'areas',
-      filter: ['all', IS_POLYGON, ['!', matchKind('kelp', 'marineFarm', 'unsurveyed')]],
+      filter: ['all', IS_POLYGON, ['!', IS_PATTERNED_AREA]],
+      paint: { 'fill-opacity': 0 },
+    },
+    {
+      // Beneath the land, since many limits follow the shore.
+      id: 'regulated-limits',
+      type: 'line',
+      'source-layer': 'outlines',
+      minzoom: 8,
+      filter: matchKind('cableArea', 'restricted', 'anchorage'),
       paint: {
-        'fill-color': palette.magenta,
-        'fill-opacity': ['case', matchKind('cableArea'), 0.05, 0],
-        'fill-antialias': false,
+        'line-color': palette.magenta,
+        'line-opacity': 0.6,
+        'line-width': coastlineWidth,
+        'line-dasharray': [5, 3],
       },
     },
     {

@@ -1,3 +1,4 @@
+import { DEPTH_ROUNDING_TOLERANCE } from '@fishing-chart/core/chart/describeFeatures';
 import type { SeabedSurface } from '@fishing-chart/core/chart/tileSchema';
 import { convertDepth, type DepthUnit } from '@fishing-chart/core/format/quantities';
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
@@ -7,8 +8,6 @@ export const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 
 /** Paper charts drop the decimeters from this depth. */
 const MIN_WHOLE_SOUNDING_M = 31;
-/** Absorbs binary rounding: a float32 source stores 2.3 m as 2.29999995. */
-const ROUNDING_TOLERANCE = 0.001;
 /** A contour of 6 ft is charted as 1.8 m, which converts back to 5.9 ft. */
 const CONTOUR_TOLERANCE_FT = 0.33;
 
@@ -31,7 +30,7 @@ const SEABED_ABBREVIATIONS: Record<SeabedSurface, string> = {
 /** Rounds towards danger: a depth down, and a drying height up. The result has no sign. */
 function countDepthSteps(
   stepsPerMeter: number,
-  tolerance = ROUNDING_TOLERANCE,
+  tolerance = DEPTH_ROUNDING_TOLERANCE,
 ): ExpressionSpecification {
   return ['abs', ['floor', ['+', ['*', ['get', 'depthM'], stepsPerMeter], tolerance]]];
 }

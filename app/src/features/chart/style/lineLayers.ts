@@ -32,19 +32,6 @@ export function createLineLayers({ palette }: StyleOptions): RegionLayer[] {
       paint: { 'line-color': palette.sounding, 'line-width': limitWidth, 'line-dasharray': [4, 3] },
     },
     {
-      id: 'regulated-limits',
-      type: 'line',
-      'source-layer': 'outlines',
-      minzoom: 8,
-      filter: matchKind('cableArea', 'restricted', 'anchorage'),
-      paint: {
-        'line-color': palette.magenta,
-        'line-opacity': 0.6,
-        'line-width': limitWidth,
-        'line-dasharray': [5, 3],
-      },
-    },
-    {
       id: 'area-lines',
       type: 'line',
       'source-layer': 'areas',

@@ -10,7 +10,7 @@ export const DAY_PALETTE = {
   structure: '#8C8468',
   drying: '#B4CD8E',
   /** Shallower than the safe depth. */
-  unsafeWater: '#7FBFEA',
+  unsafeWater: '#8CC7EE',
   shallowWater: '#B7DDF5',
   mediumWater: '#D3EBFA',
   deepWater: '#E9F5FD',
@@ -22,9 +22,9 @@ export const DAY_PALETTE = {
 
   ink: '#15222C',
   halo: '#FFFFFF',
-  sounding: '#44586A',
-  seabedText: '#6B5330',
-  waterText: '#14507F',
+  sounding: '#384C5E',
+  seabedText: '#5A4424',
+  waterText: '#124C7A',
   landText: '#4A4024',
   /** Routes, limits and lights. */
   magenta: '#B81E88',
@@ -58,8 +58,8 @@ export const NIGHT_PALETTE: ChartPalette = {
   land: '#2E2917',
   coastline: '#6F6545',
   structure: '#575240',
-  drying: '#1F3320',
-  unsafeWater: '#12365A',
+  drying: '#1D311E',
+  unsafeWater: '#103052',
   shallowWater: '#0C2238',
   mediumWater: '#081828',
   deepWater: '#050F1A',
@@ -71,8 +71,8 @@ export const NIGHT_PALETTE: ChartPalette = {
 
   ink: '#A9B5BE',
   halo: '#02060B',
-  sounding: '#7D8F9E',
-  seabedText: '#A08C68',
+  sounding: '#8A9CAB',
+  seabedText: '#AA9672',
   waterText: '#79A6CB',
   landText: '#A79C78',
   magenta: '#C467A8',

@@ -1,9 +1,12 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { AID_SYMBOL, HAS_TOPMARK, LIGHT_SYMBOL, TOPMARK_SYMBOL } from './aidSymbols';
-import { interpolateByZoom, IS_POINT, matchKind, matchString } from './expressions';
+import { interpolateByZoom, IS_POINT, matchString } from './expressions';
 import { createSoundingLabel } from './labels';
 import type { RegionLayer, StyleOptions } from './styleOptions';
 import { getIconImage, ITALIC_FONT, UPRIGHT_FONT } from './symbols';
+
+const MIN_AID_ZOOM = 11;
+const IS_MAJOR_LIGHT: ExpressionSpecification = ['>=', ['coalesce', ['get', 'rangeNm'], 0], 8];
 
 const waterLevel: ExpressionSpecification = ['to-string', ['get', 'waterLevel']];
 
@@ -23,9 +26,8 @@ const HAZARD_SYMBOL: ExpressionSpecification = [
 export function createSymbolLayers({ palette, depthUnit }: StyleOptions): RegionLayer[] {
   const createIconLayout = (symbolName: string | ExpressionSpecification) => ({
     'icon-image': getIconImage(palette, symbolName),
-    'icon-size': interpolateByZoom([9, 0.4], [11, 0.65], [13, 1], [16, 1.2]),
+    'icon-size': interpolateByZoom([9, 0.35], [11, 0.6], [13, 0.95], [16, 1.2]),
     'icon-allow-overlap': true,
-    'icon-padding': 0,
   });
   const textPaint = {
     'text-color': palette.ink,
@@ -101,14 +103,19 @@ export function createSymbolLayers({ palette, depthUnit }: StyleOptions): Region
       type: 'symbol',
       'source-layer': 'lights',
       minzoom: 8,
+      filter: ['any', IS_MAJOR_LIGHT, ['>=', ['zoom'], MIN_AID_ZOOM]],
       // The flare fills one corner of its image; the rest must not displace labels.
-      layout: { ...createIconLayout(LIGHT_SYMBOL), 'icon-ignore-placement': true },
+      layout: {
+        ...createIconLayout(LIGHT_SYMBOL),
+        'icon-size': interpolateByZoom([11, 0.6], [16, 1.1]),
+        'icon-ignore-placement': true,
+      },
     },
     {
       id: 'aids',
       type: 'symbol',
       'source-layer': 'aids',
-      minzoom: 10,
+      minzoom: MIN_AID_ZOOM,
       // The offset puts the small circle at the symbol's base on the charted position.
       layout: { ...createIconLayout(AID_SYMBOL), 'icon-offset': [0, -8] },
     },
@@ -116,7 +123,7 @@ export function createSymbolLayers({ palette, depthUnit }: StyleOptions): Region
       id: 'topmarks',
       type: 'symbol',
       'source-layer': 'aids',
-      minzoom: 10,
+      minzoom: MIN_AID_ZOOM,
       filter: HAS_TOPMARK,
       layout: { ...createIconLayout(TOPMARK_SYMBOL), 'icon-offset': [0, -23] },
     },
