@@ -15,7 +15,11 @@ interface PageRow {
   records_json: string | null;
 }
 
-/** One statement, so that the counter and the records come from one snapshot. */
+/**
+ * One statement, so that the counter and the records come from one snapshot. The limit is a
+ * subquery because the planner, expecting fewer rows than a literal limit, would sort all of a
+ * large account's records for each page instead of reading the index in order.
+ */
 export function buildPullQuery(userId: string, cursor: Cursor | null) {
   return sql<PageRow>`
     SELECT
@@ -33,7 +37,7 @@ export function buildPullQuery(userId: string, cursor: Cursor | null) {
           ) AS record) AS record_json
         FROM records
         WHERE user_id = ${userId} AND version > ${cursor?.version ?? 0}
-        ORDER BY version LIMIT ${sql.lit(MAX_PAGE_RECORDS)}
+        ORDER BY version LIMIT (SELECT ${sql.lit(MAX_PAGE_RECORDS)})
       ) AS candidates
       WHERE byte_offset < ${sql.lit(TARGET_PAGE_BYTES)}
     ) AS page

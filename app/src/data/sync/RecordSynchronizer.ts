@@ -19,7 +19,7 @@ function isBodyRefused(error: unknown): error is RefusedError {
   return error instanceof RefusedError && (error.status === 400 || error.status === 413);
 }
 
-/** One round of sync. Each page commits with its cursor, so a round can be cut off anywhere. */
+/** One round of sync. Each step commits with its cursor, so a round can be cut off anywhere. */
 export class RecordSynchronizer {
   constructor(
     private readonly store: RecordStore,
@@ -53,24 +53,24 @@ export class RecordSynchronizer {
   }
 
   private async pullAll(): Promise<Checkpoint> {
-    let request = this.api.pullPage(await loadCursor(this.store.database, this.store.kinds));
+    let request = this.api.pullBatch(await loadCursor(this.store.database, this.store.kinds));
     for (;;) {
-      const page = await request;
-      if (page.status === 'unknown_commit') {
-        await this.commitAt({ cursor: null, reading: page.reading }, (transaction) =>
+      const batch = await request;
+      if (batch.status === 'unknown_commit') {
+        await this.commitAt({ cursor: null, reading: batch.reading }, (transaction) =>
           this.enqueueEverything(transaction),
         );
         return this.pullAll();
       }
-      if (page.hasMore) {
-        // The next page downloads while this one is written. A failure surfaces when it is awaited.
-        request = this.api.pullPage(page.cursor);
+      if (batch.hasMore) {
+        // The next batch downloads while this one is written. A failure surfaces when it is awaited.
+        request = this.api.pullBatch(batch.cursor);
         request.catch(() => undefined);
       }
-      await this.commitAt(page, (transaction) =>
-        this.mergePage(transaction, page.records, page.reading),
+      await this.commitAt(batch, (transaction) =>
+        this.mergeBatch(transaction, batch.records, batch.reading),
       );
-      if (!page.hasMore) return page;
+      if (!batch.hasMore) return batch;
     }
   }
 
@@ -83,13 +83,13 @@ export class RecordSynchronizer {
     return reply;
   }
 
-  private async mergePage(
+  private async mergeBatch(
     transaction: RecordTransaction,
-    page: PulledRecord[],
+    batch: PulledRecord[],
     reading: ClockReading,
   ): Promise<void> {
     for (const [kind, storage] of this.store.storages) {
-      const records = page.filter((record) => record.kind === kind);
+      const records = batch.filter((record) => record.kind === kind);
       if (records.length === 0) continue;
       await mergePulledRecords(transaction, storage, records, this.store.replica.id, reading);
     }

@@ -2,12 +2,13 @@ import {
   pullReplySchema,
   pushReplySchema,
   type Cursor,
+  type PulledRecord,
   type PullReply,
   type PushReply,
   type PushRequest,
 } from '@fishing-chart/core/api/sync';
 import type { ClockReading } from '@fishing-chart/core/sync/editTimes';
-import { MINUTE_MS } from '@fishing-chart/core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@fishing-chart/core/time/durations';
 import type { ZodType } from 'zod';
 import type { Clock } from '../../device/clock';
 import type { ApiClient, ApiRequest } from '../ApiClient';
@@ -17,6 +18,11 @@ export type Timed<Reply> = Reply & { reading: ClockReading };
 /** Allows a full page at about 3 kB/s. */
 const TIMEOUT_MS = 2 * MINUTE_MS;
 
+/** Each SQLite commit of random ids rewrites most of every index, so few large ones are faster. */
+const MAX_BATCH_PAGES = 10;
+/** On a weak signal each page is kept as soon as it arrives. */
+const MAX_BATCH_WAIT_MS = SECOND_MS;
+
 /** The sync endpoints. Each reply also measures the device clock against the server's. */
 export class SyncApi {
   constructor(
@@ -24,13 +30,28 @@ export class SyncApi {
     private readonly clock: Clock,
   ) {}
 
-  pullPage(cursor: Cursor | null): Promise<Timed<PullReply>> {
-    const query = cursor ? `?version=${cursor.version}&commitId=${cursor.commitId}` : '';
-    return this.sendTimed({ method: 'GET', path: `/sync/records${query}` }, pullReplySchema);
+  /** Joins consecutive pages for as long as they arrive quickly. */
+  async pullBatch(cursor: Cursor | null): Promise<Timed<PullReply>> {
+    const deadlineMs = this.clock.now() + MAX_BATCH_WAIT_MS;
+    const pages: PulledRecord[][] = [];
+    let reply = await this.pullPage(cursor);
+    while (reply.status === 'ok') {
+      pages.push(reply.records);
+      if (!reply.hasMore || pages.length === MAX_BATCH_PAGES || this.clock.now() > deadlineMs) {
+        return { ...reply, records: pages.flat() };
+      }
+      reply = await this.pullPage(reply.cursor);
+    }
+    return reply;
   }
 
   pushPage(body: PushRequest): Promise<Timed<PushReply>> {
     return this.sendTimed({ method: 'POST', path: '/sync/records', body }, pushReplySchema);
+  }
+
+  private pullPage(cursor: Cursor | null): Promise<Timed<PullReply>> {
+    const query = cursor ? `?version=${cursor.version}&commitId=${cursor.commitId}` : '';
+    return this.sendTimed({ method: 'GET', path: `/sync/records${query}` }, pullReplySchema);
   }
 
   private async sendTimed<Reply extends { serverTimeMs: number }>(
