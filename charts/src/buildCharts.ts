@@ -17,7 +17,7 @@ import { groupZooms } from './pipeline/renderRegion';
 import { WorkerPool } from './pipeline/WorkerPool';
 import { NEW_ZEALAND_BOUNDS } from './regions/newZealand';
 import { containsBounds, type RegionDefinition } from './regions/region';
-import { findSources } from './sources/findSources';
+import { findSources, type SourceFile } from './sources/findSources';
 import { encodePmtiles } from './tiles/pmtiles';
 
 export interface BuildOptions {
@@ -32,6 +32,11 @@ export interface BuildOptions {
   onProgress?: (message: string) => void;
 }
 
+interface BuildContext extends BuildOptions {
+  pool: WorkerPool;
+  workDirectory: string;
+}
+
 /** About 1 m. */
 const BOUNDS_STEPS_PER_DEGREE = 1e5;
 
@@ -42,17 +47,12 @@ const BOUNDS_STEPS_PER_DEGREE = 1e5;
 export async function buildCharts(options: BuildOptions): Promise<Catalogue> {
   const { outputDirectory } = options;
   const workDirectory = await mkdtemp(path.join(tmpdir(), 'fishing-chart-build-'));
-  const pool = new WorkerPool();
   try {
-    const sources = await ingestSources(options, pool, workDirectory);
-    const regions = Array.isArray(options.regions)
-      ? options.regions
-      : [{ ...options.regions, bounds: getCoveringBounds(sources) }];
-    const lattice = chooseLattice(regions);
-    const results = await Promise.all(
-      regions.map((region) => buildRegionPack(region, sources, lattice, pool, options)),
+    const files = await findSources(options.sourcePaths, workDirectory);
+    const pool = new WorkerPool(files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));
+    const packs = await buildRegionPacks(files, { ...options, pool, workDirectory }).finally(() =>
+      pool.destroy(),
     );
-    const packs = results.filter((pack) => pack !== null);
     if (packs.length === 0) {
       throw new Error(
         'The sources have no chart data in any region; --region NAME builds one around them',
@@ -62,25 +62,34 @@ export async function buildCharts(options: BuildOptions): Promise<Catalogue> {
     const packsById = new Map([...previousPacks, ...packs].map((pack) => [pack.id, pack]));
     return await updateCatalogue(outputDirectory, { regions: [...packsById.values()] });
   } finally {
-    await pool.destroy();
     await rm(workDirectory, { recursive: true, force: true });
   }
 }
 
-async function ingestSources(
-  { sourcePaths, regions, onProgress }: BuildOptions,
-  pool: WorkerPool,
-  workDirectory: string,
+async function buildRegionPacks(files: SourceFile[], context: BuildContext): Promise<RegionPack[]> {
+  const sources = await ingestSources(files, context);
+  const regions = Array.isArray(context.regions)
+    ? context.regions
+    : [{ ...context.regions, bounds: getCoveringBounds(sources) }];
+  const lattice = chooseLattice(regions);
+  const packs = await Promise.all(
+    regions.map((region) => buildRegionPack(region, sources, lattice, context)),
+  );
+  return packs.filter((pack) => pack !== null);
+}
+
+function ingestSources(
+  files: SourceFile[],
+  { regions, pool, workDirectory, onProgress }: BuildContext,
 ): Promise<IngestedSource[]> {
-  const sources = await findSources(sourcePaths, workDirectory);
   // Starting with the largest keeps every thread busy to the end.
-  sources.sort((a, b) => b.sizeBytes - a.sizeBytes);
+  const sortedFiles = files.toSorted((a, b) => b.sizeBytes - a.sizeBytes);
   let readCount = 0;
   return Promise.all(
-    sources.map(async (source) => {
+    sortedFiles.map(async (source) => {
       const task = { source, regions: [regions].flat(), spoolDirectory: workDirectory };
       const result = await pool.runTask('ingestSource', task);
-      onProgress?.(`Read ${++readCount}/${sources.length}: ${source.displayName}`);
+      onProgress?.(`Read ${++readCount}/${files.length}: ${source.displayName}`);
       for (const name of result.unusedLayerNames)
         onProgress?.(`  Skipped the unused layer ${name}`);
       if (result.skippedFeatureCount > 0) {
@@ -117,8 +126,7 @@ async function buildRegionPack(
   region: RegionDefinition,
   allSources: IngestedSource[],
   lattice: Lattice,
-  pool: WorkerPool,
-  { outputDirectory, credit, notice, onProgress }: BuildOptions,
+  { pool, outputDirectory, credit, notice, onProgress }: BuildContext,
 ): Promise<RegionPack | null> {
   const { id, bounds } = region;
   const sources = allSources.filter(({ chunks }) => chunks.some(({ regionId }) => regionId === id));

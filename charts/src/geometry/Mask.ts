@@ -7,7 +7,7 @@ import {
   type PolyPath64,
 } from 'clipper2-ts';
 import { EdgeIndex } from './EdgeIndex';
-import { closeRing, createShape, type Path, type Shape } from './shape';
+import { closeRing, createShape, type Box, type Path, type Shape } from './shape';
 
 /** An area of any form, to which shapes are clipped exactly. */
 export class Mask {
@@ -23,8 +23,9 @@ export class Mask {
     this.clipperRings = rings.map(toClipperPath);
   }
 
-  get isEmpty(): boolean {
-    return this.clipperRings.length === 0;
+  /** False only if all of `box` is outside the mask. */
+  mayOverlapBox(box: Box): boolean {
+    return this.edges.mayTouchBox(box) || this.edges.enclosesPoint(box[0], box[1]);
   }
 
   /** Returns the parts of `shape` that lie inside the mask. */

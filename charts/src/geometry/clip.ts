@@ -69,8 +69,18 @@ function clipToRange(shape: Shape, axis: Axis, min: number, max: number): Shape 
   if (shapeMin > max || shapeMax < min) return null;
 
   const paths: Path[] = [];
-  for (const path of shape.paths) clipPath(path, shape.type === 'polygon', axis, min, max, paths);
+  for (const path of shape.paths) {
+    if (isWithinRange(path, axis, min, max)) paths.push(path);
+    else clipPath(path, shape.type === 'polygon', axis, min, max, paths);
+  }
   return paths.length > 0 ? createShape(shape.type, paths) : null;
+}
+
+function isWithinRange(path: Path, axis: Axis, min: number, max: number): boolean {
+  for (let index: number = axis; index < path.length; index += 2) {
+    if (path[index]! < min || path[index]! > max) return false;
+  }
+  return true;
 }
 
 function clipPath(

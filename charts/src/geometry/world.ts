@@ -1,4 +1,5 @@
 import {
+  getCellSizeM,
   toLatticeX,
   toLatticeY,
   toPosition,
@@ -71,17 +72,23 @@ function getWrapOffset(box: Box, reference: Box): number {
 
 /** Returns the box around both boxes, the short way round the globe. */
 export function mergeWorldBoxes(a: Box, b: Box): Box {
-  const offset = getWrapOffset(b, a);
-  return [
-    Math.min(a[0], b[0] + offset),
-    Math.min(a[1], b[1]),
-    Math.max(a[2], b[2] + offset),
-    Math.max(a[3], b[3]),
-  ];
+  const [minX, minY, maxX, maxY] = wrapBox(b, a);
+  return [Math.min(a[0], minX), Math.min(a[1], minY), Math.max(a[2], maxX), Math.max(a[3], maxY)];
+}
+
+export function wrapBox(box: Box, reference: Box): Box {
+  const offset = getWrapOffset(box, reference);
+  return [box[0] + offset, box[1], box[2] + offset, box[3]];
 }
 
 /** Moves a shape to the copy of the world that is nearest to `reference`. */
 export function wrapShape(shape: Shape, reference: Box): Shape {
   const offset = getWrapOffset(shape.box, reference);
   return offset === 0 ? shape : transformShape(shape, 1, offset);
+}
+
+/** Returns the size of a world unit at the point of `box` that is nearest to the equator. */
+export function getLargestUnitM([minX, minY, , maxY]: Box): number {
+  const y = Math.max(minY, Math.min(maxY, WORLD_SIZE / 2));
+  return getCellSizeM(WORLD, toPosition(WORLD, minX, y).lat);
 }

@@ -1,4 +1,8 @@
-import { encodeGrid, encodeGridTile } from '@fishing-chart/core/chart/encodeGrid';
+import {
+  encodeGrid,
+  encodeGridTile,
+  type EncodedGridTile,
+} from '@fishing-chart/core/chart/encodeGrid';
 import {
   getCellSizeM,
   GRID_TILE_SIZE,
@@ -8,8 +12,15 @@ import {
 import type { Overhead } from '@fishing-chart/core/chart/overhead';
 import type { TileLayers } from '@fishing-chart/core/chart/tileSchema';
 import { isSurfaceFeature, type ChartFeature } from '../features/chartFeature';
-import { splitIntoTiles } from '../geometry/clip';
-import { createPolygon, transformShape, type Box, type Path, type Shape } from '../geometry/shape';
+import { splitIntoTiles, type TileContent } from '../geometry/clip';
+import {
+  createPolygon,
+  getRingArea,
+  transformShape,
+  type Box,
+  type Path,
+  type Shape,
+} from '../geometry/shape';
 import { WORLD, WORLD_SIZE } from '../geometry/world';
 import { getCellLimit } from './cellRules';
 import { TileRaster, type GridShape } from './TileRaster';
@@ -22,6 +33,7 @@ const CIRCLE_SCALE = 1.012;
 
 /** In cells. Keeps the edges that clipping adds from touching the tile. */
 const CLIP_BUFFER = 0.005;
+const AREA_TOLERANCE = 1e-6;
 
 const OVERHEAD_KINDS: Partial<Record<TileLayers['structures']['kind'], Overhead['kind']>> = {
   bridge: 'bridge',
@@ -49,14 +61,30 @@ export function buildGrid(quilt: ChartFeature[], box: Box, lattice: Lattice): Ui
     ];
   });
 
-  const raster = new TileRaster();
   const latticeBox = box.map((value) => value * scale) as Box;
-  const tiles = Array.from(
-    splitIntoTiles(shapes, latticeBox, GRID_TILE_SIZE, CLIP_BUFFER),
-    ({ column, row, items }) =>
-      encodeGridTile(column, row, raster.rasterizeTile(column, row, items)),
-  );
+  const tiles = encodeTiles(splitIntoTiles(shapes, latticeBox, GRID_TILE_SIZE, CLIP_BUFFER));
   return encodeGrid(lattice, tiles, quilt.flatMap(toOverheads));
+}
+
+function encodeTiles(contents: Iterable<TileContent<GridShape>>): EncodedGridTile[] {
+  const raster = new TileRaster();
+  // Most tiles lie inside one depth or land area, so one encoding serves for each cell value.
+  const uniformTiles = new Map<number | null, EncodedGridTile>();
+  return Array.from(contents, ({ column, row, items }) => {
+    const uniformCell = findUniformCell(items);
+    const tile =
+      uniformTiles.get(uniformCell) ??
+      encodeGridTile(column, row, raster.rasterizeTile(column, row, items));
+    if (uniformCell !== null) uniformTiles.set(uniformCell, tile);
+    return { ...tile, tileColumn: column, tileRow: row };
+  });
+}
+
+/** Returns the cell value of a tile whose only shape is a surface that fills the clip box. */
+function findUniformCell([item, ...otherItems]: GridShape[]): number | null {
+  if (!item?.isSurface || otherItems.length > 0 || item.shape.paths.length > 1) return null;
+  const missingArea = (GRID_TILE_SIZE + 2 * CLIP_BUFFER) ** 2 - getRingArea(item.shape.paths[0]!);
+  return missingArea < AREA_TOLERANCE ? item.cell : null;
 }
 
 function createDangerCircle({ box: [x, y] }: Shape, lattice: Lattice): Shape {

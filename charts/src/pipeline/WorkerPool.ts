@@ -5,13 +5,22 @@ import type { Tasks } from './worker';
 /** Each thread holds one region, so this bounds memory on a machine with many cores. */
 const MAX_THREAD_COUNT = 4;
 
+/** A thread takes over a second to load GDAL, which less work than this does not repay. */
+const MIN_SOURCE_BYTES_PER_THREAD = 3e6;
+
 export class WorkerPool {
-  private readonly pool = new Piscina({
-    filename: new URL('./workerEntry.js', import.meta.url).href,
-    execArgv: [],
-    minThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
-    maxThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
-  });
+  private readonly pool: Piscina;
+
+  constructor(sourceBytes: number) {
+    const usefulThreadCount = 1 + Math.floor(sourceBytes / MIN_SOURCE_BYTES_PER_THREAD);
+    const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT, usefulThreadCount);
+    this.pool = new Piscina({
+      filename: new URL('./workerEntry.js', import.meta.url).href,
+      execArgv: [],
+      minThreads: threadCount,
+      maxThreads: threadCount,
+    });
+  }
 
   runTask<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) {
     return this.pool.run({ name, input }) as Promise<Awaited<ReturnType<Tasks[Name]>>>;

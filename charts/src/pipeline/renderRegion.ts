@@ -3,7 +3,8 @@ import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@fishing-chart/core/chart/tileSche
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
 import { toCanonicalOrder, type ChartFeature } from '../features/chartFeature';
 import { mergeLightSectors } from '../features/lights';
-import { toWorldBox, wrapShape } from '../geometry/world';
+import type { Mask } from '../geometry/Mask';
+import { toWorldBox, wrapBox, wrapShape } from '../geometry/world';
 import { affectsGrid, buildGrid } from '../grid/buildGrid';
 import { ensureCoverage, quiltBands, rankBands } from '../quilt/quilt';
 import { getSourceBounds } from '../regions/region';
@@ -40,8 +41,8 @@ export function renderTiles({
   ...region
 }: SpooledRegion & ZoomGroup): EncodedTile[] {
   const box = toWorldBox(region.bounds);
-  const quilt = quiltBands(rankedBands, box, (band) => {
-    const features = mergeLightSectors(loadBand(region, band));
+  const quilt = quiltBands(rankedBands, box, (band, visibleArea) => {
+    const features = mergeLightSectors(loadBand(region, band, visibleArea));
     return features.concat(createOutlines(features));
   });
   return buildTiles(quilt, box, zooms);
@@ -54,8 +55,8 @@ export function renderGrid({
   const quilt = quiltBands(
     rankBands(listBands(region), MAX_TILE_ZOOM),
     toWorldBox(getSourceBounds(region.bounds)),
-    (band) =>
-      loadBand(region, band).filter(
+    (band, visibleArea) =>
+      loadBand(region, band, visibleArea).filter(
         (feature) => feature.layer === 'coverage' || affectsGrid(feature),
       ),
   );
@@ -66,9 +67,17 @@ function listBands({ chunks }: SpooledRegion): number[] {
   return [...new Set(chunks.map(({ band }) => band))];
 }
 
-function loadBand({ bounds, chunks }: SpooledRegion, band: number): ChartFeature[] {
+function loadBand(
+  { bounds, chunks }: SpooledRegion,
+  band: number,
+  visibleArea: Mask,
+): ChartFeature[] {
   const box = toWorldBox(bounds);
-  const features = readSpoolChunks(chunks.filter((chunk) => chunk.band === band));
+  const features = readSpoolChunks(
+    chunks.filter(
+      (chunk) => chunk.band === band && visibleArea.mayOverlapBox(wrapBox(chunk.box, box)),
+    ),
+  );
   for (const feature of features) feature.shape = wrapShape(feature.shape, box);
   return ensureCoverage(toCanonicalOrder(features), band);
 }

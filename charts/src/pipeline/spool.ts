@@ -5,6 +5,7 @@ import { deserialize, serialize } from 'node:v8';
 import type { ChartFeature } from '../features/chartFeature';
 import type { Box } from '../geometry/shape';
 import { mergeWorldBoxes } from '../geometry/world';
+import { packFeatures, unpackFeatures, type PackedFeatures } from './packedFeatures';
 
 const MAX_BUFFERED_COORDINATES = 2_000_000;
 
@@ -50,7 +51,7 @@ export class SpoolWriter {
   private flush(): void {
     for (const { regionId, band, features } of this.buffers.values()) {
       const chunkPath = path.join(this.directory, randomUUID());
-      writeFileSync(chunkPath, serialize(features));
+      writeFileSync(chunkPath, serialize(packFeatures(features)));
       const box = features.map(({ shape }) => shape.box).reduce(mergeWorldBoxes);
       this.chunks.push({ path: chunkPath, regionId, band, box });
     }
@@ -60,5 +61,7 @@ export class SpoolWriter {
 }
 
 export function readSpoolChunks(chunks: SpoolChunk[]): ChartFeature[] {
-  return chunks.flatMap((chunk) => deserialize(readFileSync(chunk.path)) as ChartFeature[]);
+  return chunks.flatMap((chunk) =>
+    unpackFeatures(deserialize(readFileSync(chunk.path)) as PackedFeatures),
+  );
 }

@@ -18,18 +18,17 @@ function getIdealBand(zoom: number): number {
   return zoom >= 7 ? 3 : 2;
 }
 
-/** Clips each band to the part of `box` that no earlier band covers. A hidden band is never loaded. */
+/** Clips each band to the part of `box` that no earlier band covers. */
 export function quiltBands(
   rankedBands: number[],
   box: Box,
-  loadBand: (band: number) => ChartFeature[],
+  loadBand: (band: number, visibleArea: Mask) => ChartFeature[],
 ): ChartFeature[] {
   const quilt: ChartFeature[] = [];
   const covered: Shape[] = [];
   for (const band of rankedBands) {
     const mask = new Mask([createPolygon([toRing(box)])], covered);
-    if (mask.isEmpty) break;
-    for (const feature of loadBand(band)) {
+    for (const feature of loadBand(band, mask)) {
       if (feature.layer === 'coverage') covered.push(feature.shape);
       for (const shape of mask.clipShape(feature.shape)) quilt.push({ ...feature, shape });
     }

@@ -2,25 +2,28 @@ import { MAX_TILE_ZOOM } from '@fishing-chart/core/chart/tileSchema';
 import { gzipSync } from 'node:zlib';
 import type { ChartFeature } from '../features/chartFeature';
 import { splitIntoTiles, type TileContent } from '../geometry/clip';
-import { findLabelPoint, transformShape, type Box } from '../geometry/shape';
-import { WORLD_SIZE } from '../geometry/world';
+import {
+  findLabelPoint,
+  getRingArea,
+  transformShape,
+  type Box,
+  type Shape,
+} from '../geometry/shape';
+import { getLargestUnitM, WORLD_SIZE } from '../geometry/world';
 import { encodeTile } from './encodeTile';
 import { JunctionSet } from './JunctionSet';
 import type { EncodedTile } from './pmtiles';
 import { selectFeatures } from './selectFeatures';
 import { simplifyShape } from './simplify';
 
-/**
- * `tolerance` is in tile units. At the maximum zoom a unit is at most 1.2 m, so simplifying (0.9)
- * and rounding (0.71) together move a line by less than 2 m.
- */
-const DETAIL_RESOLUTION = { extent: 8192, tolerance: 0.9 };
-const OVERVIEW_RESOLUTION = { extent: 2048, tolerance: 1.5 };
+const DETAIL_EXTENT = 8192;
+const DETAIL_TOLERANCE_M = 1.9;
+
+const OVERVIEW_EXTENT = 2048;
+/** In tile units, of which a pixel has four. */
+const OVERVIEW_TOLERANCE = 2.5;
 
 const BUFFER_PER_TILE = 1 / 64;
-
-/** A polygon narrower than this many tile units may collapse when simplified and rounded. */
-const MIN_POLYGON_SIZE = 4;
 
 /** Cuts quilted features into the tiles that `box` touches. */
 export function buildTiles(quilt: ChartFeature[], box: Box, zooms: number[]): EncodedTile[] {
@@ -31,14 +34,22 @@ export function buildTiles(quilt: ChartFeature[], box: Box, zooms: number[]): En
   let features = quilt;
   // Each level is simplified from the one above it, which has far fewer vertices than the source.
   for (const zoom of zooms.toSorted((a, b) => b - a)) {
-    const { extent, tolerance } = zoom === MAX_TILE_ZOOM ? DETAIL_RESOLUTION : OVERVIEW_RESOLUTION;
+    const isDetail = zoom === MAX_TILE_ZOOM;
+    const extent = isDetail ? DETAIL_EXTENT : OVERVIEW_EXTENT;
     const tileSize = WORLD_SIZE / 2 ** zoom;
     const unit = tileSize / extent;
-    if (zoom === MAX_TILE_ZOOM) features = features.map((feature) => preserveDanger(feature, unit));
-    features = selectFeatures(features, zoom).map((feature) => ({
-      ...feature,
-      shape: simplifyShape(feature.shape, tolerance * unit, junctions),
-    }));
+    const tolerance = isDetail
+      ? DETAIL_TOLERANCE_M / getLargestUnitM(box)
+      : OVERVIEW_TOLERANCE * unit;
+    features = selectFeatures(features, zoom).map((feature) => {
+      const shape = simplifyShape(feature.shape, { unit, tolerance }, junctions);
+      // An islet or hazard that is too small to draw as an area becomes a point.
+      const isDanger = isDetail && (feature.layer === 'land' || feature.layer === 'hazards');
+      return {
+        ...feature,
+        shape: isDanger && isCollapsed(shape, unit) ? findLabelPoint(feature.shape) : shape,
+      };
+    });
 
     const contents = splitIntoTiles(features, box, tileSize, tileSize * BUFFER_PER_TILE);
     for (const content of zoom === 0 ? [mergeWorldCopies([...contents])] : contents) {
@@ -52,12 +63,8 @@ export function buildTiles(quilt: ChartFeature[], box: Box, zooms: number[]): En
   return tiles;
 }
 
-/** Replaces an islet or hazard that is too small to be drawn as a polygon with a point. */
-function preserveDanger(feature: ChartFeature, unit: number): ChartFeature {
-  const { layer, shape } = feature;
-  if (layer !== 'land' && layer !== 'hazards') return feature;
-  const size = Math.max(shape.box[2] - shape.box[0], shape.box[3] - shape.box[1]);
-  return size < MIN_POLYGON_SIZE * unit ? { ...feature, shape: findLabelPoint(shape) } : feature;
+function isCollapsed({ type, paths: [outer = []] }: Shape, unit: number): boolean {
+  return type === 'polygon' && getRingArea(outer.map((value) => Math.round(value / unit))) <= 0;
 }
 
 /** At zoom 0, both sides of 180° are in the same tile. */

@@ -1,16 +1,24 @@
 import { getSquaredSegmentDistance, type Path, type Shape } from '../geometry/shape';
 import type { JunctionSet } from './JunctionSet';
 
+/** In world units. */
+interface Precision {
+  /** The step to which the kept vertices will be rounded. */
+  unit: number;
+  /** The greatest distance from a source vertex to the simplified and rounded path. */
+  tolerance: number;
+}
+
 /**
  * Douglas-Peucker between junctions. Neighboring areas and the contour between them keep the same
  * vertices, so no sliver opens between them however far the map is overzoomed.
  */
-export function simplifyShape(shape: Shape, tolerance: number, junctions: JunctionSet): Shape {
+export function simplifyShape(shape: Shape, precision: Precision, junctions: JunctionSet): Shape {
   if (shape.type === 'point') return shape;
-  return { ...shape, paths: shape.paths.map((path) => simplifyPath(path, tolerance, junctions)) };
+  return { ...shape, paths: shape.paths.map((path) => simplifyPath(path, precision, junctions)) };
 }
 
-function simplifyPath(path: Path, tolerance: number, junctions: JunctionSet): Path {
+function simplifyPath(path: Path, precision: Precision, junctions: JunctionSet): Path {
   const output = path.slice(0, 2);
   let start = 0;
   for (let end = 2; end < path.length; end += 2) {
@@ -18,7 +26,7 @@ function simplifyPath(path: Path, tolerance: number, junctions: JunctionSet): Pa
     const pendingEnds = [end];
     while (pendingEnds.length > 0) {
       const next = pendingEnds[pendingEnds.length - 1]!;
-      const farthest = findFarthestVertex(path, start, next, tolerance);
+      const farthest = findFarthestVertex(path, start, next, precision);
       if (farthest === null) {
         output.push(path[next]!, path[next + 1]!);
         start = next;
@@ -36,14 +44,15 @@ function findFarthestVertex(
   path: Path,
   start: number,
   end: number,
-  tolerance: number,
+  precision: Precision,
 ): number | null {
+  const { unit, tolerance } = precision;
   const from = precedesVertex(path, start, end) ? start : end;
   const to = start + end - from;
-  const x0 = path[from]!;
-  const y0 = path[from + 1]!;
-  const x1 = path[to]!;
-  const y1 = path[to + 1]!;
+  const x0 = Math.round(path[from]! / unit) * unit;
+  const y0 = Math.round(path[from + 1]! / unit) * unit;
+  const x1 = Math.round(path[to]! / unit) * unit;
+  const y1 = Math.round(path[to + 1]! / unit) * unit;
   let farthest: number | null = null;
   let maxDistance = tolerance * tolerance;
   for (let index = start + 2; index < end; index += 2) {
