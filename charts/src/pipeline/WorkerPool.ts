@@ -8,6 +8,9 @@ const MAX_THREAD_COUNT = 4;
 /** A thread takes over a second to load GDAL, which less work than this does not repay. */
 const MIN_SOURCE_BYTES_PER_THREAD = 3e6;
 
+/** With a limit of 2 GB or more, V8 lets garbage grow to four times the live heap. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1800, maxYoungGenerationSizeMb: 96 };
+
 export class WorkerPool {
   private readonly pool: Piscina;
 
@@ -17,6 +20,7 @@ export class WorkerPool {
     this.pool = new Piscina({
       filename: new URL('./workerEntry.js', import.meta.url).href,
       execArgv: [],
+      resourceLimits: HEAP_LIMITS,
       minThreads: threadCount,
       maxThreads: threadCount,
     });

@@ -1,7 +1,7 @@
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
-import type { RegionDefinition } from './region';
+import { parseRegionName, type RegionDefinition } from './region';
 
-/** North to south. The boxes adjoin without overlapping, and their seams avoid the harbours. */
+/** North to south. The boxes adjoin without overlapping, and cover the whole coast. */
 export const NEW_ZEALAND_REGIONS: RegionDefinition[] = [
   { id: 'far-north', name: 'Far North and Three Kings', bounds: [171.5, -36, 173.68, -33.7] },
   {
@@ -37,3 +37,13 @@ export const NEW_ZEALAND_REGIONS: RegionDefinition[] = [
 ];
 
 export const NEW_ZEALAND_BOUNDS: Bounds = [165.5, -48.3, 185, -33.7];
+
+export function findNewZealandRegion(idOrName: string): RegionDefinition {
+  const { id } = parseRegionName(idOrName);
+  const region = NEW_ZEALAND_REGIONS.find(
+    (candidate) => candidate.id === id || parseRegionName(candidate.name).id === id,
+  );
+  if (region) return region;
+  const ids = NEW_ZEALAND_REGIONS.map((candidate) => candidate.id);
+  throw new Error(`There is no region "${idOrName}"; choose from ${ids.join(', ')}`);
+}
