@@ -24,11 +24,13 @@ const HALF_DURATION_MS: Record<BiteKind, number> = { major: HOUR_MS, minor: 30 *
 const BASE_RATING: Record<BiteKind, number> = { major: 2, minor: 1 };
 const SUN_EVENT_MARGIN_MS = 30 * MINUTE_MS;
 const LUNAR_MONTH_DAYS = 29.53;
-const NEW_OR_FULL_MARGIN_DAYS = 2;
+/** One point for each of these that the time to the nearest new or full moon is within. */
+const MOON_BONUS_LIMITS_DAYS = [3, 1];
 
-function isNearNewOrFullMoon(timeMs: number): boolean {
+function getMoonBonus(timeMs: number): number {
   const phaseSince = getMoonPhase(timeMs) % 0.5;
-  return Math.min(phaseSince, 0.5 - phaseSince) * LUNAR_MONTH_DAYS <= NEW_OR_FULL_MARGIN_DAYS;
+  const daysFromNewOrFull = Math.min(phaseSince, 0.5 - phaseSince) * LUNAR_MONTH_DAYS;
+  return MOON_BONUS_LIMITS_DAYS.filter((limitDays) => daysFromNewOrFull <= limitDays).length;
 }
 
 /** Each whole period that overlaps `range`, in time order. */
@@ -41,8 +43,8 @@ export function listBitePeriods(position: Position, range: TimeRange): BitePerio
 
     const sunEvents = listSunEvents(position, padTimeRange(period, SUN_EVENT_MARGIN_MS));
     const sunBonus = sunEvents.length > 0 ? 1 : 0;
-    const moonBonus = isNearNewOrFullMoon(timeMs) ? 1 : 0;
-    return { ...period, kind, moonEvent: type, rating: BASE_RATING[kind] + moonBonus + sunBonus };
+    const points = BASE_RATING[kind] + getMoonBonus(timeMs) + sunBonus;
+    return { ...period, kind, moonEvent: type, rating: Math.min(points, MAX_BITE_RATING) };
   });
 }
 

@@ -1,6 +1,6 @@
 import { getMoonIllumination, getMoonTimes, getTimes } from 'suncalc';
 import type { Position } from '../geo/position';
-import { DAY_MS } from '../time/durations';
+import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { containsTime, intersectTimeRanges, padTimeRange, type TimeRange } from '../time/timeRange';
 
 export type MoonEventType = 'overhead' | 'underfoot' | 'moonrise' | 'moonset';
@@ -10,18 +10,21 @@ interface SkyEvent<Type> {
   timeMs: number;
 }
 
-const UTC_OFFSET_MINUTES = 0;
+const MINUTES_PER_DEGREE_LON = 4;
 const OBSERVER_HEIGHT_M = 0;
 
-/** Works in UTC days, so that a clock change can neither drop nor repeat an event. */
+/** Works in mean solar days, so that a clock change can neither drop nor repeat an event. */
 function collectEvents<Type>(
+  lon: number,
   range: TimeRange,
-  listDayEvents: (date: Date) => [Type, Date | null | undefined][],
+  listDayEvents: (date: Date, utcOffsetMinutes: number) => [Type, Date | null | undefined][],
 ): SkyEvent<Type>[] {
   const events: SkyEvent<Type>[] = [];
-  const firstDayMs = Math.floor(range.startMs / DAY_MS) * DAY_MS;
+  const utcOffsetMinutes = Math.round(lon * MINUTES_PER_DEGREE_LON);
+  const utcOffsetMs = utcOffsetMinutes * MINUTE_MS;
+  const firstDayMs = Math.floor((range.startMs + utcOffsetMs) / DAY_MS) * DAY_MS - utcOffsetMs;
   for (let dayMs = firstDayMs; dayMs < range.endMs; dayMs += DAY_MS) {
-    for (const [type, date] of listDayEvents(new Date(dayMs))) {
+    for (const [type, date] of listDayEvents(new Date(dayMs), utcOffsetMinutes)) {
       if (date && containsTime(range, date.getTime()))
         events.push({ type, timeMs: date.getTime() });
     }
@@ -30,8 +33,8 @@ function collectEvents<Type>(
 }
 
 export function listMoonEvents({ lat, lon }: Position, range: TimeRange) {
-  return collectEvents<MoonEventType>(range, (date) => {
-    const times = getMoonTimes(date, lat, lon, UTC_OFFSET_MINUTES);
+  return collectEvents<MoonEventType>(lon, range, (date, utcOffsetMinutes) => {
+    const times = getMoonTimes(date, lat, lon, utcOffsetMinutes);
     return [
       ['overhead', times.transit],
       ['underfoot', times.lowerTransit],
@@ -42,8 +45,8 @@ export function listMoonEvents({ lat, lon }: Position, range: TimeRange) {
 }
 
 export function listSunEvents({ lat, lon }: Position, range: TimeRange) {
-  return collectEvents<'sunrise' | 'sunset'>(range, (date) => {
-    const times = getTimes(date, lat, lon, OBSERVER_HEIGHT_M, UTC_OFFSET_MINUTES);
+  return collectEvents<'sunrise' | 'sunset'>(lon, range, (date, utcOffsetMinutes) => {
+    const times = getTimes(date, lat, lon, OBSERVER_HEIGHT_M, utcOffsetMinutes);
     return [
       ['sunrise', times.sunrise],
       ['sunset', times.sunset],

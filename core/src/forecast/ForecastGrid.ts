@@ -87,6 +87,11 @@ export class ForecastGrid {
     return weather;
   }
 
+  /** False where the wave model treats the cell as land. */
+  hasWaves(cell: ForecastCell): boolean {
+    return typeof this.getWeather(cell, this.header.runMs)?.swellM === 'number';
+  }
+
   /** Sets one hour of every cell. `weatherByCell` is in the order of `listCells`. */
   setHour(hourIndex: number, weatherByCell: readonly Weather[]): void {
     let offset = hourIndex;

@@ -1,0 +1,105 @@
+import type { Weather } from '@fishing-chart/core/api/forecast';
+import type { Preferences } from '@fishing-chart/core/api/preferences';
+import { MAX_BITE_RATING, type BitePeriod } from '@fishing-chart/core/bite/bitePeriods';
+import {
+  convertDepth,
+  formatCompassPoint,
+  formatSpeed,
+} from '@fishing-chart/core/format/quantities';
+import { formatTime, formatWeekday } from '@fishing-chart/core/format/time';
+import type { TideState } from '@fishing-chart/core/tides/TideTable';
+import type { TimeRange } from '@fishing-chart/core/time/timeRange';
+import type { TimeZone } from '@fishing-chart/core/time/zones';
+
+export type Units = Pick<Preferences, 'depthUnit' | 'speedUnit'>;
+
+/** A main figure and the smaller text that follows it. */
+export interface Description {
+  figure: string;
+  detail: string;
+}
+
+export const BITE_KIND_LABELS = { major: 'Major', minor: 'Minor' };
+
+const MISSING: Description = { figure: '–', detail: 'no data' };
+
+/** Always one decimal, so that a readout keeps its width. */
+export function formatHeight(heightM: number, { depthUnit }: Units): string {
+  return `${(Math.round(convertDepth(heightM, depthUnit) * 10) / 10).toFixed(1)} ${depthUnit}`;
+}
+
+export function formatWindSpeed(speedKn: number, { speedUnit }: Units): string {
+  return formatSpeed(speedKn, speedUnit, 0).text;
+}
+
+/** `Sat 14:00` */
+export function formatDayTime(timeMs: number, zone: TimeZone): string {
+  return `${formatWeekday(timeMs, zone)} ${formatTime(timeMs, zone)}`;
+}
+
+export function formatTimeRange({ startMs, endMs }: TimeRange, zone: TimeZone): string {
+  return `${formatTime(startMs, zone)}–${formatTime(endMs, zone)}`;
+}
+
+export function describeWind(weather: Weather | null | undefined, units: Units): Description {
+  if (!weather || weather.windKn === null) return MISSING;
+  const { windKn, windDirDeg, gustKn } = weather;
+  const direction = windDirDeg === null ? '' : ` ${formatCompassPoint(windDirDeg)}`;
+  return {
+    figure: formatWindSpeed(windKn, units) + direction,
+    detail: gustKn === null ? '' : `gusts ${formatWindSpeed(gustKn, units)}`,
+  };
+}
+
+function formatWaveTrain(periodS: number | null, directionDeg: number | null): string {
+  return periodS === null || directionDeg === null
+    ? ''
+    : `${formatCompassPoint(directionDeg)} ${periodS} s`;
+}
+
+export function describeSwell(weather: Weather | null | undefined, units: Units): Description {
+  if (!weather || weather.swellM === null) return MISSING;
+  const { primarySwellM, primarySwellPeriodS, swellPeriodS } = weather;
+  const details = [formatWaveTrain(swellPeriodS, weather.swellDirDeg)];
+  // A long swell under a short wind sea is what breaks on a bar.
+  if (primarySwellM !== null && (primarySwellPeriodS ?? 0) > (swellPeriodS ?? 0) + 1) {
+    const train = formatWaveTrain(primarySwellPeriodS, weather.primarySwellDirDeg);
+    details.push(`with ${formatHeight(primarySwellM, units)} ${train}`);
+  }
+  return { figure: formatHeight(weather.swellM, units), detail: details.join(', ') };
+}
+
+export function describeRain(weather: Weather | null | undefined): Description {
+  if (!weather || weather.rainMm === null) return MISSING;
+  return { figure: weather.rainMm === 0 ? 'Dry' : `${weather.rainMm} mm/h`, detail: '' };
+}
+
+export function describeTide(
+  state: TideState | null | undefined,
+  units: Units,
+  zone: TimeZone,
+): Description {
+  if (!state) return MISSING;
+  const { type, timeMs, heightM } = state.nextTurn;
+  return {
+    figure: `${formatHeight(state.heightM, units)} ${type === 'high' ? 'rising' : 'falling'}`,
+    detail: `${type} ${formatHeight(heightM, units)} at ${formatTime(timeMs, zone)}`,
+  };
+}
+
+/** Describes the period that contains `timeMs`, or else the next one. */
+export function describeBite(periods: BitePeriod[], timeMs: number, zone: TimeZone): Description {
+  const period = periods.find(({ endMs }) => endMs > timeMs);
+  if (!period) return { figure: 'Quiet', detail: '' };
+  const rating = `${period.rating} of ${MAX_BITE_RATING}`;
+  if (period.startMs > timeMs) {
+    return {
+      figure: `Next ${formatTime(period.startMs, zone)}`,
+      detail: `${period.kind}, ${rating}`,
+    };
+  }
+  return {
+    figure: BITE_KIND_LABELS[period.kind],
+    detail: `${rating}, until ${formatTime(period.endMs, zone)}`,
+  };
+}
