@@ -3,6 +3,7 @@ import { createServer as createViteServer } from 'vite';
 import { z } from 'zod';
 import { startBackend } from './backend';
 import { runCommand } from './commandLine';
+import { createPracticeWeather } from './conditions/practiceWeather';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './samples/sampleAccounts';
 import { seedSamples } from './samples/seedSamples';
 import { createServerProxy, createViteConfig } from './viteConfig';
@@ -37,6 +38,7 @@ await runCommand(async () => {
     databaseUrl,
     publicUrl,
     port: 0,
+    forecastSource: createPracticeWeather(),
     logStream: { write: printWarningsOnly },
   });
   await seedSamples(backend.context);

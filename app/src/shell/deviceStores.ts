@@ -5,6 +5,7 @@ import { SessionStore } from '../features/account/SessionStore';
 import { AppearanceStore } from '../features/appearance/AppearanceStore';
 import { ChartCamera } from '../features/chart/ChartCamera';
 import { ClosedAreaStore } from '../features/closedAreas/ClosedAreaStore';
+import { openConditions } from '../features/conditions/openConditions';
 import { PackLibrary } from '../features/downloads/PackLibrary';
 import { IncomingDocuments } from '../features/import/IncomingDocuments';
 import { PlaceStore } from '../features/places/PlaceStore';
@@ -29,6 +30,13 @@ export async function openDeviceStores(device: Device, database: Database) {
     places: new PlaceStore(device, packs),
     closedAreas: new ClosedAreaStore(device, packs),
     incomingDocuments: new IncomingDocuments(device.links),
+    conditions: await openConditions({
+      api: session.publicApi,
+      database,
+      device,
+      keyValues,
+      packs,
+    }),
     chartCamera: await ChartCamera.open(keyValues, position),
   };
 }
