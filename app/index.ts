@@ -1,6 +1,7 @@
 import 'react-native-get-random-values';
 
 import * as fileSystem from '@dr.pogodin/react-native-fs';
+import * as backgroundDownloader from '@kesha-antonov/react-native-background-downloader';
 import * as mapLibre from '@maplibre/maplibre-react-native';
 import * as sqlite from '@op-engineering/op-sqlite';
 import netInfo from '@react-native-community/netinfo';
@@ -19,6 +20,7 @@ import { createChartView } from './src/phone/chartView';
 import { systemClock } from './src/phone/clock';
 import { createCompass, type CompassLibrary } from './src/phone/compass';
 import { createDocuments } from './src/phone/documents';
+import { createDownloads } from './src/phone/downloads';
 import { createFiles, getFilesDirectory } from './src/phone/files';
 import { createKeychain } from './src/phone/keychain';
 import { createLifecycle } from './src/phone/lifecycle';
@@ -41,6 +43,7 @@ const device: Device = {
   compass: createCompass(compassHeading as CompassLibrary),
   crashReporter: { reportError: (error) => console.error(error) },
   documents: createDocuments(documentPicker, fileSystem),
+  downloads: createDownloads(backgroundDownloader, getFilesDirectory(fileSystem)),
   files: createFiles(fileSystem, platform),
   keychain: createKeychain(keychain),
   lifecycle: createLifecycle(AppState),

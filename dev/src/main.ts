@@ -1,9 +1,11 @@
+import { findReferenceData } from '@fishing-chart/core/test-support/referenceData';
 import { getLocalDatabaseUrl, provisionDatabase } from '@fishing-chart/server/database/provision';
 import { createServer as createViteServer } from 'vite';
 import { z } from 'zod';
 import { startBackend } from './backend';
 import { runCommand } from './commandLine';
 import { createPracticeWeather } from './conditions/practiceWeather';
+import { preparePacks } from './practice/preparePacks';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './samples/sampleAccounts';
 import { seedSamples } from './samples/seedSamples';
 import { createServerProxy, createViteConfig } from './viteConfig';
@@ -39,6 +41,7 @@ await runCommand(async () => {
     publicUrl,
     port: 0,
     forecastSource: createPracticeWeather(),
+    packsDirectory: await preparePacks({ referenceDirectory: findReferenceData() }),
     logStream: { write: printWarningsOnly },
   });
   await seedSamples(backend.context);

@@ -27,6 +27,7 @@ export class Phone {
   async signIn(user?: Awaited<ReturnType<Site['createUser']>>) {
     user ??= await this.site.createUser();
     const session = await this.site.backend.context.sessions.createSession(user);
+    await this.page.evaluate(() => window.phone.root.deviceStores.firstRun.completeFirstRun());
     await this.page.evaluate(
       (session) => window.phone.root.deviceStores.session.startSession(session),
       session,

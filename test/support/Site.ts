@@ -1,4 +1,5 @@
 import { startBackend } from '@fishing-chart/dev/backend';
+import { preparePacks } from '@fishing-chart/dev/practice/preparePacks';
 import { createServerProxy, createViteConfig } from '@fishing-chart/dev/viteConfig';
 import { insertUser } from '@fishing-chart/server/accounts/users';
 import { createTestDatabase } from '@fishing-chart/server/test-support/testDatabase';
@@ -43,6 +44,7 @@ export class Site {
       publicUrl: this.url,
       port: this.serverPort,
       logStream: { write: (line) => this.logLines.push(line) },
+      packsDirectory: await preparePacks(),
       ...overrides,
     });
   }

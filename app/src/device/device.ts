@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Compass } from './compass';
 import type { CrashReporter } from './crashReporter';
 import type { Documents } from './documents';
+import type { Downloads } from './downloads';
 import type { Files } from './files';
 import type { Keychain } from './keychain';
 import type { Lifecycle } from './lifecycle';
@@ -21,6 +22,7 @@ export interface Device {
   compass: Compass;
   crashReporter: CrashReporter;
   documents: Documents;
+  downloads: Downloads;
   files: Files;
   keychain: Keychain;
   lifecycle: Lifecycle;

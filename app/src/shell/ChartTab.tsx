@@ -3,6 +3,8 @@ import { ChartScreen } from '../features/chart/ChartScreen';
 import { SettingsChartButton } from '../features/settings/SettingsButton';
 import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
 import { SpotsOverlay } from '../features/spots/chart/SpotsOverlay';
+import { ClosedAreasOverlay } from '../features/closedAreas/ClosedAreasOverlay';
+import { DownloadsOverlay } from '../features/downloads/DownloadsOverlay';
 
 export function ChartTab() {
   return (
@@ -11,6 +13,8 @@ export function ChartTab() {
       <SettingsChartButton />
       <SpotsOverlay />
       <IncomingDocumentOpener />
+      <ClosedAreasOverlay />
+      <DownloadsOverlay />
     </ChartScreen>
   );
 }

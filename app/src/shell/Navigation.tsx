@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { importScreens } from '../features/import/importScreens';
+import { downloadScreens } from '../features/downloads/downloadScreens';
 import { syncScreens } from '../features/sync/syncScreens';
 import { signInScreens, useNeedsSignIn } from '../features/account/signIn/signInScreens';
 import { fonts, textStyles, type Theme } from '../ui/theme';
@@ -34,6 +35,7 @@ const RootStack = createNativeStackNavigator({
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...importScreens,
+    ...downloadScreens,
     ...syncScreens,
     Settings,
   },

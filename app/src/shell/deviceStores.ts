@@ -6,6 +6,9 @@ import { AppearanceStore } from '../features/appearance/AppearanceStore';
 import { ChartCamera } from '../features/chart/ChartCamera';
 import { ClosedAreaStore } from '../features/closedAreas/ClosedAreaStore';
 import { openConditions } from '../features/conditions/openConditions';
+import { BUNDLED_BASE_PACK } from '../features/downloads/bundledBasePack';
+import { DownloadQueue } from '../features/downloads/DownloadQueue';
+import { FirstRunStore } from '../features/downloads/FirstRunStore';
 import { PackLibrary } from '../features/downloads/PackLibrary';
 import { IncomingDocuments } from '../features/import/IncomingDocuments';
 import { PlaceStore } from '../features/places/PlaceStore';
@@ -19,6 +22,10 @@ export async function openDeviceStores(device: Device, database: Database) {
   const session = await SessionStore.open(device);
   const appearance = await AppearanceStore.open(keyValues);
   const packs = await PackLibrary.open(device.files, keyValues);
+  // On failure the chart shows plain water, and the next launch tries again.
+  await packs
+    .installBundledBasePack(BUNDLED_BASE_PACK)
+    .catch((error: unknown) => device.crashReporter.reportError(error));
   const position = await PositionFeed.start(device);
 
   return {
@@ -26,6 +33,8 @@ export async function openDeviceStores(device: Device, database: Database) {
     session,
     appearance,
     packs,
+    downloads: await DownloadQueue.open(device, keyValues, packs),
+    firstRun: await FirstRunStore.open(keyValues),
     position,
     places: new PlaceStore(device, packs),
     closedAreas: new ClosedAreaStore(device, packs),

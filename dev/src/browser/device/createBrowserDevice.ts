@@ -5,6 +5,7 @@ import type { Simulator } from '../Simulator';
 import { BrowserDocuments } from './BrowserDocuments';
 import { BrowserFiles } from './BrowserFiles';
 import { createBrowserChartView } from './chartView';
+import { createBrowserDownloads } from './downloads';
 import { createBrowserKeychain } from './keychain';
 import { createSimulatedLifecycle } from './lifecycle';
 import { createBrowserNetwork } from './network';
@@ -26,6 +27,7 @@ export function createBrowserDevice(storage: PhoneStorage, simulator: Simulator)
     compass: createSimulatedCompass(simulator),
     crashReporter: { reportError: (error) => reportError(error) },
     documents: new BrowserDocuments(),
+    downloads: createBrowserDownloads(files, network),
     files,
     keychain: createBrowserKeychain(storage),
     lifecycle: createSimulatedLifecycle(simulator),

@@ -1,0 +1,113 @@
+import type { RegionPack } from '@fishing-chart/core/api/catalogue';
+import { unwrapLongitude } from '@fishing-chart/core/geo/antimeridian';
+import { getBoundsCenter } from '@fishing-chart/core/geo/bounds';
+import { getCoordinateBounds, toRing } from '@fishing-chart/core/geo/polygon';
+import { toLonLat } from '@fishing-chart/core/geo/position';
+import type { Feature, FeatureCollection } from 'geojson';
+import { compareStructural, computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { ChartLayer } from '../../device/chartView';
+import type { DeviceStores } from '../../shell/deviceStores';
+import { useDeviceStores } from '../../shell/storeContexts';
+import { useTheme } from '../../ui/useTheme';
+import type { Colors } from '../../ui/theme';
+import { ChartPreview } from '../chart/ChartPreview';
+import { ChartOverlay } from '../chart/extensions/chartExtensions';
+import { UPRIGHT_FONT } from '../chart/style/symbols';
+import { getPackStatus, listRegions } from './packStatus';
+
+const WINDOW_HEIGHT_FRACTION = 0.32;
+
+interface RegionMapProps {
+  selectedId: string | undefined;
+  onSelect: (regionId: string) => void;
+}
+
+/** The regions as boxes on the coastline, green once they are installed. */
+export const RegionMap = observer(function RegionMap({ selectedId, onSelect }: RegionMapProps) {
+  const stores = useDeviceStores();
+  const { colors } = useTheme();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  // Compared by value, so that download progress does not resend the data to the map.
+  const data = useMemo(
+    () => computed(() => createRegionFeatures(stores), { equals: compareStructural }),
+    [stores],
+  ).get();
+
+  return (
+    <ChartPreview
+      label="Map of the chart regions"
+      target={{ bounds: getOverallBounds(listRegions(stores)) }}
+      height={height}
+      isInteractive
+    >
+      <ChartOverlay
+        id="download-regions"
+        tier="markers"
+        data={data}
+        layers={createLayers(colors, selectedId)}
+        onPress={(feature) => onSelect(String(feature.properties?.id))}
+      />
+    </ChartPreview>
+  );
+});
+
+function getOverallBounds(regions: RegionPack[]) {
+  const corners = regions.flatMap((region) => toRing(region.bounds));
+  const referenceLon = corners[0]?.[0] ?? 0;
+  return getCoordinateBounds(
+    corners.map(([lon, lat]) => [unwrapLongitude(lon, referenceLon), lat]),
+  );
+}
+
+function createRegionFeatures(stores: DeviceStores): FeatureCollection {
+  const features = listRegions(stores).flatMap((region): Feature[] => {
+    const { id, name, bounds } = region;
+    const properties = { id, name, isInstalled: getPackStatus(stores, region).isInstalled };
+    const center = toLonLat(getBoundsCenter(bounds));
+    return [
+      { type: 'Feature', properties, geometry: { type: 'Polygon', coordinates: [toRing(bounds)] } },
+      { type: 'Feature', properties, geometry: { type: 'Point', coordinates: center } },
+    ];
+  });
+  return { type: 'FeatureCollection', features };
+}
+
+function createLayers(colors: Colors, selectedId = ''): ChartLayer[] {
+  return [
+    {
+      id: 'download-region-fills',
+      type: 'fill',
+      paint: {
+        'fill-color': ['case', ['get', 'isInstalled'], colors.success, colors.accent],
+        'fill-opacity': ['case', ['get', 'isInstalled'], 0.22, 0.06],
+      },
+    },
+    {
+      id: 'download-region-outlines',
+      type: 'line',
+      paint: {
+        'line-color': ['case', ['get', 'isInstalled'], colors.success, colors.accent],
+        'line-width': ['case', ['==', ['get', 'id'], selectedId], 3, 1],
+      },
+    },
+    {
+      id: 'download-region-names',
+      type: 'symbol',
+      filter: ['==', ['geometry-type'], 'Point'],
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-font': UPRIGHT_FONT,
+        'text-size': 13,
+        'text-max-width': 6,
+      },
+      paint: {
+        'text-color': colors.text,
+        'text-halo-color': colors.surface,
+        'text-halo-width': 1.5,
+      },
+    },
+  ];
+}

@@ -1,0 +1,5 @@
+import { AreaDownloadScreen } from './AreaDownloadScreen';
+
+export const downloadScreens = {
+  AreaDownload: { screen: AreaDownloadScreen, options: { title: 'Download charts' } },
+};
