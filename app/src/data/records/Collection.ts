@@ -8,6 +8,7 @@ import { v4 as createUuid } from 'uuid';
 import type { SqlValue } from '../../device/sql';
 import type { Unsubscribe } from '../../device/subscription';
 import type { SqlExecutor } from '../Database';
+import { UserFacingError } from '../UserFacingError';
 import { findDeletedVersions } from './history';
 import { writeLocalChanges, type FieldsUpdater } from './localWrites';
 import type { RecordStorage } from './RecordStorage';
@@ -29,6 +30,8 @@ export interface RecordSyncStatus {
   /** The server's signature of the current fields, once they have synced. */
   signature: string | null;
 }
+
+const DELETED_RECORD_MESSAGE = 'This was deleted on another device. Restore it in Settings first.';
 
 /**
  * Typed access to one kind of record. Each write validates against the kind's schema and is atomic;
@@ -116,7 +119,7 @@ export class Collection<Kind extends RecordKind> {
     transaction?: RecordTransaction,
   ): Promise<void> {
     const updateFields: FieldsUpdater = (current) => {
-      if (!current) throw new Error(`No ${this.storage.table.kind} record has id ${id}.`);
+      if (!current) throw new UserFacingError(DELETED_RECORD_MESSAGE);
       return this.mergeChanges(current, changes);
     };
     return this.write([id], updateFields, transaction);
