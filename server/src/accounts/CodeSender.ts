@@ -46,6 +46,8 @@ export class CodeSender {
       else await this.delivery.mailer.sendMail({ to, subject, text });
     } catch (error) {
       this.log.error({ err: error, channel }, 'code delivery failed');
+      // An outage must not use up the recipient's codes for the day.
+      await rateLimiter.refundRequest(CODES_PER_RECIPIENT, to);
       throw new HttpError(502, 'delivery_failed', 'The code couldn’t be sent. Try again shortly.');
     }
   }

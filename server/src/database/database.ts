@@ -11,6 +11,9 @@ export function openDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that went away without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
   });
   // An unhandled 'error' event would end the process. pg already rejects the queries of a
   // dropped connection and replaces it on demand, so the events need no further handling.

@@ -144,6 +144,14 @@ describe('a resend', () => {
     expect(server.inbox.getMessages(phone)).toHaveLength(10);
   });
 
+  test('that the gateway failed does not count against the number', async () => {
+    const sms = { sendText: () => Promise.reject(new Error('gateway down')) };
+    const failingServer = await startSecondServer({ sms, now: server.context.now });
+    const phone = createPhone();
+    for (let count = 0; count < 10; count++) await requestCode(phone, failingServer);
+    expect((await requestCode(phone)).status).toBe(204);
+  });
+
   test('is limited to thirty for one client address', async () => {
     const statuses = [];
     for (let count = 0; count < 31; count++)

@@ -1,5 +1,5 @@
 import { formatDepth } from '@fishing-chart/core/format/quantities';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import WavesArrowDown from 'lucide-react-native/icons/waves-arrow-down';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useAccountStores } from '../../shell/storeContexts';
@@ -16,7 +16,7 @@ export const SafeDepthRow = observer(function SafeDepthRow() {
   return (
     <>
       <ListRow
-        icon={ArrowDownToLine}
+        icon={WavesArrowDown}
         title="Default safe depth"
         subtitle="Routes avoid anything shallower."
         trailing={

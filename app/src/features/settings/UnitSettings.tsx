@@ -1,3 +1,4 @@
+import { formatLatitude, POSITION_FORMATS } from '@fishing-chart/core/format/position';
 import { observer } from 'mobx-react-lite';
 import { useAccountStores } from '../../shell/storeContexts';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -12,11 +13,11 @@ const SPEED_OPTIONS = [
   { value: 'km/h', label: 'km/h' },
 ] as const;
 
-const POSITION_OPTIONS = [
-  { value: 'ddm', label: '36° 47.500′' },
-  { value: 'dd', label: '36.79167°' },
-  { value: 'dms', label: '36° 47′ 30″' },
-] as const;
+const EXAMPLE_LAT = -36.79167;
+const POSITION_OPTIONS = POSITION_FORMATS.map((format) => ({
+  value: format,
+  label: formatLatitude(EXAMPLE_LAT, format),
+}));
 
 export const UnitSettings = observer(function UnitSettings() {
   const { preferences } = useAccountStores();
