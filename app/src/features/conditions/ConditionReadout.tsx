@@ -1,0 +1,87 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import {
+  describeBite,
+  describeRain,
+  describeSwell,
+  describeTide,
+  describeWind,
+  type Description,
+  type Units,
+} from './describeConditions';
+import type { Outlook } from './Outlook';
+
+export const CONDITION_LABELS = {
+  wind: 'Wind',
+  swell: 'Swell',
+  rain: 'Rain',
+  tide: 'Tide',
+  bite: 'Bite',
+};
+export type ConditionName = keyof typeof CONDITION_LABELS;
+
+interface ConditionReadoutProps {
+  name: ConditionName;
+  outlook: Outlook;
+  time: 'now' | 'selected';
+}
+
+/** The timeline gives each readout one line of fixed height. */
+const LINE_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
+
+function describeCondition(
+  name: ConditionName,
+  outlook: Outlook,
+  timeMs: number,
+  units: Units,
+): Description {
+  switch (name) {
+    case 'wind':
+      return describeWind(outlook.forecast?.getWeather(timeMs), units);
+    case 'swell':
+      return describeSwell(outlook.forecast?.getWeather(timeMs), units);
+    case 'rain':
+      return describeRain(outlook.forecast?.getWeather(timeMs));
+    case 'tide':
+      return describeTide(outlook.tides?.table.getState(timeMs), units, outlook.zone);
+    case 'bite':
+      return describeBite(outlook.bitePeriods, timeMs, outlook.zone);
+  }
+}
+
+/** One line, such as `WIND 12 kn SW gusts 17 kn`. */
+export const ConditionReadout = observer(function ConditionReadout({
+  name,
+  outlook,
+  time,
+}: ConditionReadoutProps) {
+  const { conditions } = useDeviceStores();
+  const { preferences } = useAccountStores();
+  const timeMs = time === 'now' ? conditions.time.nowMs : conditions.time.timeMs;
+  const { figure, detail } = describeCondition(name, outlook, timeMs, preferences);
+  const label = CONDITION_LABELS[name];
+
+  return (
+    <View accessible role="group" aria-label={`${label} ${figure} ${detail}`} style={styles.line}>
+      <Text variant="small" color="textMuted" style={styles.label} {...LINE_PROPS}>
+        {label}
+      </Text>
+      <Text variant="heading" style={styles.figure} {...LINE_PROPS}>
+        {figure}
+      </Text>
+      <Text variant="caption" color="textMuted" align="right" style={styles.detail} {...LINE_PROPS}>
+        {detail}
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, paddingBottom: 2 },
+  label: { minWidth: spacing.xxl + spacing.xs, letterSpacing: 0.8, textTransform: 'uppercase' },
+  figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  detail: { flex: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,95 @@
+import { Canvas } from '@shopify/react-native-skia';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
+import { useDataColors } from '../../../ui/dataColors';
+import { useCanvasFont } from '../../../ui/useCanvasFont';
+import { createStyleHook, useTheme } from '../../../ui/useTheme';
+import { ConditionReadout, type ConditionName } from '../ConditionReadout';
+import { formatHeight, formatWindSpeed } from '../describeConditions';
+import type { Outlook } from '../Outlook';
+import { TimeScrubber, TRACK_INSET, type TimeScale } from '../TimeScrubber';
+import { Backdrop } from './Backdrop';
+import { BiteLane } from './BiteLane';
+import { LANES, READOUT_HEIGHT, TIMELINE_HEIGHT } from './lanes';
+import { TideLane } from './TideLane';
+import { RainLane, SwellLane, WindLane } from './WeatherLanes';
+
+/** Does not read the selected time, so scrubbing never redraws it. */
+const TimelineCanvas = observer(function TimelineCanvas({
+  outlook,
+  timeScale,
+}: {
+  outlook: Outlook;
+  timeScale: TimeScale;
+}) {
+  const { range } = useDeviceStores().conditions.time;
+  const { maxWindKn, maxSwellM, speedUnit, depthUnit } = useAccountStores().preferences;
+  const colors = { ...useTheme().colors, ...useDataColors() };
+  const font = useCanvasFont('small');
+  const dayFont = useCanvasFont('label');
+  if (!font || !dayFont) return null;
+
+  // Skia renders its children later, outside this observer, so every observable is read here.
+  const { hours, tides, zone, days, daylight, windows, bitePeriods } = outlook;
+  const drawing = { timeScale, font, colors };
+  const units = { speedUnit, depthUnit };
+  return (
+    <Canvas style={StyleSheet.absoluteFill}>
+      <Backdrop
+        drawing={{ ...drawing, font: dayFont }}
+        zone={zone}
+        days={days}
+        daylight={daylight}
+        windows={windows}
+      />
+      <WindLane
+        drawing={drawing}
+        hours={hours}
+        limit={maxWindKn}
+        formatValue={(speedKn) => formatWindSpeed(speedKn, units)}
+      />
+      <SwellLane
+        drawing={drawing}
+        hours={hours}
+        limit={maxSwellM}
+        formatValue={(heightM) => formatHeight(heightM, units)}
+      />
+      <RainLane drawing={drawing} hours={hours} />
+      {tides && <TideLane drawing={drawing} table={tides.table} range={range} zone={zone} />}
+      <BiteLane drawing={drawing} periods={bitePeriods} />
+    </Canvas>
+  );
+});
+
+/** Five days in one picture, with each lane's value at the cursor written above it. */
+export function Timeline({ outlook }: { outlook: Outlook }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <TimeScrubber
+        zone={outlook.zone}
+        height={TIMELINE_HEIGHT}
+        renderTrack={(timeScale) => <TimelineCanvas outlook={outlook} timeScale={timeScale} />}
+      />
+      {(Object.keys(LANES) as ConditionName[]).map((name) => (
+        <View key={name} style={[styles.readout, { top: LANES[name].top - READOUT_HEIGHT + 1 }]}>
+          <ConditionReadout name={name} outlook={outlook} time="selected" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  readout: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: READOUT_HEIGHT - 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: TRACK_INSET,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+}));
