@@ -1,5 +1,7 @@
 import { ChartSignInBanner } from '../features/account/SignInBanner';
 import { ChartScreen } from '../features/chart/ChartScreen';
+import { ForecastOverlay } from '../features/conditions/chart/ForecastOverlay';
+import { SpotConditions } from '../features/conditions/SpotConditions';
 import { SettingsChartButton } from '../features/settings/SettingsButton';
 import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
 import { SpotsOverlay } from '../features/spots/chart/SpotsOverlay';
@@ -11,7 +13,8 @@ export function ChartTab() {
     <ChartScreen>
       <ChartSignInBanner />
       <SettingsChartButton />
-      <SpotsOverlay />
+      <ForecastOverlay />
+      <SpotsOverlay renderSections={(spot) => <SpotConditions position={spot.position} />} />
       <IncomingDocumentOpener />
       <ClosedAreasOverlay />
       <DownloadsOverlay />

@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/material-top-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Wind from 'lucide-react-native/icons/wind';
+import { ConditionsScreen } from '../features/conditions/screen/ConditionsScreen';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { ChartTab } from './ChartTab';
 import { SpotsTab } from './SpotsTab';
@@ -22,5 +24,6 @@ export const Tabs = createMaterialTopTabNavigator({
   screens: {
     Chart: { screen: ChartTab, options: createTabOptions(MapIcon) },
     Spots: { screen: SpotsTab, options: createTabOptions(MapPin) },
+    Conditions: { screen: ConditionsScreen, options: createTabOptions(Wind) },
   },
 });
