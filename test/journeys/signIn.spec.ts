@@ -6,7 +6,10 @@ import { expect, test } from '../support/fixtures';
 
 const { skipper } = SAMPLE_ACCOUNTS;
 
-test('a new user corrects a mistyped address and creates an account', async ({ phone, site }) => {
+test('a new user corrects a mistyped address, signs up and reaches Area Download', async ({
+  phone,
+  site,
+}) => {
   await phone.pressButton('Create an account');
   await phone.fillField('Your name', 'Test User');
   await phone.fillField('E-mail', 'mistyped@example.com');
@@ -21,6 +24,7 @@ test('a new user corrects a mistyped address and creates an account', async ({ p
   await phone.pressButton('Create account');
 
   await expectSignedInAs(phone, 'Test User');
+  await expect(phone.getButton('Go to chart')).toBeVisible();
   expect(site.backend.inbox.messages[0].to).toBe('user@example.com');
 });
 
