@@ -12,7 +12,7 @@ const SDF_OPTIONS = { buffer: 3, radius: 8 };
 /** From the top of a line to its baseline; this value centers Barlow's digits on their anchor. */
 const BASELINE_OFFSET = 26;
 
-const SUBSCRIPT_FONT_SIZE = 18;
+const SUBSCRIPT_FONT_SIZE = 19;
 const SUBSCRIPT_DROP = 5;
 
 /** Latin with its accents and macrons, and typographic dashes and quotes. */

@@ -14,7 +14,7 @@ export const Instruments = observer(function Instruments() {
   const { speedUnit } = useAccountStores().preferences;
   const speedKn = currentFix?.speedKn ?? null;
   return (
-    <Row gap="lg" style={styles.card}>
+    <Row wrap style={styles.card}>
       <Readout
         label="Speed"
         quantity={speedKn === null ? null : formatSpeed(speedKn, speedUnit)}
@@ -32,6 +32,8 @@ export const Instruments = observer(function Instruments() {
 const useStyles = createStyleHook((colors) => ({
   card: {
     ...floatingShadow,
+    rowGap: 0,
+    maxWidth: '100%',
     minHeight: sizes.largeTarget,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,

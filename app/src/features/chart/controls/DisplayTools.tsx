@@ -1,15 +1,19 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Compass from 'lucide-react-native/icons/compass';
 import Moon from 'lucide-react-native/icons/moon';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Sun from 'lucide-react-native/icons/sun';
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useDeviceStores } from '../../../shell/storeContexts';
 import { useTheme } from '../../../ui/useTheme';
 import { ChartButton } from '../extensions/chartExtensions';
+import { ChartKey } from './ChartKey';
 
 export const DisplayTools = observer(function DisplayTools() {
   const { appearance, chartCamera } = useDeviceStores();
   const isNight = useTheme().palette === 'night';
+  const [isKeyOpen, setIsKeyOpen] = useState(false);
   return (
     <>
       <ChartButton
@@ -24,6 +28,13 @@ export const DisplayTools = observer(function DisplayTools() {
         label={chartCamera.isCourseUp ? 'North-up' : 'Course-up'}
         onPress={() => chartCamera.toggleCourseUp()}
       />
+      <ChartButton
+        slot="tool"
+        icon={BookOpen}
+        label="Chart key"
+        onPress={() => setIsKeyOpen(true)}
+      />
+      {isKeyOpen && <ChartKey onClose={() => setIsKeyOpen(false)} />}
     </>
   );
 });

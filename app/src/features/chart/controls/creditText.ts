@@ -16,7 +16,8 @@ function isInView([west, south, east, north]: Bounds, view: Bounds): boolean {
   );
 }
 
-function joinSentences(texts: (string | undefined)[]): string {
+/** Drops repeats, and ends each text with a full stop. */
+export function joinSentences(texts: (string | undefined)[]): string {
   const sentences = texts.flatMap((text) => (text ? text.replace(/\.?$/, '.') : []));
   return [...new Set(sentences)].join(' ');
 }

@@ -11,7 +11,7 @@ const MIN_WHOLE_SOUNDING_M = 31;
 /** A contour of 6 ft is charted as 1.8 m, which converts back to 5.9 ft. */
 const CONTOUR_TOLERANCE_FT = 0.33;
 
-const SEABED_ABBREVIATIONS: Record<SeabedSurface, string> = {
+export const SEABED_ABBREVIATIONS: Record<SeabedSurface, string> = {
   mud: 'M',
   clay: 'Cy',
   silt: 'Si',

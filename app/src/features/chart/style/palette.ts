@@ -3,7 +3,7 @@ export const DAY_PALETTE = {
   /** The prefix of this palette's symbols in the sprite sheet. */
   name: 'day',
 
-  unchartedWater: '#DCE4E8',
+  unchartedWater: '#D5E0E7',
   unchartedLand: '#EBE4CC',
   land: '#F3E2A9',
   coastline: '#5E5434',

@@ -96,7 +96,11 @@ export function createSymbolLayers({ palette, depthUnit }: StyleOptions): Region
       'source-layer': 'hazards',
       minzoom: 9,
       filter: IS_POINT,
-      layout: createIconLayout(HAZARD_SYMBOL),
+      // Zoomed out, a rocky coast would otherwise displace every place name.
+      layout: {
+        ...createIconLayout(HAZARD_SYMBOL),
+        'icon-ignore-placement': ['step', ['zoom'], true, 11, false],
+      },
     },
     {
       id: 'lights',
