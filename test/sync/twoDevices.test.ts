@@ -83,6 +83,20 @@ describe('edits', () => {
     await expectSpotOnBoth({ name: 'Later' });
   });
 
+  test('a suspension during a request does not backdate later edits', async () => {
+    await phone.syncRecords(async (sendRequest) => {
+      const response = await sendRequest();
+      nowMs += DAY_MS;
+      return response;
+    });
+    await editSpot(tablet, { name: 'Earlier' });
+    await editSpot(phone, { name: 'Later' });
+
+    await syncClients(tablet, phone);
+
+    await expectSpotOnBoth({ name: 'Later' });
+  });
+
   test('an edit of another field does not make a field later', async () => {
     await editSpot(phone, { name: 'Earlier' });
     await editSpot(tablet, { name: 'Later' });

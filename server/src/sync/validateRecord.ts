@@ -20,7 +20,8 @@ export function validateRecord(record: SyncRecord): ValidRecord | { reason: stri
   if (!result) return { reason: 'The server does not store this kind of record yet.' };
   if (!result.success) {
     const { path, message } = result.error.issues[0]!;
-    return { reason: path.length > 0 ? `${path.join('.')}: ${message}` : message };
+    const cause = path.length > 0 ? `${path.join('.')}: ${message}` : message;
+    return { reason: `The server couldn’t read it (${cause}).` };
   }
 
   const fields = result.data;

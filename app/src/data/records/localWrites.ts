@@ -18,6 +18,10 @@ export type FieldsUpdater = (current: Fields | null, id: string) => Fields | nul
 /** Bounds the time for which a bulk write holds the JavaScript thread. */
 const BATCH_SIZE = 2000;
 
+interface LocalChange extends StateChange {
+  edits: PendingEdits;
+}
+
 interface Transition {
   after: RecordState;
   editedNames: string[];
@@ -42,19 +46,19 @@ function getTransition(
   return editedNames.length > 0 ? { after: { ...before, fields }, editedNames } : null;
 }
 
-async function writeBatch(
+/** Returns each change with the pending edits that its outbox entry must hold. */
+async function planChanges(
   transaction: RecordTransaction,
   storage: RecordStorage,
-  replica: Replica,
   ids: readonly string[],
   updateFields: FieldsUpdater,
-): Promise<void> {
-  const { table } = storage;
+  editTime: EditTime,
+): Promise<LocalChange[]> {
   const states = await storage.readStates(transaction, ids);
-  const queued = await findEntries<PendingEdits>(transaction, table.kind, [...states.keys()]);
-  const editTime = replica.getEditTime();
-  const changes: StateChange[] = [];
-  const entries: { id: string; payload: PendingEdits }[] = [];
+  const queued = await findEntries<PendingEdits>(transaction, storage.table.kind, [
+    ...states.keys(),
+  ]);
+  const changes: LocalChange[] = [];
 
   for (const id of ids) {
     const before = states.get(id);
@@ -63,12 +67,9 @@ async function writeBatch(
     const { after, editedNames } = transition;
     const edits = after.fields ? { ...queued.get(id)?.payload } : {};
     for (const name of editedNames) edits[name] = editTime;
-    changes.push({ before, after });
-    entries.push({ id, payload: edits });
+    changes.push({ before, after, edits });
   }
-
-  await applyChanges(transaction, storage, changes, 'edited', replica.estimateServerTimeMs());
-  await enqueueEntries(transaction, table.kind, entries);
+  return changes;
 }
 
 /** Writes records together with their outbox entries. */
@@ -79,7 +80,12 @@ export async function writeLocalChanges(
   ids: readonly string[],
   updateFields: FieldsUpdater,
 ): Promise<void> {
+  const editTime = replica.getEditTime();
+  const nowMs = replica.estimateServerTimeMs();
   for (const batch of splitIntoBatches([...new Set(ids)], BATCH_SIZE)) {
-    await writeBatch(transaction, storage, replica, batch, updateFields);
+    const changes = await planChanges(transaction, storage, batch, updateFields, editTime);
+    const entries = changes.map(({ after, edits }) => ({ id: after.id, payload: edits }));
+    await applyChanges(transaction, storage, changes, 'edited', nowMs);
+    await enqueueEntries(transaction, storage.table.kind, entries);
   }
 }

@@ -17,6 +17,8 @@ export type Timed<Reply> = Reply & { reading: ClockReading };
 
 /** Allows a full page at about 3 kB/s. */
 const TIMEOUT_MS = 2 * MINUTE_MS;
+/** A longer round trip was spent downloading, or with the app suspended, not reaching the server. */
+const MAX_LATENCY_MS = SECOND_MS;
 
 /** Each SQLite commit of random ids rewrites most of every index, so few large ones are faster. */
 const MAX_BATCH_PAGES = 10;
@@ -60,8 +62,8 @@ export class SyncApi {
   ): Promise<Timed<Reply>> {
     const sentAtMs = this.clock.now();
     const reply = await this.api.requestJson({ ...request, timeoutMs: TIMEOUT_MS }, replySchema);
-    const midpointMs = Math.round((sentAtMs + this.clock.now()) / 2);
-    const reading = { offsetMs: reply.serverTimeMs - midpointMs, measuredAtMs: reply.serverTimeMs };
-    return { ...reply, reading };
+    const latencyMs = Math.min(Math.abs(this.clock.now() - sentAtMs) / 2, MAX_LATENCY_MS);
+    const offsetMs = Math.round(reply.serverTimeMs - sentAtMs - latencyMs);
+    return { ...reply, reading: { offsetMs, measuredAtMs: reply.serverTimeMs } };
   }
 }

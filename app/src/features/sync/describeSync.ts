@@ -23,7 +23,7 @@ export function describeSyncProblem({
     return {
       tone: 'attention',
       title: rejections.length === 1 ? 'A change wasn’t accepted' : 'Some changes weren’t accepted',
-      message: 'Nothing has been lost from this phone, and everything else still syncs.',
+      message: 'Nothing is lost, and everything else still syncs.',
     };
   }
   return null;

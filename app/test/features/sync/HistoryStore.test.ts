@@ -15,13 +15,15 @@ beforeEach(async () => {
 });
 
 test('spots deleted together are listed and restored as one batch', async () => {
-  await spots.deleteMany(await spots.createMany(Array(3).fill(createSpotFields())));
+  let nowMs = clock.now();
+  clock.now = () => nowMs++;
+  await spots.deleteMany(await spots.createMany(Array(2100).fill(createSpotFields())));
   const [batch] = await history.listBatches('deleted', 10);
 
   await history.restoreBatch(batch.firstVersion);
 
-  expect(batch.versionCount).toBe(3);
-  expect(await spots.select()).toHaveLength(3);
+  expect(batch.versionCount).toBe(2100);
+  expect(await spots.select()).toHaveLength(2100);
   expect(await history.listBatches('deleted', 10)).toEqual([]);
 });
 
