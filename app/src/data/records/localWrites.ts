@@ -1,4 +1,4 @@
-import type { PendingEdits } from '@fishing-chart/core/sync/editTimes';
+import type { EditTime, PendingEdits } from '@fishing-chart/core/sync/editTimes';
 import {
   createTombstone,
   listChangedFields,
