@@ -22,6 +22,8 @@ interface Tile {
   row: number;
   /** For each side, its safe stretches in order. */
   spans: Span[][];
+  /** How often the border passes from safe to blocked: a sign of how foul the tile is. */
+  obstacleCount: number;
   /** The portals on all four sides exist. */
   isLinked: boolean;
 }
@@ -109,7 +111,7 @@ export class ComponentGraph {
     const { file, pattern } = grid.getTile(column, row);
     const { patternRunOffsets, runLastOffsets, runCells, runParents, runParentCells } = file;
     const firstRun = patternRunOffsets[pattern]!;
-    const tile: Tile = { column, row, spans: [], isLinked: false };
+    const tile: Tile = { column, row, spans: [], obstacleCount: 0, isLinked: false };
     const componentsByRoot: Component[] = [];
 
     let run = firstRun;
@@ -119,6 +121,7 @@ export class ComponentGraph {
       for (let start = 0; start < GRID_TILE_SIZE; run++) {
         const end = runLastOffsets[run]! + 1;
         if (runCells[run]! < minSafeCell) {
+          if (span) tile.obstacleCount++;
           span = null;
         } else if (span) {
           span.end = end;

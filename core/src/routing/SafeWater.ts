@@ -11,6 +11,7 @@ export interface Square {
 }
 
 interface Quadtree {
+  key: number;
   root: number;
   children: Uint16Array;
   /** A node contains a blocked cell exactly when it is less than this. */
@@ -29,6 +30,7 @@ export function toKey(column: number, row: number): number {
 /** The grid at one safe depth. */
 export class SafeWater {
   private readonly quadtrees = new Map<number, Quadtree>();
+  private lastQuadtree: Quadtree | null = null;
 
   constructor(
     readonly grid: DepthGrid,
@@ -37,16 +39,16 @@ export class SafeWater {
 
   getQuadtree(tileColumn: number, tileRow: number): Quadtree {
     const key = toKey(tileColumn, tileRow);
+    // Most consecutive lookups are in one tile.
+    if (this.lastQuadtree?.key === key) return this.lastQuadtree;
     let quadtree = this.quadtrees.get(key);
     if (!quadtree) {
       const { page, root } = this.grid.getTile(tileColumn, tileRow);
-      quadtree = {
-        root,
-        children: page.children,
-        firstSafeNode: page.leafNodes[this.minSafeCell]!,
-      };
+      const firstSafeNode = page.leafNodes[this.minSafeCell]!;
+      quadtree = { key, root, children: page.children, firstSafeNode };
       this.quadtrees.set(key, quadtree);
     }
+    this.lastQuadtree = quadtree;
     return quadtree;
   }
 

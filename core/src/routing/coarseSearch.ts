@@ -6,6 +6,8 @@ import type { EntryPoint } from './RouteEnd';
 import type { Steps } from './steps';
 
 const HEURISTIC_WEIGHT = 1.03;
+/** A guess at how much longer than a straight line the way through a foul tile is. */
+const DETOUR_PER_OBSTACLE = 0.03;
 const START_KEY = -1;
 const GOAL_KEY = -2;
 
@@ -20,10 +22,11 @@ export function searchCoarsePath(
   const goal = toPortal(spot, GOAL_KEY);
 
   function crossComponent(from: Portal, component: Component, addNeighbor: AddNeighbor<Portal>) {
-    if (component === spot.component) addNeighbor(goal, getLength(from, goal));
+    const detourFactor = 1 + DETOUR_PER_OBSTACLE * (component.tile?.obstacleCount ?? 0);
+    if (component === spot.component) addNeighbor(goal, detourFactor * getLength(from, goal));
     const portals = graph.getPortals(component);
     for (let index = 0; index < portals.length; index++) {
-      addNeighbor(portals[index]!, getLength(from, portals[index]!));
+      addNeighbor(portals[index]!, detourFactor * getLength(from, portals[index]!));
     }
   }
 

@@ -9,10 +9,9 @@ interface SquareEntry extends SearchNode {
   previous: Point;
 }
 
-const HEURISTIC_WEIGHT = 1.1;
 const GOAL_KEY = -1;
 /** Small squares occur only beside dangers, so a surcharge on them favors open water. */
-const SURCHARGES_BY_SIZE = [0, 1, 0.5];
+const UNIT_SQUARE_SURCHARGE = 2;
 /** The part of a shared edge, at each of its ends, that a crossing avoids. */
 const EDGE_INSET_FRACTION = 0.25;
 
@@ -20,28 +19,48 @@ const EDGE_INSET_FRACTION = 0.25;
  * A* over the largest safe squares, between two connected cell centers. Each segment of the result
  * lies within one square or crosses a shared edge, at least half a cell from any blocked cell.
  */
-export function* searchFinePath(water: SafeWater, from: Point, to: Point): Steps<Point[]> {
+export function* searchFinePath(
+  water: SafeWater,
+  from: Point,
+  to: Point,
+  heuristicWeight: number,
+): Steps<Point[]> {
   const goal = { ...createEntry(water.getSquareAt(to), to.x, to.y, to), key: GOAL_KEY };
   const goalSquareKey = toKey(goal.square.west, goal.square.north);
   const entries = yield* searchAStar<SquareEntry>({
     start: createEntry(water.getSquareAt(from), from.x, from.y, from),
     goal,
-    heuristicWeight: HEURISTIC_WEIGHT,
+    heuristicWeight,
     maxCost: Infinity,
     expandNode(entry, addNeighbor) {
       if (entry.key === goalSquareKey) return addNeighbor(goal, getLength(entry, goal));
       const neighbors = water.listSafeNeighbors(entry.square);
       for (let index = 0; index < neighbors.length; index++) {
         const next = crossInto(neighbors[index]!, entry, goal);
-        const surcharge = SURCHARGES_BY_SIZE[next.square.size] ?? 0;
+        const surcharge = UNIT_SQUARE_SURCHARGE / (next.square.size * next.square.size);
         addNeighbor(next, getLength(entry, next) + surcharge);
       }
     },
   });
   if (!entries) throw new Error('Grid file is inconsistent: its border runs contradict its cells');
-  return entries
-    .flatMap((entry) => [entry.previous, { x: entry.x, y: entry.y }])
-    .filter((point, index, points) => index === 0 || getLength(points[index - 1]!, point) > 0);
+  return listPathPoints(entries);
+}
+
+/** Leaves out the point before a crossing wherever the segment past it is evidently as safe. */
+function listPathPoints(entries: SquareEntry[]): Point[] {
+  const points: Point[] = [];
+  entries.forEach((entry, index) => {
+    const from = entries[Math.max(0, index - 1)]!;
+    if (!isAbreast(from, entry.square)) points.push(entry.previous);
+    points.push({ x: entry.x, y: entry.y });
+  });
+  return points;
+}
+
+/** From a point in the same rows or columns as a square, a segment into it passes no corner. */
+function isAbreast({ x, y }: Point, { west, north, size }: Square): boolean {
+  const isInColumns = x >= west + 0.5 && x <= west + size - 0.5;
+  return isInColumns || (y >= north + 0.5 && y <= north + size - 0.5);
 }
 
 /** Crosses the shared edge as near as allowed to the straight line from `from` to `goal`. */

@@ -26,7 +26,7 @@ export interface Progress {
   /** The distance from the nearest point of the current leg. */
   offTrackM: number;
   /** The side of the leg that the boat is on, looking along it. */
-  offTrackSide: 'port' | 'starboard';
+  offTrackSide: 'left' | 'right';
   /** To the next turn, then along the route. */
   remainingM: number;
 }
@@ -90,7 +90,7 @@ function getLegOffset(leg: Leg, boat: Position): Pick<Progress, 'offTrackM' | 'o
   const angle = (getBearingDeg(leg.from, boat) - leg.bearingDeg) * RADIANS_PER_DEGREE;
   const alongM = distanceM * Math.cos(angle);
   const acrossM = distanceM * Math.sin(angle);
-  const offTrackSide = acrossM < 0 ? 'port' : 'starboard';
+  const offTrackSide = acrossM < 0 ? 'left' : 'right';
   if (alongM <= 0) return { offTrackM: distanceM, offTrackSide };
   if (alongM >= leg.distanceM) return { offTrackM: getDistanceM(leg.to, boat), offTrackSide };
   return { offTrackM: Math.abs(acrossM), offTrackSide };

@@ -49,23 +49,27 @@ export function createLegCost(
     let cost = length;
 
     /** Returns false if the leg is rejected. The square's center (x, y) is from the leg's middle. */
-    function addSquare(node: number, x: number, y: number, halfSize: number): boolean {
-      if (node >= firstSafeNode) return true;
-      const gapAcross = Math.abs(x * directionY - y * directionX) - halfSize * squareExtent;
+    function addBlockedSquare(node: number, x: number, y: number, halfSize: number): boolean {
+      // This is the router's hottest code, and on Hermes a call of Math.abs costs as much as the rest.
+      const extent = halfSize * squareExtent;
+      const across = x * directionY - y * directionX;
+      const gapAcross = (across < 0 ? -across : across) - extent;
       if (gapAcross >= margin) return true;
-      const beyondEnd = Math.abs(x * directionX + y * directionY) - length / 2;
-      const gapAlong = beyondEnd - halfSize * squareExtent;
+      const along = x * directionX + y * directionY;
+      const beyondEnd = (along < 0 ? -along : along) - length / 2;
+      const gapAlong = beyondEnd - extent;
       if (gapAlong >= margin) return true;
 
       if (halfSize > 0.5) {
-        const quarter = halfSize / 2;
-        const first = 4 * node;
-        return (
-          addSquare(children[first]!, x - quarter, y - quarter, quarter) &&
-          addSquare(children[first + 1]!, x + quarter, y - quarter, quarter) &&
-          addSquare(children[first + 2]!, x - quarter, y + quarter, quarter) &&
-          addSquare(children[first + 3]!, x + quarter, y + quarter, quarter)
-        );
+        const step = halfSize / 2;
+        for (let quadrant = 0; quadrant < 4; quadrant++) {
+          const child = children[4 * node + quadrant]!;
+          if (child >= firstSafeNode) continue;
+          const childX = quadrant & 1 ? x + step : x - step;
+          const childY = quadrant & 2 ? y + step : y - step;
+          if (!addBlockedSquare(child, childX, childY, step)) return false;
+        }
+        return true;
       }
 
       const gapX = Math.abs(x) - halfWidth - halfSize;
@@ -79,16 +83,18 @@ export function createLegCost(
     }
 
     const halfTile = GRID_TILE_SIZE / 2;
+    const firstColumn = toTileIndex(middleX - halfWidth - margin);
+    const lastColumn = toTileIndex(middleX + halfWidth + margin);
     const lastRow = toTileIndex(middleY + halfHeight + margin);
     for (let row = toTileIndex(middleY - halfHeight - margin); row <= lastRow; row++) {
       const y = row * GRID_TILE_SIZE + halfTile - middleY;
-      const lastColumn = toTileIndex(middleX + halfWidth + margin);
-      for (let column = toTileIndex(middleX - halfWidth - margin); column <= lastColumn; column++) {
+      for (let column = firstColumn; column <= lastColumn; column++) {
         const x = column * GRID_TILE_SIZE + halfTile - middleX;
         if (Math.abs(x * directionY - y * directionX) - halfTile * squareExtent >= margin) continue;
         const quadtree = water.getQuadtree(column, row);
         ({ children, firstSafeNode } = quadtree);
-        if (!addSquare(quadtree.root, x, y, halfTile)) return Infinity;
+        if (quadtree.root >= firstSafeNode) continue;
+        if (!addBlockedSquare(quadtree.root, x, y, halfTile)) return Infinity;
       }
     }
     return cost;

@@ -8,11 +8,11 @@ import { searchCoarsePath } from './coarseSearch';
 import { createLegCost } from './legCost';
 import { findOverheadCrossings } from './overheadCrossings';
 import { findGreatestDepthM, findPassage } from './passage';
-import { PathSmoother } from './PathSmoother';
 import { refinePath } from './refinePath';
 import { getPathDistanceM, MAX_ROUTE_NM, type RouteRequest, type RouteResult } from './route';
 import { RouteEnd } from './RouteEnd';
 import { MAX_SAFE_DEPTH_M, MIN_SAFE_DEPTH_M } from './safeDepth';
+import { smoothPath } from './smoothPath';
 import { splitLongLegs } from './splitLongLegs';
 import type { Steps } from './steps';
 
@@ -51,10 +51,7 @@ export function* searchRoute(
   if (!coarsePath) return { status: 'too_far' };
   const getLegCost = createLegCost(passage.graph.water, cellSizeM);
   const finePath = yield* refinePath(passage.graph.water, getLegCost, coarsePath);
-  const path = splitLongLegs(
-    grid.lattice,
-    yield* new PathSmoother(getLegCost).smoothPath(finePath),
-  );
+  const path = splitLongLegs(grid.lattice, yield* smoothPath(finePath, getLegCost));
 
   const hasStartStub = start.cell < minSafeCell;
   const hasSpotStub = spot.cell < minSafeCell;
