@@ -1,8 +1,10 @@
 import type { Database } from '../data/Database';
+import { KeyValueStore } from '../data/KeyValueStore';
 import { RecordStore } from '../data/records/RecordStore';
 import { SyncEngine } from '../data/sync/SyncEngine';
 import { Exporter } from '../features/export/Exporter';
 import { ImportStore } from '../features/import/ImportStore';
+import { RouteStore } from '../features/navigate/RouteStore';
 import { PreferencesStore } from '../features/preferences/PreferencesStore';
 import { SpotListStore } from '../features/spots/list/SpotListStore';
 import { createSpotArchiveSource } from '../features/spots/spotArchive';
@@ -19,11 +21,13 @@ export async function openAccountStores(
   database: Database,
   userId: string,
 ) {
-  const { device, session } = deviceStores;
+  const { device, packs, position, session } = deviceStores;
   const records = await RecordStore.open(database, device.clock);
   const sync = new SyncEngine(device, records, session.createApiClient(userId), session);
   const preferences = await PreferencesStore.open(records);
   const spots = await SpotStore.open(records);
+  const keyValues = await KeyValueStore.open(database);
+  const activeRoute = await RouteStore.open(device, keyValues, packs, position);
 
   // Last, because only the collections and queues that are open by now take part.
   sync.start();
@@ -36,12 +40,14 @@ export async function openAccountStores(
     history: new HistoryStore(records),
     preferences,
     spots,
+    activeRoute,
     spotList: new SpotListStore(spots, deviceStores.closedAreas, device.crashReporter),
     markImport: new ImportStore(device, spots, deviceStores.closedAreas),
     exporter: new Exporter(device, [createSpotArchiveSource(spots)]),
 
     async close() {
       sync.stop();
+      activeRoute.close();
       await database.close();
     },
   };

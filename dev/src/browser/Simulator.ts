@@ -4,12 +4,15 @@ import type { Position } from '@fishing-chart/core/geo/position';
 import { KNOTS_PER_MPS } from '@fishing-chart/core/geo/units';
 import { action, makeObservable, observableRef, observableShallow } from 'mobx';
 import { DEFAULT_BOAT_POSITION } from '../practice/practicePositions';
+import { steerBoat } from '../routing/steerBoat';
 import type { PhoneStorage } from './PhoneStorage';
 
 export interface SimulatorState {
   position: Position;
   courseDeg: number;
   speedKn: number;
+  /** Steers by the app's directions in place of `courseDeg`. */
+  isFollowingRoute: boolean;
   accuracyM: number;
   isGpsOn: boolean;
   isLocationPrecise: boolean;
@@ -24,6 +27,7 @@ const INITIAL_STATE: SimulatorState = {
   position: DEFAULT_BOAT_POSITION,
   courseDeg: 20,
   speedKn: 0,
+  isFollowingRoute: false,
   accuracyM: 5,
   isGpsOn: true,
   isLocationPrecise: true,
@@ -62,11 +66,12 @@ export class Simulator {
     this.update({ permissions: { ...this.state.permissions, [name]: status } });
   }
 
-  advanceBoat(durationS: number): void {
-    const { position, courseDeg, speedKn } = this.state;
+  advanceBoat(durationS: number, nextTurn?: Position): void {
+    const { position, courseDeg, speedKn, isFollowingRoute } = this.state;
     if (speedKn === 0) return;
     const distanceM = (speedKn / KNOTS_PER_MPS) * durationS;
-    this.update({ position: getDestination(position, courseDeg, distanceM) });
+    if (isFollowingRoute && nextTurn) this.update(steerBoat(position, nextTurn, distanceM));
+    else this.update({ position: getDestination(position, courseDeg, distanceM) });
   }
 
   recordOutgoingText(text: string): void {

@@ -20,7 +20,9 @@ export function startPhone(phoneId: string): void {
   const device = createBrowserDevice(storage, simulator);
   const phone = { simulator, device, root: RootStore.start(device) };
   window.phone = phone;
-  setInterval(() => simulator.advanceBoat(1), 1000);
+  setInterval(() => {
+    simulator.advanceBoat(1, phone.root.accountStores?.activeRoute.progress?.nextTurn);
+  }, 1000);
 
   createRoot(document.getElementById('root')!).render(<Display phone={phone} />);
 
