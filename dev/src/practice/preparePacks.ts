@@ -41,16 +41,29 @@ export async function preparePacks({
   if (existsSync(packsDirectory)) return packsDirectory;
 
   console.error('Building the chart packs…');
-  await rm(variantDirectory, { recursive: true, force: true });
   await mkdir(variantDirectory, { recursive: true });
-  const workDirectory = await mkdtemp(path.join(variantDirectory, 'build-'));
-  // A child process releases GDAL's memory when it exits, and runs the same under any test runner.
-  const scriptPath = path.join(import.meta.dirname, 'buildPacks.ts');
-  const args = ['--import', 'tsx', scriptPath, workDirectory, referenceDirectory ?? ''];
-  await promisify(execFile)(process.execPath, args, { cwd: ROOT_DIRECTORY });
-  await rename(path.join(workDirectory, 'packs'), packsDirectory);
-  await rm(workDirectory, { recursive: true });
+  for (const name of await readdir(variantDirectory)) {
+    const directory = path.join(variantDirectory, name);
+    if (directory !== packsDirectory) await rm(directory, { recursive: true, force: true });
+  }
+  await buildPacks(packsDirectory, referenceDirectory ?? '');
   return packsDirectory;
+}
+
+async function buildPacks(packsDirectory: string, referenceDirectory: string): Promise<void> {
+  const workDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, 'packs/build-'));
+  try {
+    // A child process releases GDAL's memory when it exits, and runs the same under any test runner.
+    const scriptPath = path.join(import.meta.dirname, 'buildPacks.ts');
+    const args = ['--import', 'tsx', scriptPath, workDirectory, referenceDirectory];
+    await promisify(execFile)(process.execPath, args, { cwd: ROOT_DIRECTORY });
+    await rename(path.join(workDirectory, 'packs'), packsDirectory);
+  } catch (error) {
+    // Another process may have finished the same build first.
+    if (!existsSync(packsDirectory)) throw error;
+  } finally {
+    await rm(workDirectory, { recursive: true });
+  }
 }
 
 async function computeCacheKey(referenceDirectory: string): Promise<string> {

@@ -6,11 +6,7 @@ import { useDeviceStores } from '../../shell/storeContexts';
 import { Banner } from '../../ui/Banner';
 import { useToaster } from '../../ui/Toast';
 import { ChartBanner, ChartOverlay, useChartPalette } from '../chart/extensions/chartExtensions';
-import {
-  createBoundaryLayers,
-  createClosedAreaFeatures,
-  createTintLayers,
-} from './closedAreaLayers';
+import { createClosedAreaFeatures, createClosedAreaLayers } from './closedAreaLayers';
 import { ClosedAreaPanel } from './ClosedAreaPanel';
 
 type SelectArea = (area: ClosedArea) => void;
@@ -23,19 +19,12 @@ export const ClosedAreasOverlay = observer(function ClosedAreasOverlay() {
 
   return (
     <>
-      {/* The tint takes no taps, so that a tap on a rock inside an area still describes the rock. */}
+      {/* It takes no taps: the chart's own panel describes both the area and any rock in it. */}
       <ChartOverlay
-        id="closed-area-tints"
+        id="closed-areas"
         tier="areas"
         data={data}
-        layers={createTintLayers(palette)}
-      />
-      <ChartOverlay
-        id="closed-area-boundaries"
-        tier="areas"
-        data={data}
-        layers={createBoundaryLayers(palette)}
-        onPress={(feature) => setSelectedArea(areas[Number(feature.properties?.index)])}
+        layers={createClosedAreaLayers(palette)}
       />
       <EntryWarnings onSelect={setSelectedArea} />
       {selectedArea && (

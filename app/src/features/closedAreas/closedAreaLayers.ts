@@ -9,30 +9,24 @@ function getBanLabel(area: ClosedArea): string {
   return isActivityBanned(area, 'fishing') ? 'No fishing' : 'Fishing restricted';
 }
 
-/** Each feature's `index` property is its area's index in `areas`. */
 export function createClosedAreaFeatures(areas: ClosedArea[]): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: areas.map((area, index) => ({
+    features: areas.map((area) => ({
       type: 'Feature',
-      properties: { index, label: getBanLabel(area) },
+      properties: { label: getBanLabel(area) },
       geometry: { type: 'MultiPolygon', coordinates: area.polygons },
     })),
   };
 }
 
-export function createTintLayers({ magenta }: ChartPalette): ChartLayer[] {
+export function createClosedAreaLayers({ magenta, halo }: ChartPalette): ChartLayer[] {
   return [
     {
       id: 'closed-area-tint',
       type: 'fill',
       paint: { 'fill-color': magenta, 'fill-opacity': 0.07 },
     },
-  ];
-}
-
-export function createBoundaryLayers({ magenta, halo }: ChartPalette): ChartLayer[] {
-  return [
     {
       id: 'closed-area-boundary',
       type: 'line',
@@ -46,15 +40,17 @@ export function createBoundaryLayers({ magenta, halo }: ChartPalette): ChartLaye
     {
       id: 'closed-area-label',
       type: 'symbol',
-      minzoom: 9,
+      minzoom: 10.5,
       layout: {
         'symbol-placement': 'line',
+        'symbol-spacing': 220,
         'text-field': ['get', 'label'],
         'text-font': UPRIGHT_FONT,
         'text-size': 12,
-        'text-offset': [0, 0.9],
+        // Soundings take precedence in a collision, and would otherwise leave no room for it.
+        'text-allow-overlap': true,
       },
-      paint: { 'text-color': magenta, 'text-halo-color': halo, 'text-halo-width': 1.5 },
+      paint: { 'text-color': magenta, 'text-halo-color': halo, 'text-halo-width': 2 },
     },
   ];
 }

@@ -3,7 +3,6 @@ import { formatCount } from '@fishing-chart/core/format/quantities';
 import { containsPosition } from '@fishing-chart/core/geo/bounds';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { SectionList } from 'react-native';
@@ -16,6 +15,7 @@ import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
+import { observeDerived } from '../chart/observeDerived';
 import { getPackId, type Pack } from './packFiles';
 import { PackRow } from './PackRow';
 import { listRegions } from './packStatus';
@@ -63,11 +63,10 @@ const RegionBrowser = observer(function RegionBrowser() {
   const stores = useDeviceStores();
   const [selectedId, setSelectedId] = useState<string>();
   const regions = listRegions(stores);
-  // Computed, so that the list does not render again on each fix.
-  const boatRegionId = computed(() => {
+  const boatRegionId = observeDerived(() => {
     const fix = stores.position.lastFix;
     return regions.find((region) => fix && containsPosition(region.bounds, fix))?.id;
-  }).get();
+  });
 
   const featuredId = selectedId ?? boatRegionId;
   const base = stores.packs.catalogue?.base;
@@ -80,7 +79,7 @@ const RegionBrowser = observer(function RegionBrowser() {
       title: featuredId ? 'Other regions' : 'Regions',
       data: regions.filter((region) => region.id !== featuredId),
     },
-    { title: 'Whole coast, comes with any region', data: base ? [base] : [] },
+    { title: 'Included with any region', data: base ? [base] : [] },
   ];
   return (
     <>

@@ -59,9 +59,8 @@ export class DownloadQueue {
     device.network.watchConnectivity((isConnected) => {
       if (isConnected) queue.retryWaitingDownloads();
     });
-    device.lifecycle.watchForeground((isForeground) => {
-      if (isForeground) queue.retryWaitingDownloads();
-    });
+    // On leaving the foreground too: timers stop there, and only the platform can wait for signal.
+    device.lifecycle.watchForeground(() => queue.retryWaitingDownloads());
     return queue;
   }
 
@@ -159,9 +158,7 @@ export class DownloadQueue {
 
   private retryWaitingDownloads(): void {
     this.restartStallTimer();
-    this.forEachPendingDownload(async (download) => {
-      if (download.state === 'waiting') await download.reconnect();
-    });
+    for (const download of this.downloads) download.skipRetryDelay();
   }
 
   /** One timer serves the whole queue, since a transfer that is waiting its turn has not stalled. */
@@ -170,13 +167,11 @@ export class DownloadQueue {
     this.cancelStallTimer = this.device.clock.setTimeout(() => {
       // Android does not let a background app start a transfer again.
       if (!this.device.lifecycle.isForeground()) return;
-      this.forEachPendingDownload((download) => download.interruptAttempt());
+      for (const download of this.downloads) {
+        download
+          .interruptAttempt()
+          .catch((error: unknown) => this.device.crashReporter.reportError(error));
+      }
     }, STALL_TIMEOUT_MS);
-  }
-
-  private forEachPendingDownload(task: (download: PackDownload) => Promise<void>): void {
-    Promise.all(this.pendingDownloads.map(task)).catch((error: unknown) =>
-      this.device.crashReporter.reportError(error),
-    );
   }
 }

@@ -1,24 +1,28 @@
+import type { RegionPack } from '@fishing-chart/core/api/catalogue';
 import { formatMegabytes } from '@fishing-chart/core/format/fileSize';
 import { containsPosition } from '@fishing-chart/core/geo/bounds';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
+import type { DeviceStores } from '../../shell/deviceStores';
 import { useDeviceStores } from '../../shell/storeContexts';
 import { Banner } from '../../ui/Banner';
 import { useToaster } from '../../ui/Toast';
 import { ChartBanner, ChartButton } from '../chart/extensions/chartExtensions';
+import { observeDerived } from '../chart/observeDerived';
 import { describePackStatus, getPackStatus, listRegions } from './packStatus';
 
 /** Further out than this, the view spans several regions and the coastline alone is expected. */
 const MIN_BANNER_ZOOM = 8;
 
 export function DownloadsOverlay() {
-  const { firstRun } = useDeviceStores();
+  const { downloads, firstRun } = useDeviceStores();
   const navigation = useNavigation();
   const { showError } = useToaster();
   const openAreaDownload = () => navigation.navigate('AreaDownload');
 
+  useEffect(() => void downloads.catalogueUpdater.refreshCatalogue(), [downloads]);
   useEffect(() => {
     if (!firstRun.isFirstRun) return;
     firstRun.completeFirstRun().catch(showError);
@@ -39,14 +43,11 @@ const MissingChartBanner = observer(function MissingChartBanner({
   onOpenAreaDownload: () => void;
 }) {
   const stores = useDeviceStores();
-  const { packs, downloads, chartCamera } = stores;
-  const { viewport } = chartCamera;
-  if (!viewport || (packs.regions.length > 0 && viewport.zoom < MIN_BANNER_ZOOM)) return null;
-  if (packs.regions.some(({ bounds }) => containsPosition(bounds, viewport.center))) return null;
+  const { downloads } = stores;
+  const gap = observeDerived(() => findChartGap(stores));
+  if (!gap) return null;
 
-  const region = listRegions(stores).find(({ bounds }) =>
-    containsPosition(bounds, viewport.center),
-  );
+  const { region } = gap;
   let message = 'Depths and rocks aren’t shown.';
   let action = { label: 'Get charts', onPress: (): unknown => onOpenAreaDownload() };
   if (region && downloads.getDownload(region)) {
@@ -61,3 +62,12 @@ const MissingChartBanner = observer(function MissingChartBanner({
     </ChartBanner>
   );
 });
+
+/** Null while the view is charted; otherwise holds the region that would cover it, if one does. */
+function findChartGap(stores: DeviceStores): { region?: RegionPack } | null {
+  const { regions } = stores.packs;
+  const { viewport } = stores.chartCamera;
+  if (!viewport || (regions.length > 0 && viewport.zoom < MIN_BANNER_ZOOM)) return null;
+  const coversView = (region: RegionPack) => containsPosition(region.bounds, viewport.center);
+  return regions.some(coversView) ? null : { region: listRegions(stores).find(coversView) };
+}

@@ -91,10 +91,10 @@ export class PackDownload {
     for (const file of listPackFiles(this.pack)) await downloads.cancelTransfer(file.name);
   }
 
-  /** Drops the current connection or backoff delay, and resumes from the received bytes. */
-  async reconnect(): Promise<void> {
-    await this.stopAttempt();
-    if (this.state === 'waiting' && !this.transfer) this.startAttempt();
+  skipRetryDelay(): void {
+    if (this.state !== 'waiting' || !this.transfer?.hasResult) return;
+    this.cancelRetry?.();
+    this.startAttempt();
   }
 
   /** Ends the current attempt as if its connection had failed. */

@@ -37,6 +37,15 @@ const manifestSchema = catalogueSchema
 
 type Manifest = z.infer<typeof manifestSchema>;
 
+/** A phone restored from a backup can have the database without the packs, which are not backed up. */
+function dropMissingPacks(manifest: Manifest | null, fileNames: string[]): Manifest {
+  const isPresent = (pack: Pack) =>
+    listPackFiles(pack).every(({ name }) => fileNames.includes(name));
+  const regions = manifest?.regions.filter(isPresent) ?? [];
+  if (manifest?.base && isPresent(manifest.base)) return { ...manifest, regions };
+  return { regions, isBaseDownloaded: false };
+}
+
 /** The packs on this device. Every path that it gives out is of a whole, verified file. */
 export class PackLibrary {
   /** Changes run one at a time, so that two packs that finish together are both recorded. */
@@ -60,8 +69,8 @@ export class PackLibrary {
   static async open(files: Files, keyValues: KeyValueStore): Promise<PackLibrary> {
     const manifest = await keyValues.get(MANIFEST_KEY, manifestSchema);
     const catalogue = await keyValues.get(CATALOGUE_KEY, catalogueSchema.nullable().catch(null));
-    const emptyManifest = { regions: [], isBaseDownloaded: false };
-    return new PackLibrary(files, keyValues, manifest ?? emptyManifest, catalogue);
+    const fileNames = await files.listDirectory(PACKS_DIRECTORY);
+    return new PackLibrary(files, keyValues, dropMissingPacks(manifest, fileNames), catalogue);
   }
 
   get regions(): InstalledRegion[] {

@@ -15,12 +15,14 @@ export type TransferResult = 'verified' | 'corrupt' | 'interrupted';
 /** One attempt to bring each file of a pack to its verified path. It starts on construction. */
 export class PackTransfer {
   readonly result: Promise<TransferResult>;
+  hasResult = false;
 
   private isInterrupted = false;
-  private readonly interruptListeners: (() => void)[] = [];
+  /** For each transfer that the platform is running, the function that settles it. */
+  private readonly settlersById = new Map<string, (isComplete: boolean) => void>();
 
   constructor(
-    private readonly device: Pick<Device, 'downloads' | 'files' | 'network'>,
+    private readonly device: Pick<Device, 'crashReporter' | 'downloads' | 'files' | 'network'>,
     private readonly pack: Pack,
     private readonly onProgress: (file: PackFile, receivedBytes: number) => void,
   ) {
@@ -30,14 +32,16 @@ export class PackTransfer {
   /** Pauses the platform's transfers, and resolves once this attempt has stopped touching files. */
   async interrupt(): Promise<void> {
     this.isInterrupted = true;
-    for (const file of listPackFiles(this.pack))
-      await this.device.downloads.pauseTransfer(file.name);
-    for (const listener of this.interruptListeners) listener();
+    for (const [id, settleTransfer] of this.settlersById) {
+      await this.device.downloads.pauseTransfer(id);
+      settleTransfer(false);
+    }
     await Promise.allSettled([this.result]);
   }
 
   private async fetchFiles(): Promise<TransferResult> {
     const results = await Promise.all(listPackFiles(this.pack).map((file) => this.fetchFile(file)));
+    this.hasResult = true;
     if (results.includes('corrupt')) return 'corrupt';
     return results.includes('interrupted') ? 'interrupted' : 'verified';
   }
@@ -64,18 +68,25 @@ export class PackTransfer {
   /** Resolves to whether the platform received the whole file. */
   private async transferFile(file: PackFile): Promise<boolean> {
     if (this.isInterrupted) return false;
-    const { downloads, network } = this.device;
+    const { crashReporter, downloads, network } = this.device;
     const url = network.serverUrl + getUrlPath(file.name);
     const request = { id: file.name, url, destinationPath: getPartialPath(file) };
-    return new Promise((resolve, reject) => {
-      this.interruptListeners.push(() => resolve(false));
+    return new Promise((resolve) => {
+      const settleTransfer = (isComplete: boolean) => {
+        this.settlersById.delete(request.id);
+        resolve(isComplete);
+      };
+      this.settlersById.set(request.id, settleTransfer);
       downloads
         .startTransfer(request, {
           onProgress: (receivedBytes) => this.onProgress(file, receivedBytes),
-          onDone: () => resolve(true),
-          onError: () => resolve(false),
+          onDone: () => settleTransfer(true),
+          onError: () => settleTransfer(false),
         })
-        .catch(reject);
+        .catch((error: unknown) => {
+          crashReporter.reportError(error);
+          settleTransfer(false);
+        });
     });
   }
 }
