@@ -7,6 +7,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { summarizePackFiles, updateCatalogue, writePackFile } from '../packs/packDirectory';
 import { readVectorFile } from '../sources/gdal';
+import { LINZ_CREDIT } from '../sources/linzLayers';
 import { buildTidesFile } from '../tides/buildTidesFile';
 import { readClosedAreas } from './closedAreaSources';
 import { Coast } from './Coast';
@@ -20,9 +21,6 @@ interface BasePackOptions {
   outputDirectory: string;
   credit?: string;
 }
-
-const LINZ_CREDIT =
-  'Contains data sourced from the LINZ Data Service licensed for reuse under CC BY 4.0';
 
 /** Writes the base pack and lists it in the catalogue, whose regions stay as they are. */
 export async function buildBasePack({

@@ -1,5 +1,6 @@
 import type { PlaceRank } from '@fishing-chart/core/base/coastlineTiles';
 import type { Place, PlaceKind } from '@fishing-chart/core/base/places';
+import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
 import { wrapLongitude } from '@fishing-chart/core/geo/antimeridian';
 import { containsPosition, type Bounds } from '@fishing-chart/core/geo/bounds';
 import { readFile } from 'node:fs/promises';
@@ -17,12 +18,30 @@ type GazetteerRow = Partial<Record<(typeof REQUIRED_COLUMNS)[number] | 'status',
 /** From Campbell Island to the Kermadecs. The gazetteer also covers Antarctica. */
 const NEW_ZEALAND_WATERS: Bounds = [162, -54, 187, -28];
 const MAX_INLAND_DISTANCE_M = 2000;
+/** The gazetteer positions an island at its center. */
+const MAX_ISLAND_RADIUS_M = 16_000;
 const RETIRED_STATUS_PATTERN = /replaced|discontinued/i;
 const MAJOR_FEATURE_PATTERN = /^Cape |^Firth | (Cape|Gulf|Strait|Bight|Sound|Harbour|Islands)\b/;
 
+/** The gazetteer gives no sizes: it lists Auckland as a town, like Bluff. */
+const MAIN_CITIES = [
+  'whangarei',
+  'auckland',
+  'tauranga',
+  'gisborne',
+  'napier',
+  'new plymouth',
+  'wellington',
+  'nelson',
+  'greymouth',
+  'christchurch',
+  'dunedin',
+  'invercargill',
+];
+
 const FEATURE_TYPES: Record<PlaceKind, string[]> = {
-  town: ['city', 'town', 'village'],
-  locality: ['locality', 'suburb', 'place'],
+  town: ['city', 'town'],
+  locality: ['village', 'locality', 'suburb', 'place'],
   water: ['bay', 'channel', 'estuary', 'port', 'sea', 'canyon', 'marine feature'],
   island: ['island'],
   headland: ['point', 'cape', 'peninsula', 'spit', 'cliff', 'coast feature'],
@@ -60,24 +79,18 @@ function toCoastalPlace(row: GazetteerRow, coast: Coast): RankedPlace | null {
   if (!kind || !containsPosition(NEW_ZEALAND_WATERS, position)) return null;
 
   const place = { name, kind, ...position };
+  if (kind === 'town' && MAIN_CITIES.includes(normalizeSearchText(name)))
+    return { ...place, rank: 1 };
+
   const shoreDistanceM = coast.getDistanceToShoreM(position);
-  const isInland =
-    shoreDistanceM > getMaxInlandDistanceM(kind, featureType) && coast.isOnLand(position);
-  return isInland ? null : { ...place, rank: rankPlace(place, featureType, shoreDistanceM) };
+  const maxInlandDistanceM = kind === 'island' ? MAX_ISLAND_RADIUS_M : MAX_INLAND_DISTANCE_M;
+  if (shoreDistanceM > maxInlandDistanceM && coast.isOnLand(position)) return null;
+  // The center of a large bay or island is far from the shore.
+  const radiusM = ['bay', 'channel', 'island'].includes(featureType) ? shoreDistanceM : 0;
+  return { ...place, rank: rankPlace(place, radiusM) };
 }
 
-/** The gazetteer positions an island or a city at its center. */
-function getMaxInlandDistanceM(kind: PlaceKind, featureType: string): number {
-  return kind === 'island' || featureType === 'city'
-    ? 8 * MAX_INLAND_DISTANCE_M
-    : MAX_INLAND_DISTANCE_M;
-}
-
-/** The gazetteer gives no sizes, but a large bay's or island's center is far from the shore. */
-function rankPlace({ name, kind }: Place, featureType: string, shoreDistanceM: number): PlaceRank {
-  const radiusM =
-    featureType === 'bay' || featureType === 'channel' || kind === 'island' ? shoreDistanceM : 0;
-  if (featureType === 'city' || (kind === 'water' && radiusM > 8000)) return 1;
-  if (featureType === 'town' || radiusM > 1500 || MAJOR_FEATURE_PATTERN.test(name)) return 2;
-  return kind === 'town' || radiusM > 300 ? 3 : 4;
+function rankPlace({ name, kind }: Place, radiusM: number): PlaceRank {
+  if (kind === 'town' || radiusM > 1500 || MAJOR_FEATURE_PATTERN.test(name)) return 2;
+  return radiusM > 300 ? 3 : 4;
 }

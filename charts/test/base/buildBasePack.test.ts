@@ -125,7 +125,7 @@ describe.skipIf(!referenceDirectory)('real sources', () => {
     pack = await buildDirectory(directory);
   });
 
-  it.each(['Ranfurly Bank', 'Rangitoto Channel', 'Petre Bay', 'Tauranga'])('has %s', (name) => {
+  it.each(['Ranfurly Bank', 'Rangitoto Channel', 'Petre Bay', 'Christchurch'])('has %s', (name) => {
     expect(searchPlaces(pack.places, name)[0].name).toBe(name);
   });
 

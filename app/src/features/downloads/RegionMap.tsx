@@ -8,15 +8,13 @@ import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { ChartLayer } from '../../device/chartView';
 import type { DeviceStores } from '../../shell/deviceStores';
 import { useDeviceStores } from '../../shell/storeContexts';
 import { useTheme } from '../../ui/useTheme';
-import type { Colors } from '../../ui/theme';
 import { ChartPreview } from '../chart/ChartPreview';
 import { ChartOverlay } from '../chart/extensions/chartExtensions';
-import { UPRIGHT_FONT } from '../chart/style/symbols';
 import { getPackStatus, listRegions } from './packStatus';
+import { createRegionLayers } from './regionLayers';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
 
@@ -47,7 +45,7 @@ export const RegionMap = observer(function RegionMap({ selectedId, onSelect }: R
         id="download-regions"
         tier="markers"
         data={data}
-        layers={createLayers(colors, selectedId)}
+        layers={createRegionLayers(colors, selectedId)}
         onPress={(feature) => onSelect(String(feature.properties?.id))}
       />
     </ChartPreview>
@@ -73,41 +71,4 @@ function createRegionFeatures(stores: DeviceStores): FeatureCollection {
     ];
   });
   return { type: 'FeatureCollection', features };
-}
-
-function createLayers(colors: Colors, selectedId = ''): ChartLayer[] {
-  return [
-    {
-      id: 'download-region-fills',
-      type: 'fill',
-      paint: {
-        'fill-color': ['case', ['get', 'isInstalled'], colors.success, colors.accent],
-        'fill-opacity': ['case', ['get', 'isInstalled'], 0.22, 0.06],
-      },
-    },
-    {
-      id: 'download-region-outlines',
-      type: 'line',
-      paint: {
-        'line-color': ['case', ['get', 'isInstalled'], colors.success, colors.accent],
-        'line-width': ['case', ['==', ['get', 'id'], selectedId], 3, 1],
-      },
-    },
-    {
-      id: 'download-region-names',
-      type: 'symbol',
-      filter: ['==', ['geometry-type'], 'Point'],
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-font': UPRIGHT_FONT,
-        'text-size': 13,
-        'text-max-width': 6,
-      },
-      paint: {
-        'text-color': colors.text,
-        'text-halo-color': colors.surface,
-        'text-halo-width': 1.5,
-      },
-    },
-  ];
 }
