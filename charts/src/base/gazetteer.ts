@@ -32,7 +32,6 @@ const MAIN_CITIES = [
   'napier',
   'new plymouth',
   'wellington',
-  'nelson',
   'greymouth',
   'christchurch',
   'dunedin',

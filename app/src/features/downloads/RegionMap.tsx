@@ -1,6 +1,6 @@
 import type { RegionPack } from '@fishing-chart/core/api/catalogue';
 import { unwrapLongitude } from '@fishing-chart/core/geo/antimeridian';
-import { getBoundsCenter } from '@fishing-chart/core/geo/bounds';
+import { getBoundsCenter, type Bounds } from '@fishing-chart/core/geo/bounds';
 import { getCoordinateBounds, toRing } from '@fishing-chart/core/geo/polygon';
 import { toLonLat } from '@fishing-chart/core/geo/position';
 import type { Feature, FeatureCollection } from 'geojson';
@@ -17,6 +17,7 @@ import { getPackStatus, listRegions } from './packStatus';
 import { createRegionLayers } from './regionLayers';
 
 const WINDOW_HEIGHT_FRACTION = 0.32;
+const NEIGHBOR_MARGIN_FRACTION = 0.3;
 
 interface RegionMapProps {
   selectedId: string | undefined;
@@ -37,7 +38,7 @@ export const RegionMap = observer(function RegionMap({ selectedId, onSelect }: R
   return (
     <ChartPreview
       label="Map of the chart regions"
-      target={{ bounds: getOverallBounds(listRegions(stores)) }}
+      target={{ bounds: getViewBounds(listRegions(stores), selectedId) }}
       height={height}
       isInteractive
     >
@@ -52,7 +53,16 @@ export const RegionMap = observer(function RegionMap({ selectedId, onSelect }: R
   );
 });
 
-function getOverallBounds(regions: RegionPack[]) {
+/** The selected region with enough of its neighbors to tap one, or else every region. */
+function getViewBounds(regions: RegionPack[], selectedId: string | undefined): Bounds {
+  const selectedRegion = regions.find((region) => region.id === selectedId);
+  if (!selectedRegion) return getOverallBounds(regions);
+  const [west, south, east, north] = selectedRegion.bounds;
+  const marginDeg = (north - south) * NEIGHBOR_MARGIN_FRACTION;
+  return [west - marginDeg, south - marginDeg, east + marginDeg, north + marginDeg];
+}
+
+function getOverallBounds(regions: RegionPack[]): Bounds {
   const corners = regions.flatMap((region) => toRing(region.bounds));
   const referenceLon = corners[0]?.[0] ?? 0;
   return getCoordinateBounds(

@@ -23,11 +23,12 @@ export function createRegionLayers(colors: Colors, selectedId = ''): ChartLayer[
     {
       id: 'download-region-names',
       type: 'symbol',
+      minzoom: 4,
       filter: ['==', ['geometry-type'], 'Point'],
       layout: {
         'text-field': ['get', 'name'],
         'text-font': UPRIGHT_FONT,
-        'text-size': 13,
+        'text-size': 12,
         'text-max-width': 6,
       },
       paint: {
