@@ -8,9 +8,9 @@ type Axis = typeof X_AXIS | typeof Y_AXIS;
  * Sutherland-Hodgman clipping. It is fast, but a concave polygon keeps zero-width strips along the
  * box, so the box must lie outside whatever is drawn. `Mask` clips exactly.
  */
-export function clipToBox(shape: Shape, [minX, minY, maxX, maxY]: Box): Shape | null {
-  const column = clipToRange(shape, X_AXIS, minX, maxX);
-  return column && clipToRange(column, Y_AXIS, minY, maxY);
+export function clipToBox(shape: Shape, box: Box): Shape | null {
+  const column = clipToRange(shape, X_AXIS, box[0], box[2]);
+  return column && clipToRange(column, Y_AXIS, box[1], box[3]);
 }
 
 export interface TileContent<Item> {

@@ -80,11 +80,14 @@ function encodeTiles(contents: Iterable<TileContent<GridShape>>): EncodedGridTil
   });
 }
 
-/** Returns the cell value of a tile whose only shape is a surface that fills the clip box. */
-function findUniformCell([item, ...otherItems]: GridShape[]): number | null {
-  if (!item?.isSurface || otherItems.length > 0 || item.shape.paths.length > 1) return null;
-  const missingArea = (GRID_TILE_SIZE + 2 * CLIP_BUFFER) ** 2 - getRingArea(item.shape.paths[0]!);
-  return missingArea < AREA_TOLERANCE ? item.cell : null;
+/** Returns the one value of a tile whose shapes all have it and whose surfaces fill the clip box. */
+function findUniformCell(items: GridShape[]): number | null {
+  const { cell } = items[0]!;
+  if (items.some((item) => item.cell !== cell)) return null;
+  const rings = items.flatMap(({ shape, isSurface }) => (isSurface ? shape.paths : []));
+  const coveredArea = rings.reduce((sum, ring) => sum + getRingArea(ring), 0);
+  const clipBoxArea = (GRID_TILE_SIZE + 2 * CLIP_BUFFER) ** 2;
+  return Math.abs(clipBoxArea - coveredArea) < AREA_TOLERANCE ? cell : null;
 }
 
 function createDangerCircle({ box: [x, y] }: Shape, lattice: Lattice): Shape {

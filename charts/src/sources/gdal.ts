@@ -1,6 +1,7 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import { randomUUID } from 'node:crypto';
-import { readFile, rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -103,7 +104,7 @@ async function openDataset<Result>(
           await checkCall(gdal.ogr2ogr(dataset, ['-f', format, ...options], stem));
           return await read(outputPath);
         } finally {
-          await rm(outputPath, { force: true });
+          rmSync(outputPath, { force: true });
         }
       },
     });

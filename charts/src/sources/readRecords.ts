@@ -4,7 +4,7 @@ import {
   parseProperties,
   type DeserializeContext,
 } from 'flatgeobuf/generic';
-import { createReadStream } from 'node:fs';
+import { createReadStream, readFileSync, statSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import type { SourceRecord } from '../features/createFeatures';
 import type { VectorDataset } from './gdal';
@@ -12,7 +12,10 @@ import type { VectorDataset } from './gdal';
 type FeatureDecoder = DeserializeContext['fromFeature'];
 type Geometry = NonNullable<ReturnType<Parameters<FeatureDecoder>[1]['geometry']>>;
 
-/** Streams one layer through FlatGeobuf, which GDAL writes several times faster than GeoJSON. */
+/** A country's layer is streamed; a cell's many small layers are faster read whole. */
+const MAX_IN_MEMORY_BYTES = 8e6;
+
+/** Reads one layer through FlatGeobuf, which GDAL writes several times faster than GeoJSON. */
 export function readRecords(
   dataset: VectorDataset,
   options: string[],
@@ -30,8 +33,11 @@ export function readRecords(
     'FlatGeobuf',
     ['-lco', 'SPATIAL_INDEX=NO', ...options],
     async (filePath) => {
-      const stream = Readable.toWeb(createReadStream(filePath)) as ReadableStream;
-      const features = deserialize(stream, { fromFeature });
+      const input =
+        statSync(filePath).size > MAX_IN_MEMORY_BYTES
+          ? (Readable.toWeb(createReadStream(filePath)) as ReadableStream)
+          : new Uint8Array(readFileSync(filePath));
+      const features = deserialize(input, { fromFeature });
       while (!(await features.next()).done);
     },
   );

@@ -5,6 +5,10 @@ const SLOT_LENGTH = 3;
 const EMPTY = 0;
 const JUNCTION = 2;
 
+const SQUARE_BITS = 13;
+const SLOT_BITS_PER_SQUARE = 9;
+const FILTER_MASK = 2 ** 20 - 1;
+
 /**
  * The vertices at which paths end, meet or part. Between two junctions, all the paths that share a
  * vertex run together. It is an open-addressing table because a region has millions of vertices.
@@ -12,6 +16,8 @@ const JUNCTION = 2;
 export class JunctionSet {
   private readonly slots: Int32Array;
   private readonly slotCount: number;
+  /** Flags the hashes of junctions. It fits the CPU cache, and spares most lookups in `slots`. */
+  private readonly filter = new Uint8Array(FILTER_MASK + 1);
 
   constructor(paths: Path[]) {
     const vertexCount = paths.reduce((sum, path) => sum + path.length / 2, 0);
@@ -21,6 +27,7 @@ export class JunctionSet {
   }
 
   has(x: number, y: number): boolean {
+    if (this.filter[hashVertex(x, y) & FILTER_MASK] === 0) return false;
     return this.slots[this.findSlot(x | 0, y | 0) + 2] === JUNCTION;
   }
 
@@ -40,12 +47,17 @@ export class JunctionSet {
       slots[offset] = x;
       slots[offset + 1] = y;
       slots[offset + 2] = knownState === EMPTY || knownState === state ? state : JUNCTION;
+      if (slots[offset + 2] === JUNCTION) this.filter[hashVertex(x, y) & FILTER_MASK] = 1;
     }
   }
 
   private findSlot(x: number, y: number): number {
     const { slots } = this;
-    let offset = ((hashVertex(x, y) >>> 1) % this.slotCount) * SLOT_LENGTH;
+    // Nearby vertices get nearby slots, so that walking a path stays in the CPU cache.
+    const firstSlot = hashVertex(x >> SQUARE_BITS, y >> SQUARE_BITS) >>> 2;
+    let offset =
+      ((firstSlot + (hashVertex(x, y) >>> (32 - SLOT_BITS_PER_SQUARE))) % this.slotCount) *
+      SLOT_LENGTH;
     while (slots[offset + 2] !== EMPTY && (slots[offset] !== x || slots[offset + 1] !== y)) {
       offset = (offset + SLOT_LENGTH) % slots.length;
     }

@@ -19,9 +19,9 @@ import { simplifyShape } from './simplify';
 const DETAIL_EXTENT = 8192;
 const DETAIL_TOLERANCE_M = 1.9;
 
-const OVERVIEW_EXTENT = 2048;
-/** In tile units, of which a pixel has four. */
-const OVERVIEW_TOLERANCE = 2.5;
+const OVERVIEW_EXTENT = 1024;
+/** In tile units, of which a pixel has two. */
+const OVERVIEW_TOLERANCE = 1.5;
 
 const BUFFER_PER_TILE = 1 / 64;
 
