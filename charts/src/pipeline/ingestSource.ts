@@ -4,7 +4,10 @@ import { clipToBox } from '../geometry/clip';
 import { toWorldBox, WORLD_SIZE, wrapShape } from '../geometry/world';
 import { containsBounds, getSourceBounds } from '../regions/region';
 import type { SourceFile } from '../sources/findSources';
-import { readSource, type SourceMetadata } from '../sources/readSource';
+import { readLinzExport } from '../sources/linzExport';
+import { readS57Cell } from '../sources/s57Cell';
+import { SourceError } from '../sources/SourceError';
+import type { SourceMetadata } from '../sources/sourceReader';
 import { SpoolWriter, type SpoolChunk } from './spool';
 
 interface IngestTask {
@@ -34,6 +37,7 @@ export async function ingestSource({
   const spool = new SpoolWriter(spoolDirectory);
   let skippedFeatureCount = 0;
 
+  const readSource = source.path.endsWith('.000') ? readS57Cell : readLinzExport;
   const metadata = await readSource(source, (record, layer) => {
     for (const feature of createFeatures(record, layer)) {
       if (feature.shape.box[2] - feature.shape.box[0] > WORLD_SIZE / 2) {
@@ -45,6 +49,8 @@ export async function ingestSource({
         if (shape) spool.addFeature(id, layer.band, { ...feature, shape });
       }
     }
+  }).catch((cause: unknown) => {
+    throw new SourceError(source.displayName, cause);
   });
   return { ...metadata, chunks: spool.finish(), skippedFeatureCount };
 }

@@ -1,8 +1,9 @@
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
 import StreamZip from 'node-stream-zip';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readdir, readFile, realpath, stat } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { SourceError } from './SourceError';
 
 /** Written by `charts fetch`: the bounds within which the files beside it are complete. */
 export const EXTENT_FILE_NAME = 'extent.json';
@@ -11,6 +12,11 @@ export const EXTENT_FILE_NAME = 'extent.json';
 export const BASE_DIRECTORY_NAME = 'base';
 
 const CHART_FILE_PATTERN = /\.(000|gpkg|shp|geojson|json)$/i;
+
+const COMPANION_EXTENSIONS: [RegExp, string[]][] = [
+  [/\.sh[px]$/i, ['.shp', '.shx', '.dbf', '.prj']],
+  [/\.\d{3}$/, ['.000']],
+];
 
 export interface SourceFile {
   path: string;
@@ -31,7 +37,11 @@ export async function findSources(
     const stats = await stat(entryPath);
     if (stats.isDirectory()) {
       const directoryExtent = (await readExtent(entryPath)) ?? extent;
-      for (const name of (await readdir(entryPath)).filter(isCandidate).sort()) {
+      const names = (await readdir(entryPath))
+        .filter((name) => isCandidate(entryPath, name))
+        .sort();
+      checkCompanionFiles(displayName, names);
+      for (const name of names) {
         await visitPath(path.join(entryPath, name), path.join(displayName, name), directoryExtent);
       }
     } else if (/\.zip$/i.test(entryPath)) {
@@ -41,8 +51,7 @@ export async function findSources(
         extent,
       );
     } else if (CHART_FILE_PATTERN.test(entryPath)) {
-      // GDAL's virtual file system cannot follow a symbolic link out of the file's directory.
-      sources.push({ path: await realpath(entryPath), displayName, sizeBytes: stats.size, extent });
+      sources.push({ path: entryPath, displayName, sizeBytes: stats.size, extent });
     }
   }
 
@@ -57,10 +66,23 @@ export async function findSources(
   return sources;
 }
 
-function isCandidate(name: string): boolean {
-  return (
-    !name.startsWith('.') && !['__MACOSX', BASE_DIRECTORY_NAME, EXTENT_FILE_NAME].includes(name)
-  );
+function isCandidate(directory: string, name: string): boolean {
+  if (name === BASE_DIRECTORY_NAME) return !existsSync(path.join(directory, name, 'land'));
+  return !name.startsWith('.') && name !== '__MACOSX' && name !== EXTENT_FILE_NAME;
+}
+
+/** Without this check, a lost .dbf would drop every depth, and a stray update would be ignored. */
+function checkCompanionFiles(directory: string, fileNames: string[]): void {
+  const presentNames = new Set(fileNames.map((fileName) => fileName.toLowerCase()));
+  for (const fileName of fileNames) {
+    const [, extensions = []] =
+      COMPANION_EXTENSIONS.find(([pattern]) => pattern.test(fileName)) ?? [];
+    const missingName = extensions
+      .map((extension) => path.parse(fileName).name + extension)
+      .find((name) => !presentNames.has(name.toLowerCase()));
+    if (missingName)
+      throw new SourceError(path.join(directory, fileName), `${missingName} is missing`);
+  }
 }
 
 async function readExtent(directory: string): Promise<Bounds | null> {
@@ -78,7 +100,7 @@ async function extractArchive(
     const archive = new StreamZip.async({ file });
     await archive.extract(null, directory).finally(() => archive.close());
   } catch (cause) {
-    throw new Error(`Cannot read ${displayName}: ${(cause as Error).message}`, { cause });
+    throw new SourceError(displayName, cause);
   }
   return directory;
 }

@@ -1,11 +1,12 @@
 import type { Feature, FeatureCollection } from 'geojson';
 import { randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
+import { realpathSync, rmSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
+import { SourceError } from './SourceError';
 
 type InitGdal = typeof import('gdal3.js').default;
 
@@ -67,16 +68,13 @@ function loadGdal(): ReturnType<InitGdal> {
   });
 }
 
-/** Opens a file for the duration of `use`. Any failure is rethrown with the file's name. */
+/** Opens a file for the duration of `use`. */
 export function withDataset<Result>(
-  file: { path: string; displayName?: string },
+  filePath: string,
   use: (dataset: VectorDataset) => Promise<Result>,
 ): Promise<Result> {
-  const result = queue
-    .then(() => openDataset(path.resolve(file.path), use))
-    .catch((cause: Error) => {
-      throw new Error(`Cannot read ${file.displayName ?? file.path}: ${cause.message}`, { cause });
-    });
+  // GDAL's virtual file system cannot follow symbolic links.
+  const result = queue.then(() => openDataset(realpathSync(filePath), use));
   queue = Promise.allSettled([result]);
   return result;
 }
@@ -121,7 +119,9 @@ export function readGeoJsonFeatures(dataset: VectorDataset, options: string[]): 
 
 /** Reads a single-layer shapefile (zipped or not), GeoPackage or GeoJSON file whole, in WGS 84. */
 export function readVectorFile(filePath: string): Promise<Feature[]> {
-  return withDataset({ path: filePath }, (dataset) =>
-    readGeoJsonFeatures(dataset, REPROJECT_OPTIONS),
+  return withDataset(filePath, (dataset) => readGeoJsonFeatures(dataset, REPROJECT_OPTIONS)).catch(
+    (cause: unknown) => {
+      throw new SourceError(filePath, cause);
+    },
   );
 }

@@ -7,6 +7,7 @@ import {
 import { createReadStream, readFileSync, statSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import type { SourceRecord } from '../features/createFeatures';
+import type { ObjectClass } from '../features/objectClasses';
 import type { VectorDataset } from './gdal';
 
 type FeatureDecoder = DeserializeContext['fromFeature'];
@@ -16,11 +17,15 @@ type Geometry = NonNullable<ReturnType<Parameters<FeatureDecoder>[1]['geometry']
 const MAX_IN_MEMORY_BYTES = 8e6;
 
 /** Reads one layer through FlatGeobuf, which GDAL writes several times faster than GeoJSON. */
-export function readRecords(
+export async function readRecords(
   dataset: VectorDataset,
+  layerName: string,
   options: string[],
   onRecord: (record: SourceRecord) => void,
 ): Promise<void> {
+  // The FlatGeobuf reader rejects a file with no features.
+  if (dataset.layers.find(({ name }) => name === layerName)?.featureCount === 0) return;
+
   const fromFeature: FeatureDecoder = (_id, feature, header) => {
     const geometry = feature.geometry();
     if (geometry) {
@@ -31,7 +36,7 @@ export function readRecords(
   };
   return dataset.convert(
     'FlatGeobuf',
-    ['-lco', 'SPATIAL_INDEX=NO', ...options],
+    ['-lco', 'SPATIAL_INDEX=NO', ...options, layerName],
     async (filePath) => {
       const input =
         statSync(filePath).size > MAX_IN_MEMORY_BYTES
@@ -85,4 +90,9 @@ function splitGeometry(
     default:
       throw new Error(`the geometry type ${GeometryType[type]} is not supported`);
   }
+}
+
+/** A FlatGeobuf layer holds one geometry type unless it is generic, and a generic one drops Z. */
+export function getGeometryOptions(objectClass: ObjectClass): string[] {
+  return ['-nlt', objectClass === 'SOUNDG' ? 'PROMOTE_TO_MULTI' : 'GEOMETRY'];
 }
