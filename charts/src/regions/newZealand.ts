@@ -12,7 +12,11 @@ export const NEW_ZEALAND_REGIONS: RegionDefinition[] = [
   { id: 'whangarei', name: 'Whangārei and Tutukaka', bounds: [173.68, -36, 176.4, -35.45] },
   { id: 'kaipara', name: 'Kaipara and Muriwai', bounds: [173, -37.35, 174.48, -36] },
   { id: 'hauraki-gulf', name: 'Hauraki Gulf and Manukau', bounds: [174.48, -37.35, 175.62, -36] },
-  { id: 'coromandel', name: 'Mercury Bay and East Coromandel', bounds: [175.62, -37.35, 177.8, -36] },
+  {
+    id: 'coromandel',
+    name: 'Mercury Bay and East Coromandel',
+    bounds: [175.62, -37.35, 177.8, -36],
+  },
   { id: 'raglan', name: 'Raglan and Kāwhia', bounds: [173.4, -38.6, 175.62, -37.35] },
   { id: 'bay-of-plenty', name: 'Bay of Plenty', bounds: [175.62, -38.9, 177.8, -37.35] },
   { id: 'east-cape', name: 'East Cape and Gisborne', bounds: [177.8, -38.9, 179.4, -36.9] },

@@ -16,7 +16,7 @@ const STATIC_FILES = {
   '/tides/Kaikōura 2027.csv':
     "071,Kaikōura,42°25'S,173°42'E\nNote\nNote\n1,Fr,1,2027,05:10,0.4,11:20,1.9,17:35,0.4,23:50,1.8\n",
   '/secondary.csv':
-    'name,lat,lon,standard_port,standard_msl,hw_diff_min,lw_diff_min,msl,range_ratio,approximate,same_as_daily_port\n',
+    'name,lat,lon,standard_port,standard_msl,hw_diff_min,lw_diff_min,msl,range_ratio,approximate,same_as_daily_port\nSample Bay,-36.8,174.7,Auckland,1.9,5,5,1.8,1,0,\n',
 };
 
 /** A local server that answers as LINZ and DOC do in their recorded answers. */
