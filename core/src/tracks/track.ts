@@ -1,0 +1,5 @@
+import type { Position } from '../geo/position';
+
+export interface TrackPoint extends Position {
+  timeMs: number;
+}
