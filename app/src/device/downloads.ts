@@ -3,6 +3,7 @@ export interface TransferRequest {
   id: string;
   /** Must be immutable and need no headers, because a transfer resumes with a bare `Range`. */
   url: string;
+  sizeBytes: number;
   /** Relative, as in `Files`. Its content is undefined until `onDone`. */
   destinationPath: string;
 }
@@ -19,7 +20,10 @@ export const MAX_PARALLEL_TRANSFERS = 2;
 
 /** File transfers that the platform continues while the app is suspended. */
 export interface Downloads {
-  /** Starts a transfer, or adopts and resumes the one with the same ID, replacing its listener. */
+  /**
+   * Starts a transfer, continuing after any bytes that a failed one left at the destination, or
+   * adopts and resumes the one with the same ID.
+   */
   startTransfer(request: TransferRequest, listener: TransferListener): Promise<void>;
   /** Keeps the received bytes. An unknown ID is ignored. */
   pauseTransfer(id: string): Promise<void>;

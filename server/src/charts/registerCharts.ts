@@ -34,16 +34,31 @@ export function registerCharts(server: Server, { packsDirectory }: ChartsDepende
     method: ['GET', 'HEAD'],
     url: '/charts/:fileName',
     config,
-    schema: { params: z.object({ fileName: packFileNameSchema }) },
+    schema: {
+      params: z.object({ fileName: packFileNameSchema }),
+      querystring: z.object({ offset: z.coerce.number().int().nonnegative().default(0) }),
+    },
     handler: (request, reply) =>
-      sendPackFile(request, reply, path.join(packsDirectory, request.params.fileName)),
+      sendPackFile(
+        request,
+        reply,
+        path.join(packsDirectory, request.params.fileName),
+        request.query.offset,
+      ),
   });
 }
 
-async function sendPackFile(request: FastifyRequest, reply: FastifyReply, filePath: string) {
-  const { size: sizeBytes } = await stat(filePath).catch(throwHttpError);
+/** Sends the file from `offset` on as a resource of its own, for a client that cannot set `Range`. */
+async function sendPackFile(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  filePath: string,
+  offset: number,
+) {
+  const fileStats = await stat(filePath).catch(throwHttpError);
+  const sizeBytes = Math.max(0, fileStats.size - offset);
   // The name contains the content's hash, so every server process gives the same ETag.
-  const etag = `"${path.basename(filePath)}"`;
+  const etag = `"${path.basename(filePath)}+${offset}"`;
   const range = getRequestedRange(request, sizeBytes, etag);
 
   reply.headers({
@@ -57,7 +72,9 @@ async function sendPackFile(request: FastifyRequest, reply: FastifyReply, filePa
   reply.header('content-length', range ? range.end - range.start + 1 : sizeBytes);
   if (range)
     reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
-  return reply.send(request.method === 'HEAD' ? undefined : createReadStream(filePath, range));
+  if (request.method === 'HEAD') return reply.send();
+  const { start, end } = range ?? { start: 0, end: Infinity };
+  return reply.send(createReadStream(filePath, { start: offset + start, end: offset + end }));
 }
 
 /** Undefined means the whole file, which also answers a malformed or multipart `Range`. */

@@ -40,7 +40,7 @@ describe('a pack file', () => {
     expect(Object.fromEntries(headers)).toMatchObject({
       'content-length': '10',
       'accept-ranges': 'bytes',
-      etag: `"${FILE_NAME}"`,
+      etag: `"${FILE_NAME}+0"`,
     });
   });
 
@@ -67,7 +67,7 @@ describe('a pack file', () => {
   });
 
   it.each([
-    [`"${FILE_NAME}"`, 206],
+    [`"${FILE_NAME}+0"`, 206],
     ['"another"', 200],
   ])('answers If-Range %s with %i', async (etag, expectedStatus) => {
     expect((await getFile({ range: 'bytes=7-', 'if-range': etag })).status).toBe(expectedStatus);
@@ -79,6 +79,27 @@ describe('a pack file', () => {
     [`..%2F${FILE_NAME}`, 400],
   ])('answers the name %s with %i', async (fileName, expectedStatus) => {
     expect((await server.sendRequest('GET', `/charts/${fileName}`)).status).toBe(expectedStatus);
+  });
+});
+
+describe('the tail of a pack file', () => {
+  it.each([
+    [7, '789'],
+    [10, ''],
+    [99, ''],
+  ])('from offset %i is a whole resource', async (offset, expectedBody) => {
+    const reply = await server.sendRequest('GET', `${FILE_URL}?offset=${offset}`);
+    expect(reply).toMatchObject({ status: 200, body: expectedBody });
+  });
+
+  it('takes a range relative to the offset', async () => {
+    const headers = { range: 'bytes=1-' };
+    const reply = await server.sendRequest('GET', `${FILE_URL}?offset=7`, { headers });
+    expect([reply.body, reply.headers.get('content-range')]).toEqual(['89', 'bytes 1-2/3']);
+  });
+
+  it.each(['-1', '1.5', 'end'])('refuses the offset %s', async (offset) => {
+    expect((await server.sendRequest('GET', `${FILE_URL}?offset=${offset}`)).status).toBe(400);
   });
 });
 

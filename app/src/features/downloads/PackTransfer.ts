@@ -70,7 +70,12 @@ export class PackTransfer {
     if (this.isInterrupted) return false;
     const { crashReporter, downloads, network } = this.device;
     const url = network.serverUrl + getUrlPath(file.name);
-    const request = { id: file.name, url, destinationPath: getPartialPath(file) };
+    const request = {
+      id: file.name,
+      url,
+      sizeBytes: file.sizeBytes,
+      destinationPath: getPartialPath(file),
+    };
     return new Promise((resolve) => {
       const settleTransfer = (isComplete: boolean) => {
         this.settlersById.delete(request.id);
