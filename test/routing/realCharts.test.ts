@@ -1,0 +1,156 @@
+import { buildCharts } from '@fishing-chart/charts/buildCharts';
+import { readGridFile, type GridFile } from '@fishing-chart/core/chart/gridFile';
+import { wrapLongitude } from '@fishing-chart/core/geo/antimeridian';
+import { getDestination, getDistanceM } from '@fishing-chart/core/geo/greatCircle';
+import { METERS_PER_NM } from '@fishing-chart/core/geo/units';
+import { getProgress, hasArrived, needsNewRoute } from '@fishing-chart/core/routing/guidance';
+import { isLineSafe } from '@fishing-chart/core/routing/isLineSafe';
+import type { Route, RouteRequest } from '@fishing-chart/core/routing/route';
+import { searchRoute } from '@fishing-chart/core/routing/searchRoute';
+import { completeSteps } from '@fishing-chart/core/routing/steps';
+import { findReferenceData } from '@fishing-chart/core/test-support/referenceData';
+import { listGridPaths } from '@fishing-chart/dev/routing/gridPaths';
+import { readRouteCases, type RouteCase } from '@fishing-chart/dev/routing/routeCases';
+import { steerBoat } from '@fishing-chart/dev/routing/steerBoat';
+import fc from 'fast-check';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { readSourceFeatures } from './readSourceFeatures';
+import { SourceChart } from './SourceChart';
+
+const RANDOM_ROUTE_COUNT = 500;
+const FOLLOWED_ROUTE_COUNT = 30;
+const referenceData = findReferenceData();
+
+describe.skipIf(!referenceData).each([
+  { coast: 'tauranga', maxRangeM: 5_000 },
+  { coast: 'aleutians', maxRangeM: 150_000 },
+  { coast: 'maine', maxRangeM: 60_000 },
+])('routes on the chart of $coast', ({ coast, maxRangeM }) => {
+  let files: GridFile[];
+  let sourceChart: SourceChart;
+  let cases: RouteCase[];
+
+  beforeAll(async () => {
+    const sourcePath = join(referenceData, 'charts', coast);
+    const outputDirectory = await mkdtemp(join(tmpdir(), 'routing-'));
+    const regions = { id: coast, name: coast };
+    await buildCharts({ sourcePaths: [sourcePath], outputDirectory, regions });
+    const [gridPath] = await listGridPaths(outputDirectory);
+    files = [readGridFile(await readFile(gridPath))];
+    await rm(outputDirectory, { recursive: true });
+    sourceChart = new SourceChart(await readSourceFeatures(sourcePath));
+    cases = await readRouteCases(join(referenceData, 'routes', `${coast}.json`));
+  });
+
+  function findRoutes<Request extends RouteRequest>(requests: Request[], maxCount = Infinity) {
+    const found: { request: Request; route: Route }[] = [];
+    for (const request of requests) {
+      const route = completeSteps(searchRoute(files, request));
+      if (route.status === 'ok') found.push({ request, route });
+      if (found.length === maxCount) break;
+    }
+    return found;
+  }
+
+  /** Starts lie beside charted features, where the dangers are. */
+  function createRandomRequests(): RouteRequest[] {
+    const randomInteger = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
+    const choices = fc.record({
+      featureIndex: randomInteger(0, sourceChart.features.length - 1),
+      offsetM: randomInteger(0, 300),
+      bearingDeg: randomInteger(0, 359),
+      rangeM: randomInteger(300, maxRangeM),
+      safeDepthM: fc.oneof(
+        fc.constantFrom(0.5, 2, 5, 10),
+        randomInteger(5, 300).map((step) => step / 10),
+      ),
+    });
+    return fc.sample(choices, 40 * RANDOM_ROUTE_COUNT).map((choice) => {
+      const [lon, lat] = sourceChart.features[choice.featureIndex].paths[0];
+      const from = getDestination({ lat, lon: wrapLongitude(lon) }, 90, choice.offsetM);
+      return {
+        from,
+        to: getDestination(from, choice.bearingDeg, choice.rangeM),
+        safeDepthM: choice.safeDepthM,
+      };
+    });
+  }
+
+  function listDangers({ request, route }: { request: RouteRequest; route: Route }) {
+    const checkedWaypoints = route.waypoints.slice(
+      route.hasStartStub ? 1 : 0,
+      route.hasSpotStub ? -1 : undefined,
+    );
+    return sourceChart
+      .findDangers(checkedWaypoints, request.safeDepthM)
+      .map((danger) => `${danger} on ${JSON.stringify(request)}`);
+  }
+
+  function causesRecompute({ request, route }: { request: RouteRequest; route: Route }) {
+    let legIndex = 0;
+    for (let boat = request.from; !hasArrived(boat, request.to, false);) {
+      const progress = getProgress(route, boat, legIndex);
+      const lineToTurn = { ...request, from: boat, to: progress.nextTurn };
+      if (needsNewRoute(route, progress, () => isLineSafe(files, lineToTurn))) return true;
+      legIndex = progress.legIndex;
+      boat = steerBoat(boat, progress.nextTurn, 40).position;
+    }
+    return false;
+  }
+
+  it('gives each reference case its status', () => {
+    const statuses = cases.map((routeCase) => completeSteps(searchRoute(files, routeCase)).status);
+    expect(statuses).toEqual(cases.map(({ status }) => status));
+  });
+
+  it('is at most 5 % over each reference distance', () => {
+    const ratios = findRoutes(cases).map(
+      ({ request, route }) => route.distanceM / METERS_PER_NM / request.referenceNm,
+    );
+    expect(Math.max(...ratios)).toBeLessThanOrEqual(1.05);
+  });
+
+  it('meets no danger in the source vectors on the reference cases', () => {
+    expect(findRoutes(cases).flatMap(listDangers)).toEqual([]);
+  });
+
+  it(`meets no danger in the source vectors on ${RANDOM_ROUTE_COUNT} random routes`, () => {
+    const routes = findRoutes(createRandomRequests(), RANDOM_ROUTE_COUNT);
+    expect(routes).toHaveLength(RANDOM_ROUTE_COUNT);
+    expect(routes.flatMap(listDangers)).toEqual([]);
+  });
+
+  it('would meet a danger in the source vectors by skipping a detour', () => {
+    const detours = findRoutes(cases).filter(
+      ({ request, route }) => route.distanceM > 1.1 * getDistanceM(request.from, request.to),
+    );
+    expect(detours.length).toBeGreaterThan(0);
+    for (const { request } of detours) {
+      expect(sourceChart.findDangers([request.from, request.to], request.safeDepthM)).not.toEqual(
+        [],
+      );
+    }
+  });
+
+  it('causes no recompute when a boat follows it', () => {
+    const routes = findRoutes(createRandomRequests(), FOLLOWED_ROUTE_COUNT);
+    expect(routes.filter(causesRecompute)).toEqual([]);
+  });
+
+  if (coast === 'tauranga') {
+    it('reaches the open sea from beside a hole in the Centre Bank', () => {
+      const request = {
+        from: { lat: -37.65159, lon: 176.17162 },
+        to: { lat: -37.596, lon: 176.188 },
+        safeDepthM: 2,
+      };
+      expect(completeSteps(searchRoute(files, request))).toMatchObject({
+        status: 'ok',
+        hasStartStub: true,
+      });
+    });
+  }
+});
