@@ -2,6 +2,8 @@ import { observer } from 'mobx-react-lite';
 import type { SimulatedPhone } from '../simulatedPhone';
 import { NumberInput, Section, Toggle } from './controls';
 
+const CRUISING_SPEED_KN = 18;
+
 export const BoatSection = observer(function BoatSection({ phone }: { phone: SimulatedPhone }) {
   const { simulator } = phone;
   const { state } = simulator;
@@ -31,6 +33,13 @@ export const BoatSection = observer(function BoatSection({ phone }: { phone: Sim
         label="Accuracy (m)"
         value={state.accuracyM}
         onChange={(accuracyM) => simulator.update({ accuracyM })}
+      />
+      <Toggle
+        label="Follow the route"
+        value={state.isFollowingRoute}
+        onChange={(isFollowingRoute) =>
+          simulator.update({ isFollowingRoute, speedKn: state.speedKn || CRUISING_SPEED_KN })
+        }
       />
       <Toggle
         label="GPS"
