@@ -119,6 +119,8 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
       if (hasClockChanges) client.clockSkewMs = step.newClockSkewMs ?? client.clockSkewMs;
       await simulation[step.action](client, step.choice);
     }
+    // With no edit to follow it, only the resend can repair this restore.
+    if (seed % 2 === 0) await simulation.restoreServer();
     await syncClients(...clients);
 
     await expectConvergence(clients, userId);
