@@ -42,7 +42,9 @@ export const SpotMarkerOverlay = observer(function SpotMarkerOverlay() {
       if (properties?.point_count && zoom < MAX_ZOOM) {
         chartCamera.flyTo(position, Math.min(zoom + CLUSTER_ZOOM_STEP, MAX_ZOOM));
       } else {
-        spots.selectSpot(await spots.collection.get(String(properties?.id)));
+        const spot = await spots.collection.get(String(properties?.id));
+        spots.selectSpot(spot);
+        if (spot) chartCamera.revealPosition(spot.position);
       }
     },
   );
