@@ -8,6 +8,7 @@ import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts'
 import { Row } from '../../../ui/layout';
 import { Readout } from '../../../ui/Readout';
 import { Text } from '../../../ui/Text';
+import { ClosedAreaWarning } from '../../closedAreas/ClosedAreaWarning';
 import { ChartOverlay, ChartPanel, useChartPalette } from '../extensions/chartExtensions';
 import { getIconImage } from '../style/symbols';
 
@@ -56,6 +57,7 @@ export const WhatsHere = observer(function WhatsHere({ description, onClose }: W
         subtitle={formatPosition(position, positionFormat)}
         onClose={onClose}
       >
+        <ClosedAreaWarning position={position} />
         {details.length > 0 && <Text>{details.join('\n')}</Text>}
         <RangeFromBoat target={position} />
       </ChartPanel>
