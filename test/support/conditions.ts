@@ -4,7 +4,7 @@ import { updateForecast } from '@fishing-chart/server/forecast/forecastJob';
 import type { Phone } from './Phone';
 import type { Site } from './Site';
 
-const HAURAKI_GULF_BOUNDS: Bounds = [174, -38, 176.5, -35.5];
+const HAURAKI_GULF_BOUNDS: Bounds = [173.5, -38, 176.5, -35.5];
 
 /** Stores a run of practice weather on the server. */
 export function publishForecast(site: Site, bounds = HAURAKI_GULF_BOUNDS) {
@@ -25,7 +25,7 @@ export function getTimeSlider({ page }: Phone) {
 export async function dragTimeSlider(phone: Phone, fraction: number) {
   const { mouse } = phone.page;
   await getTimeSlider(phone).hover();
-  const { x, y, width, height } = await getTimeSlider(phone).boundingBox();
+  const { x, y, width, height } = (await getTimeSlider(phone).boundingBox())!;
   await mouse.down();
   await mouse.move(x + width * fraction, y + height / 2, { steps: 5 });
   await mouse.up();
@@ -34,4 +34,8 @@ export async function dragTimeSlider(phone: Phone, fraction: number) {
 export async function showForecastOnChart(phone: Phone) {
   await phone.pressButton('Chart tools');
   await phone.pressButton('Forecast');
+}
+
+export function getReadout({ page }: Phone, label: string) {
+  return page.getByRole('group', { name: new RegExp(`^${label} `) });
 }

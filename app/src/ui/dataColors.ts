@@ -1,5 +1,4 @@
 import type { PaletteName } from './theme';
-import { useTheme } from './useTheme';
 
 /** Ascending values, each with its color. Colors between two stops are interpolated. */
 export type ColorScale = readonly { value: number; color: string }[];
@@ -17,7 +16,7 @@ const dayDataColors = {
   swellScale: createScale(SWELL_STOPS_M, '#B9DDF7 #6AA9EE #5F6FDD #8A4FCB #C2409C #D9343F'),
   rainScale: createScale(RAIN_STOPS_MM, '#BFE6F2 #7CC6EA #3D9BDC #2468C4 #5B3FB8 #A82A9E'),
   rain: '#2E86CF',
-  tide: '#0F8A9D',
+  tide: '#0B7D90',
   fallingTide: '#A8571B',
   bite: '#E08A00',
   nightShade: 'rgba(24, 52, 92, 0.07)',
@@ -29,7 +28,8 @@ const dayDataColors = {
 
 export type DataColors = typeof dayDataColors;
 
-const DATA_COLORS: Record<PaletteName, DataColors> = {
+/** Colors that stand for a measured value in a graph or on the chart. */
+export const DATA_COLORS: Record<PaletteName, DataColors> = {
   day: dayDataColors,
   night: {
     windScale: createScale(WIND_STOPS_KN, '#1D5560 #2A8069 #968A36 #B0702A #B03A36 #86358A'),
@@ -46,8 +46,3 @@ const DATA_COLORS: Record<PaletteName, DataColors> = {
     moonDark: '#22303A',
   },
 };
-
-/** Colors that stand for a measured value in a graph or on the chart. */
-export function useDataColors(): DataColors {
-  return DATA_COLORS[useTheme().palette];
-}

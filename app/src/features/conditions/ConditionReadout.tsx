@@ -3,25 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
-import {
-  describeBite,
-  describeRain,
-  describeSwell,
-  describeTide,
-  describeWind,
-  type Description,
-  type Units,
-} from './describeConditions';
+import { CONDITION_LABELS, describeCondition, type ConditionName } from './describeConditions';
 import type { Outlook } from './Outlook';
-
-export const CONDITION_LABELS = {
-  wind: 'Wind',
-  swell: 'Swell',
-  rain: 'Rain',
-  tide: 'Tide',
-  bite: 'Bite',
-};
-export type ConditionName = keyof typeof CONDITION_LABELS;
 
 interface ConditionReadoutProps {
   name: ConditionName;
@@ -31,26 +14,6 @@ interface ConditionReadoutProps {
 
 /** The timeline gives each readout one line of fixed height. */
 const LINE_PROPS = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
-
-function describeCondition(
-  name: ConditionName,
-  outlook: Outlook,
-  timeMs: number,
-  units: Units,
-): Description {
-  switch (name) {
-    case 'wind':
-      return describeWind(outlook.forecast?.getWeather(timeMs), units);
-    case 'swell':
-      return describeSwell(outlook.forecast?.getWeather(timeMs), units);
-    case 'rain':
-      return describeRain(outlook.forecast?.getWeather(timeMs));
-    case 'tide':
-      return describeTide(outlook.tides?.table.getState(timeMs), units, outlook.zone);
-    case 'bite':
-      return describeBite(outlook.bitePeriods, timeMs, outlook.zone);
-  }
-}
 
 /** One line, such as `WIND 12 kn SW gusts 17 kn`. */
 export const ConditionReadout = observer(function ConditionReadout({
@@ -81,7 +44,7 @@ export const ConditionReadout = observer(function ConditionReadout({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, paddingBottom: 2 },
-  label: { minWidth: spacing.xxl + spacing.xs, letterSpacing: 0.8, textTransform: 'uppercase' },
+  label: { minWidth: spacing.xxl + spacing.sm, letterSpacing: 0.8, textTransform: 'uppercase' },
   figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   detail: { flex: 1, fontVariant: ['tabular-nums'] },
 });

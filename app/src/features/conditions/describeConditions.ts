@@ -10,18 +10,28 @@ import { formatTime, formatWeekday } from '@fishing-chart/core/format/time';
 import type { TideState } from '@fishing-chart/core/tides/TideTable';
 import type { TimeRange } from '@fishing-chart/core/time/timeRange';
 import type { TimeZone } from '@fishing-chart/core/time/zones';
+import type { Outlook } from './Outlook';
 
 export type Units = Pick<Preferences, 'depthUnit' | 'speedUnit'>;
 
 /** A main figure and the smaller text that follows it. */
-export interface Description {
+interface Description {
   figure: string;
   detail: string;
 }
 
+export const CONDITION_LABELS = {
+  wind: 'Wind',
+  swell: 'Swell',
+  rain: 'Rain',
+  tide: 'Tide',
+  bite: 'Bite',
+};
+export type ConditionName = keyof typeof CONDITION_LABELS;
+
 export const BITE_KIND_LABELS = { major: 'Major', minor: 'Minor' };
 
-const MISSING: Description = { figure: '–', detail: 'no data' };
+const MISSING: Description = { figure: 'No data', detail: '' };
 
 /** Always one decimal, so that a readout keeps its width. */
 export function formatHeight(heightM: number, { depthUnit }: Units): string {
@@ -41,7 +51,7 @@ export function formatTimeRange({ startMs, endMs }: TimeRange, zone: TimeZone): 
   return `${formatTime(startMs, zone)}–${formatTime(endMs, zone)}`;
 }
 
-export function describeWind(weather: Weather | null | undefined, units: Units): Description {
+function describeWind(weather: Weather | null | undefined, units: Units): Description {
   if (!weather || weather.windKn === null) return MISSING;
   const { windKn, windDirDeg, gustKn } = weather;
   const direction = windDirDeg === null ? '' : ` ${formatCompassPoint(windDirDeg)}`;
@@ -57,7 +67,7 @@ function formatWaveTrain(periodS: number | null, directionDeg: number | null): s
     : `${formatCompassPoint(directionDeg)} ${periodS} s`;
 }
 
-export function describeSwell(weather: Weather | null | undefined, units: Units): Description {
+function describeSwell(weather: Weather | null | undefined, units: Units): Description {
   if (!weather || weather.swellM === null) return MISSING;
   const { primarySwellM, primarySwellPeriodS, swellPeriodS } = weather;
   const details = [formatWaveTrain(swellPeriodS, weather.swellDirDeg)];
@@ -69,12 +79,12 @@ export function describeSwell(weather: Weather | null | undefined, units: Units)
   return { figure: formatHeight(weather.swellM, units), detail: details.join(', ') };
 }
 
-export function describeRain(weather: Weather | null | undefined): Description {
+function describeRain(weather: Weather | null | undefined): Description {
   if (!weather || weather.rainMm === null) return MISSING;
   return { figure: weather.rainMm === 0 ? 'Dry' : `${weather.rainMm} mm/h`, detail: '' };
 }
 
-export function describeTide(
+function describeTide(
   state: TideState | null | undefined,
   units: Units,
   zone: TimeZone,
@@ -88,7 +98,7 @@ export function describeTide(
 }
 
 /** Describes the period that contains `timeMs`, or else the next one. */
-export function describeBite(periods: BitePeriod[], timeMs: number, zone: TimeZone): Description {
+function describeBite(periods: BitePeriod[], timeMs: number, zone: TimeZone): Description {
   const period = periods.find(({ endMs }) => endMs > timeMs);
   if (!period) return { figure: 'Quiet', detail: '' };
   const rating = `${period.rating} of ${MAX_BITE_RATING}`;
@@ -102,4 +112,24 @@ export function describeBite(periods: BitePeriod[], timeMs: number, zone: TimeZo
     figure: BITE_KIND_LABELS[period.kind],
     detail: `${rating}, until ${formatTime(period.endMs, zone)}`,
   };
+}
+
+export function describeCondition(
+  name: ConditionName,
+  outlook: Outlook,
+  timeMs: number,
+  units: Units,
+): Description {
+  switch (name) {
+    case 'wind':
+      return describeWind(outlook.forecast?.getWeather(timeMs), units);
+    case 'swell':
+      return describeSwell(outlook.forecast?.getWeather(timeMs), units);
+    case 'rain':
+      return describeRain(outlook.forecast?.getWeather(timeMs));
+    case 'tide':
+      return describeTide(outlook.tides?.table.getState(timeMs), units, outlook.zone);
+    case 'bite':
+      return describeBite(outlook.bitePeriods, timeMs, outlook.zone);
+  }
 }

@@ -1,3 +1,4 @@
+import { MAX_AREA_CELL_COUNT } from '@fishing-chart/core/api/forecast';
 import {
   countCells,
   FORECAST_BOUNDS,
@@ -13,7 +14,7 @@ import type { Bounds } from '@fishing-chart/core/geo/bounds';
 const MARGIN_CELLS = 2;
 /** 3°: a request for a fixed block says little about where the user is. */
 const BLOCK_SIZE_CELLS = 12;
-const MAX_BLOCK_COUNT = 12;
+const MAX_VIEW_BLOCK_COUNT = 12;
 const FORECAST_RANGE = getCellRange(FORECAST_BOUNDS);
 
 function getNeededRange(bounds: Bounds): CellRange | null {
@@ -36,7 +37,6 @@ function listBlocks(range: CellRange): CellRange[] {
 
   return listCells({ minRow, maxRow, minColumn, maxColumn })
     .sort((first, second) => getCenterDistance(first) - getCenterDistance(second))
-    .slice(0, MAX_BLOCK_COUNT)
     .map(({ row, column }) => ({
       minRow: row * BLOCK_SIZE_CELLS,
       maxRow: (row + 1) * BLOCK_SIZE_CELLS - 1,
@@ -47,10 +47,12 @@ function listBlocks(range: CellRange): CellRange[] {
 
 /** One area for each downloaded region, after the blocks of each view that no region covers. */
 export function listForecastAreas(regionBounds: Bounds[], viewBounds: Bounds[]): CellRange[] {
-  const regionRanges = regionBounds.flatMap((bounds) => getNeededRange(bounds) ?? []);
+  const regionRanges = regionBounds
+    .flatMap((bounds) => getNeededRange(bounds) ?? [])
+    .flatMap((range) => (countCells(range) > MAX_AREA_CELL_COUNT ? listBlocks(range) : range));
   const blocks = viewBounds
     .flatMap((bounds) => getNeededRange(bounds) ?? [])
     .filter((viewRange) => !regionRanges.some((range) => containsRange(range, viewRange)))
-    .flatMap(listBlocks);
+    .flatMap((viewRange) => listBlocks(viewRange).slice(0, MAX_VIEW_BLOCK_COUNT));
   return [...blocks, ...regionRanges];
 }

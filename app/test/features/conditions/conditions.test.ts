@@ -6,7 +6,7 @@ import { observable, runInAction, when } from 'mobx';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { ApiClient } from '../../../src/data/ApiClient';
 import { KeyValueStore } from '../../../src/data/KeyValueStore';
-import { describeSwell } from '../../../src/features/conditions/describeConditions';
+import { describeCondition } from '../../../src/features/conditions/describeConditions';
 import {
   describeForecastStatus,
   describeSources,
@@ -182,9 +182,9 @@ describe('swell in a harbour', () => {
   beforeEach(() => launchApp());
 
   it('is missing, and gives no windows, while no open water is known', () => {
-    const { hours, windows } = createOutlook(HARBOUR);
-    expect(describeSwell(hours[0], PREFERENCES)).toEqual({ figure: '–', detail: 'no data' });
-    expect(windows).toEqual([]);
+    const outlook = createOutlook(HARBOUR);
+    expect(describeCondition('swell', outlook, START_MS, PREFERENCES).figure).toBe('No data');
+    expect(outlook.windows).toEqual([]);
   });
 
   it('comes from open water, with the harbour’s own wind, and says so', async () => {

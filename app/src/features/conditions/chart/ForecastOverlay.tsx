@@ -1,15 +1,14 @@
-import type { FeatureCollection } from 'geojson';
 import Wind from 'lucide-react-native/icons/wind';
 import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
-import { useDataColors } from '../../../ui/dataColors';
+import { useDataColors } from '../../../ui/useDataColors';
 import { ChartButton, ChartOverlay, useChartPalette } from '../../chart/extensions/chartExtensions';
 import type { Outlook } from '../Outlook';
 import { useChartCenter } from '../useChartCenter';
 import { useOutlook } from '../useOutlook';
-import { ForecastPanel } from './ForecastPanel';
+import { ForecastPanel, type LayerChoiceProps } from './ForecastPanel';
 import {
   createLattice,
   createTideMarkers,
@@ -17,70 +16,81 @@ import {
   listTideSamples,
   listWeatherSamples,
   type Lattice,
+  type WeatherLayerName,
 } from './overlayFeatures';
-import { createMarkerLayer, createWashLayer, getColorScale, type LayerName } from './overlayLayers';
+import { createTideLayers, createWeatherLayers, type LayerName } from './overlayLayers';
 
-interface ForecastLayerProps {
-  layerName: LayerName;
-  lattice: Lattice;
-  outlook: Outlook;
-}
-
-const ForecastLayer = observer(function ForecastLayer({
+const WeatherOverlay = observer(function WeatherOverlay({
   layerName,
   lattice,
-  outlook,
-}: ForecastLayerProps) {
-  const { forecasts, tides, time } = useDeviceStores().conditions;
+}: {
+  layerName: WeatherLayerName;
+  lattice: Lattice;
+}) {
+  const { forecasts, time } = useDeviceStores().conditions;
   const { depthUnit, speedUnit } = useAccountStores().preferences;
   const palette = useChartPalette();
-  const dataColors = useDataColors();
+  const colors = useDataColors();
   useEffect(() => forecasts.watchBounds(lattice.bounds), [forecasts, lattice]);
 
   // The samples do not depend on the time, so a step of the slider only reads their values.
   const samples = useMemo(
-    () => ({
-      weather: computed(() => listWeatherSamples(lattice, forecasts)),
-      tide: computed(() => listTideSamples(lattice, tides.atlas, outlook)),
-    }),
-    [lattice, forecasts, tides, outlook],
+    () => computed(() => listWeatherSamples(lattice, forecasts)),
+    [lattice, forecasts],
   );
-  const layers = useMemo(() => {
-    const scale = getColorScale(layerName, dataColors);
-    const markerLayer = createMarkerLayer(layerName, scale, palette);
-    return [createWashLayer(layerName, scale, lattice.zoom), markerLayer];
-  }, [layerName, dataColors, palette, lattice.zoom]);
-
-  const units = { depthUnit, speedUnit };
-  const features =
-    layerName === 'tide'
-      ? createTideMarkers(samples.tide.get(), time.timeMs, units)
-      : createWeatherMarkers(samples.weather.get(), layerName, time.timeMs, units);
-  const data: FeatureCollection = { type: 'FeatureCollection', features };
-  return <ChartOverlay id="forecast" tier="weather" data={data} layers={layers} />;
+  const layers = useMemo(
+    () => createWeatherLayers(layerName, colors, palette, lattice.zoom),
+    [layerName, colors, palette, lattice.zoom],
+  );
+  const data = createWeatherMarkers(samples.get(), layerName, time.timeMs, {
+    depthUnit,
+    speedUnit,
+  });
+  // The `areas` tier keeps arrows from covering the chart's dangers.
+  return <ChartOverlay id="forecast" tier="areas" data={data} layers={layers} />;
 });
 
-const ActiveForecast = observer(function ActiveForecast(props: {
-  layerName: LayerName;
-  onChangeLayer: (layerName: LayerName | null) => void;
+const TideOverlay = observer(function TideOverlay({
+  lattice,
+  outlook,
+}: {
+  lattice: Lattice;
+  outlook: Outlook;
 }) {
+  const { tides, time } = useDeviceStores().conditions;
+  const { preferences } = useAccountStores();
+  const palette = useChartPalette();
+  const colors = useDataColors();
+
+  const samples = useMemo(
+    () => computed(() => listTideSamples(lattice, tides.atlas, outlook)),
+    [lattice, tides, outlook],
+  );
+  const layers = useMemo(() => createTideLayers(colors, palette), [colors, palette]);
+  const data = createTideMarkers(samples.get(), time.timeMs, preferences);
+  return <ChartOverlay id="tides" tier="weather" data={data} layers={layers} />;
+});
+
+/** For an observer component. Null until the chart has been shown. */
+function useLattice(): Lattice | null {
   const { chartCamera } = useDeviceStores();
+  return useMemo(() => {
+    const getLattice = () =>
+      chartCamera.viewport && createLattice(chartCamera.viewport.bounds, chartCamera.viewport.zoom);
+    return computed(getLattice, { equals: compareStructural });
+  }, [chartCamera]).get();
+}
+
+const ActiveForecast = observer(function ActiveForecast(props: LayerChoiceProps) {
+  const { layerName } = props;
   const outlook = useOutlook(useChartCenter());
-  const lattice = useMemo(
-    () =>
-      computed(
-        () =>
-          chartCamera.viewport &&
-          createLattice(chartCamera.viewport.bounds, chartCamera.viewport.zoom),
-        {
-          equals: compareStructural,
-        },
-      ),
-    [chartCamera],
-  ).get();
+  const lattice = useLattice();
   return (
     <>
-      {lattice && <ForecastLayer layerName={props.layerName} lattice={lattice} outlook={outlook} />}
+      {lattice && layerName === 'tide' && <TideOverlay lattice={lattice} outlook={outlook} />}
+      {lattice && layerName !== 'tide' && (
+        <WeatherOverlay layerName={layerName} lattice={lattice} />
+      )}
       <ForecastPanel outlook={outlook} {...props} />
     </>
   );

@@ -1,13 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeviceStores } from '../../../shell/storeContexts';
+import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
 import { Column } from '../../../ui/layout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { sizes, spacing } from '../../../ui/theme';
 import { ChartPanel } from '../../chart/extensions/chartExtensions';
-import { CONDITION_LABELS } from '../ConditionReadout';
-import { formatDayTime } from '../describeConditions';
+import { CONDITION_LABELS, describeCondition, formatDayTime } from '../describeConditions';
 import { describeForecastStatus, describeTideSource } from '../describeSources';
 import { HourStepButton } from '../HourStepButton';
 import type { Outlook } from '../Outlook';
@@ -16,7 +15,7 @@ import { Legend } from './Legend';
 import { LAYER_NAMES, type LayerName } from './overlayLayers';
 import { SliderTrack } from './SliderTrack';
 
-interface LayerChoiceProps {
+export interface LayerChoiceProps {
   layerName: LayerName;
   onChangeLayer: (layerName: LayerName | null) => void;
 }
@@ -60,10 +59,13 @@ export const ForecastPanel = observer(function ForecastPanel({
   onChangeLayer,
 }: LayerChoiceProps & { outlook: Outlook }) {
   const { conditions } = useDeviceStores();
+  const { preferences } = useAccountStores();
   const { timeMs } = conditions.time;
+  // The center's value tells a dry chart from one that has no data: both are blank.
+  const { figure } = describeCondition(layerName, outlook, timeMs, preferences);
   return (
     <ChartPanel
-      title={`${CONDITION_LABELS[layerName]}, ${formatDayTime(timeMs, outlook.zone)}`}
+      title={`${formatDayTime(timeMs, outlook.zone)} · ${figure}`}
       subtitle={
         layerName === 'tide'
           ? describeTideSource(outlook, timeMs)

@@ -2,7 +2,7 @@ import { formatDepth, formatSpeed } from '@fishing-chart/core/format/quantities'
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useAccountStores } from '../../../shell/storeContexts';
-import { useDataColors } from '../../../ui/dataColors';
+import { useDataColors } from '../../../ui/useDataColors';
 import { Text } from '../../../ui/Text';
 import type { Units } from '../describeConditions';
 import { getColorScale, type LayerName } from './overlayLayers';

@@ -2,7 +2,7 @@ import { formatWeekday } from '@fishing-chart/core/format/time';
 import type { TimeRange } from '@fishing-chart/core/time/timeRange';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { useDataColors } from '../../../ui/dataColors';
+import { useDataColors } from '../../../ui/useDataColors';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
 import { useTheme } from '../../../ui/useTheme';

@@ -2,12 +2,12 @@ import type { Weather } from '@fishing-chart/core/api/forecast';
 import { getCellAt, type ForecastCell } from '@fishing-chart/core/forecast/cells';
 import type { ForecastGrid } from '@fishing-chart/core/forecast/ForecastGrid';
 import { containsPosition, type Bounds } from '@fishing-chart/core/geo/bounds';
-import { getDistanceM } from '@fishing-chart/core/geo/greatCircle';
+import { getDestination, getDistanceM } from '@fishing-chart/core/geo/greatCircle';
 import { toLonLat, type Position } from '@fishing-chart/core/geo/position';
 import { METERS_PER_DEGREE_LAT } from '@fishing-chart/core/geo/units';
 import type { TideAtlas } from '@fishing-chart/core/tides/TideAtlas';
 import type { TideTable } from '@fishing-chart/core/tides/TideTable';
-import type { Feature, Point } from 'geojson';
+import type { Feature, FeatureCollection, Point } from 'geojson';
 import { formatHeight, formatWindSpeed, type Units } from '../describeConditions';
 import type { ForecastCache } from '../ForecastCache';
 import type { Outlook } from '../Outlook';
@@ -38,7 +38,6 @@ interface WeatherSample {
 
 interface TideSample {
   position: Position;
-  name: string;
   table: TideTable;
 }
 
@@ -47,8 +46,9 @@ export const LATTICE_SPACING_PX = 72;
 const WORLD_SIZE_PX = 512;
 /** Makes the lattice square on a Mercator chart at Cook Strait's latitude. */
 const LAT_SPACING_RATIO = 0.75;
+/** From here in, one cell fills the screen, so the points are twice as far apart. */
+const MIN_SPARSE_ZOOM = 9;
 const MAX_TIDE_MARKER_COUNT = 16;
-const TIDE_MARKER_SPACING = 1.5;
 
 function getSpacingDeg(zoom: number): Position {
   const lon = (360 * LATTICE_SPACING_PX) / (WORLD_SIZE_PX * 2 ** zoom);
@@ -57,7 +57,7 @@ function getSpacingDeg(zoom: number): Position {
 
 /** Covers the view. Small moves of the view give an equal lattice. */
 export function createLattice([west, south, east, north]: Bounds, viewZoom: number): Lattice {
-  const zoom = Math.round(viewZoom * 2) / 2;
+  const zoom = Math.round(viewZoom * 2) / 2 - (viewZoom >= MIN_SPARSE_ZOOM ? 1 : 0);
   const { lat, lon } = getSpacingDeg(zoom);
   const bounds: Bounds = [
     Math.floor(west / lon) * lon,
@@ -85,23 +85,26 @@ export function listWeatherSamples(
   return samples;
 }
 
-/** The stations in view, thinned. The center's station is drawn at the center unless it is close to it. */
+/** The stations in view, thinned. A distant station that serves the center is drawn beside the center. */
 export function listTideSamples(
   { bounds, zoom }: Lattice,
   atlas: TideAtlas | null | undefined,
   { tides, position: center }: Outlook,
 ): TideSample[] {
   if (!atlas || !tides) return [];
-  const spacingM = getSpacingDeg(zoom).lat * METERS_PER_DEGREE_LAT * TIDE_MARKER_SPACING;
-  const position = getDistanceM(center, tides.station) < spacingM ? tides.station : center;
-  const samples = [{ position, name: tides.station.name, table: tides.table }];
+  const spacingM = getSpacingDeg(zoom).lat * METERS_PER_DEGREE_LAT;
+  const position =
+    getDistanceM(center, tides.station) < spacingM
+      ? tides.station
+      : getDestination(center, 90, spacingM / 3);
+  const samples = [{ position, table: tides.table }];
   const stations = atlas.stations
     .filter((station) => station !== tides.station && containsPosition(bounds, station))
     .sort((first, second) => getDistanceM(center, first) - getDistanceM(center, second));
   for (const station of stations) {
     if (samples.length === MAX_TIDE_MARKER_COUNT) break;
     if (samples.some((sample) => getDistanceM(sample.position, station) < spacingM)) continue;
-    samples.push({ position: station, name: station.name, table: atlas.getTable(station) });
+    samples.push({ position: station, table: atlas.getTable(station) });
   }
   return samples;
 }
@@ -137,12 +140,13 @@ export function createWeatherMarkers(
   layerName: WeatherLayerName,
   timeMs: number,
   units: Units,
-): Feature<Point>[] {
-  return samples.flatMap(({ position, cell, grid }) => {
+): FeatureCollection {
+  const features = samples.flatMap(({ position, cell, grid }) => {
     const weather = grid.getWeather(cell, timeMs);
     const properties = weather && describeMarker(weather, layerName, units);
     return properties ? createMarker(position, properties) : [];
   });
+  return { type: 'FeatureCollection', features };
 }
 
 /** `value` is 1 on a rising tide and 0 on a falling one. */
@@ -150,16 +154,17 @@ export function createTideMarkers(
   samples: TideSample[],
   timeMs: number,
   units: Units,
-): Feature<Point>[] {
-  return samples.flatMap(({ position, name, table }) => {
+): FeatureCollection {
+  const features = samples.flatMap(({ position, table }) => {
     const state = table.getState(timeMs);
     if (!state) return [];
     const isRising = state.nextTurn.type === 'high';
-    const label = `${formatHeight(state.heightM, units)}\n${name}`;
+    const label = formatHeight(state.heightM, units);
     return createMarker(position, {
       value: isRising ? 1 : 0,
       label,
       towardsDeg: isRising ? 0 : 180,
     });
   });
+  return { type: 'FeatureCollection', features };
 }

@@ -1,16 +1,34 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import type { ChartLayer } from '../../../device/chartView';
 import type { ColorScale, DataColors } from '../../../ui/dataColors';
 import { textStyles } from '../../../ui/theme';
 import type { ChartPalette } from '../../chart/style/palette';
 import { SWELL_ARROW_ICON, UPRIGHT_FONT, WIND_ARROW_ICON } from '../../chart/style/symbols';
-import { LATTICE_SPACING_PX } from './overlayFeatures';
+import { LATTICE_SPACING_PX, type WeatherLayerName } from './overlayFeatures';
 
 export const LAYER_NAMES = ['wind', 'swell', 'rain', 'tide'] as const;
 export type LayerName = (typeof LAYER_NAMES)[number];
 
 /** Blurred discs of this radius overlap into an even wash. */
 const WASH_RADIUS_PX = 1.5 * LATTICE_SPACING_PX;
+const TIDE_BADGE_RADIUS_PX = 23;
+
+// Ignoring placement keeps the overlay from displacing soundings and dangers.
+const ARROW_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'icon-rotate': ['get', 'towardsDeg'],
+  'icon-allow-overlap': true,
+  'icon-ignore-placement': true,
+};
+const LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'text-field': ['get', 'label'],
+  'text-font': UPRIGHT_FONT,
+  'text-size': textStyles.small.fontSize,
+  'text-allow-overlap': true,
+  'text-ignore-placement': true,
+};
 
 export function getColorScale(layerName: LayerName, colors: DataColors): ColorScale {
   if (layerName !== 'tide') return colors[`${layerName}Scale`];
@@ -29,72 +47,79 @@ function createColorExpression(scale: ColorScale): ExpressionSpecification {
   ];
 }
 
-/** The wash fades at boating zooms, where the chart's own colors show depth. */
-export function createWashLayer(
-  layerName: LayerName,
-  scale: ColorScale,
+export function createWeatherLayers(
+  layerName: WeatherLayerName,
+  colors: DataColors,
+  palette: ChartPalette,
   latticeZoom: number,
-): ChartLayer {
-  const getRadiusPx = (zoom: number) => WASH_RADIUS_PX * 2 ** (zoom - latticeZoom);
-  return {
-    id: 'forecast-wash',
-    type: 'circle',
-    layout: { visibility: layerName === 'tide' ? 'none' : 'visible' },
-    paint: {
-      'circle-color': createColorExpression(scale),
-      'circle-radius': [
-        'interpolate',
-        ['exponential', 2],
-        ['zoom'],
-        0,
-        getRadiusPx(0),
-        latticeZoom + 1,
-        getRadiusPx(latticeZoom + 1),
-      ],
-      'circle-blur': 1,
-      'circle-opacity': ['interpolate', ['linear'], ['zoom'], 8, 0.36, 11, 0.08],
+): ChartLayer[] {
+  const radiusStops = [0, latticeZoom + 2].flatMap((zoom) => [
+    zoom,
+    WASH_RADIUS_PX * 2 ** (zoom - latticeZoom),
+  ]);
+  return [
+    {
+      id: 'forecast-wash',
+      type: 'circle',
+      paint: {
+        'circle-color': createColorExpression(getColorScale(layerName, colors)),
+        'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], ...radiusStops],
+        'circle-blur': 1,
+        // The wash fades at boating zooms, where the chart's own colors show depth.
+        'circle-opacity': ['interpolate', ['linear'], ['zoom'], 8, 0.17, 11, 0.035],
+      },
     },
-  };
+    {
+      id: 'forecast-arrows',
+      type: 'symbol',
+      filter: ['has', 'towardsDeg'],
+      layout: {
+        ...ARROW_LAYOUT,
+        'icon-image': layerName === 'swell' ? SWELL_ARROW_ICON : WIND_ARROW_ICON,
+        'icon-size': 0.8,
+        'icon-rotation-alignment': 'map',
+      },
+      paint: { 'icon-color': palette.ink, 'icon-opacity': 0.8 },
+    },
+    {
+      id: 'forecast-labels',
+      type: 'symbol',
+      layout: { ...LABEL_LAYOUT, 'text-offset': [0, layerName === 'rain' ? 0 : 1.6] },
+      paint: { 'text-color': palette.ink, 'text-halo-color': palette.halo, 'text-halo-width': 1 },
+    },
+  ];
 }
 
-export function createMarkerLayer(
-  layerName: LayerName,
-  scale: ColorScale,
-  palette: ChartPalette,
-): ChartLayer {
-  const isTide = layerName === 'tide';
-  return {
-    id: 'forecast-markers',
-    type: 'symbol',
-    layout: {
-      'icon-image': [
-        'case',
-        ['has', 'towardsDeg'],
-        layerName === 'swell' ? SWELL_ARROW_ICON : WIND_ARROW_ICON,
-        '',
-      ],
-      'icon-size': isTide ? 1 : 0.85,
-      'icon-rotate': ['coalesce', ['get', 'towardsDeg'], 0],
-      // A tide's arrow means up or down, not a direction on the chart.
-      'icon-rotation-alignment': isTide ? 'viewport' : 'map',
-      // Ignoring placement keeps the overlay from displacing soundings and dangers.
-      'icon-allow-overlap': true,
-      'icon-ignore-placement': true,
-      'text-allow-overlap': true,
-      'text-ignore-placement': true,
-      'text-field': ['get', 'label'],
-      'text-font': UPRIGHT_FONT,
-      'text-size': (isTide ? textStyles.label : textStyles.small).fontSize,
-      'text-anchor': 'top',
-      'text-offset': [0, layerName === 'rain' ? -0.5 : 1.1],
+export function createTideLayers(colors: DataColors, palette: ChartPalette): ChartLayer[] {
+  return [
+    {
+      id: 'tide-badges',
+      type: 'circle',
+      paint: {
+        'circle-color': createColorExpression(getColorScale('tide', colors)),
+        'circle-radius': TIDE_BADGE_RADIUS_PX,
+        'circle-stroke-color': palette.halo,
+        'circle-stroke-width': 2,
+      },
     },
-    paint: {
-      'icon-color': isTide ? createColorExpression(scale) : palette.ink,
-      'icon-halo-color': palette.halo,
-      'icon-halo-width': 1,
-      'text-color': palette.ink,
-      'text-halo-color': palette.halo,
-      'text-halo-width': 1.25,
+    {
+      id: 'tide-labels',
+      type: 'symbol',
+      layout: {
+        ...ARROW_LAYOUT,
+        ...LABEL_LAYOUT,
+        'icon-image': WIND_ARROW_ICON,
+        'icon-size': 0.55,
+        // The arrow means up or down, not a direction on the chart.
+        'icon-rotation-alignment': 'viewport',
+        'text-offset': [0, 0.6],
+      },
+      paint: {
+        'icon-color': palette.halo,
+        'icon-translate': [0, -TIDE_BADGE_RADIUS_PX / 2.4],
+        'icon-translate-anchor': 'viewport',
+        'text-color': palette.halo,
+      },
     },
-  };
+  ];
 }

@@ -2,7 +2,7 @@ import { MAX_BITE_RATING } from '@fishing-chart/core/bite/bitePeriods';
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useDataColors } from '../../../ui/dataColors';
+import { useDataColors } from '../../../ui/useDataColors';
 import { useTheme } from '../../../ui/useTheme';
 
 const FISH_PITCH = 20;

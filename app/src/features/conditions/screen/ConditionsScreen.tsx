@@ -39,7 +39,8 @@ function usePlaceName(position: Position): string {
 /** Five days at the center of the chart. */
 export const ConditionsScreen = observer(function ConditionsScreen() {
   const styles = useStyles();
-  const { time } = useDeviceStores().conditions;
+  const { conditions, packs } = useDeviceStores();
+  const { time } = conditions;
   const outlook = useOutlook(useChartCenter());
   const placeName = usePlaceName(outlook.position);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -63,6 +64,7 @@ export const ConditionsScreen = observer(function ConditionsScreen() {
           <TimeBar outlook={outlook} />
           <Timeline outlook={outlook} />
           <Text variant="small" color="textMuted" style={styles.sources}>
+            {outlook.windows.length > 0 && 'Green is within your limits. '}
             {describeSources(outlook, time.range.endMs)}
           </Text>
         </View>
@@ -71,7 +73,7 @@ export const ConditionsScreen = observer(function ConditionsScreen() {
         <Text variant="small" color="textMuted" style={styles.caution}>
           The forecast is a computer model’s, for cells about 25 km wide: check MetService’s marine
           forecast and warnings before you go. Tide heights are above chart datum, and do not
-          replace the tables that Maritime Rules Part 25 requires.
+          replace the tables that Maritime Rules Part 25 requires. {packs.basePack?.credit}
         </Text>
       </ScrollView>
     </TabScreen>
@@ -79,7 +81,12 @@ export const ConditionsScreen = observer(function ConditionsScreen() {
 });
 
 const useStyles = createStyleHook((colors) => ({
-  status: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  status: {
+    gap: 2,
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   picture: { backgroundColor: colors.surface },
   sources: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   caution: { padding: spacing.lg },

@@ -1,5 +1,5 @@
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useDataColors } from '../../../ui/dataColors';
+import { useDataColors } from '../../../ui/useDataColors';
 import { sizes } from '../../../ui/theme';
 
 const PRINCIPAL_PHASE_NAMES = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];

@@ -2,7 +2,8 @@ import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
 import { getDistanceM } from '@fishing-chart/core/geo/greatCircle';
 import type { Position } from '@fishing-chart/core/geo/position';
 import type { TideStation } from '@fishing-chart/core/tides/tideStation';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useDeviceStores } from '../../../shell/storeContexts';
@@ -52,7 +53,13 @@ export const StationSheet = observer(function StationSheet({
           key={station.name}
           title={station.name}
           subtitle={describeStation(station, position)}
-          trailing={station === tides.station && <Icon icon={Check} color="accent" />}
+          trailing={
+            station === tides.station ? (
+              <Icon icon={CircleCheck} color="accent" />
+            ) : (
+              <Icon icon={Circle} color="outline" />
+            )
+          }
           onPress={() => tideStore.chooseStation(tides.nearestStation, station).then(onClose)}
         >
           {station === tides.nearestStation && (
