@@ -43,7 +43,7 @@ const device: Device = {
   compass: createCompass(compassHeading as CompassLibrary),
   crashReporter: { reportError: (error) => console.error(error) },
   documents: createDocuments(documentPicker, fileSystem),
-  downloads: createDownloads(backgroundDownloader, getFilesDirectory(fileSystem)),
+  downloads: createDownloads(backgroundDownloader, fileSystem, getFilesDirectory(fileSystem)),
   files: createFiles(fileSystem, platform),
   keychain: createKeychain(keychain),
   lifecycle: createLifecycle(AppState),

@@ -4,6 +4,7 @@ import { createDownloads } from '../../src/phone/downloads';
 const request = {
   id: 'gulf',
   url: 'https://chart.example/charts/gulf',
+  sizeBytes: 10,
   destinationPath: 'packs/gulf.part',
 };
 
@@ -26,6 +27,16 @@ function createTask(state: string) {
   return task;
 }
 
+function createFileSystem(contents: Map<string, string>) {
+  return {
+    exists: async (path) => contents.has(path),
+    stat: async (path) => ({ size: contents.get(path).length }),
+    readFile: async (path) => contents.get(path),
+    appendFile: async (path, text) => contents.set(path, contents.get(path) + text),
+    unlink: async (path) => contents.delete(path),
+  };
+}
+
 function createAdapter(existingState?: string) {
   const task = createTask(existingState ?? 'PENDING');
   const library = {
@@ -35,7 +46,9 @@ function createAdapter(existingState?: string) {
     getExistingDownloadTasks: async () => (existingState ? [task] : []),
   };
   const listener = { onProgress: vi.fn(), onDone: vi.fn(), onError: vi.fn() };
-  return { task, library, listener, downloads: createDownloads(library, '/files') };
+  const contents = new Map<string, string>();
+  const downloads = createDownloads(library, createFileSystem(contents), '/files');
+  return { task, library, listener, contents, downloads };
 }
 
 it('starts a new task with an absolute destination and no headers', async () => {
@@ -52,15 +65,15 @@ it('starts a new task with an absolute destination and no headers', async () => 
 it('adopts a task that kept running while the app was closed', async () => {
   const { downloads, library, listener, task } = createAdapter('DOWNLOADING');
   await downloads.startTransfer(request, listener);
-  task.handlers.progress({ bytesDownloaded: 70, bytesTotal: 100 });
-  expect(listener.onProgress).toHaveBeenCalledWith(70);
+  task.handlers.progress({ bytesDownloaded: 7, bytesTotal: 10 });
+  expect(listener.onProgress).toHaveBeenCalledWith(7);
   expect(library.createDownloadTask).not.toHaveBeenCalled();
 });
 
 it('reports a task that finished while the app was closed', async () => {
   const { downloads, listener } = createAdapter('DONE');
   await downloads.startTransfer(request, listener);
-  expect(listener.onDone).toHaveBeenCalledOnce();
+  await vi.waitFor(() => expect(listener.onDone).toHaveBeenCalledOnce());
 });
 
 it('resumes a paused task, because a new one would delete the partial file', async () => {
@@ -74,15 +87,35 @@ it.each(['done', 'error'])('releases the background session after %s', async (ev
   const { downloads, library, listener, task } = createAdapter();
   await downloads.startTransfer(request, listener);
   task.handlers[eventName]();
-  expect(library.completeHandler).toHaveBeenCalledWith(request.id);
+  await vi.waitFor(() => expect(library.completeHandler).toHaveBeenCalledWith(request.id));
 });
 
-it('creates a new task after an error', async () => {
-  const { downloads, library, listener, task } = createAdapter();
+it('fetches only the tail after an error', async () => {
+  const { downloads, library, listener, task, contents } = createAdapter();
   await downloads.startTransfer(request, listener);
+  contents.set('/files/packs/gulf.part', '0123456');
   task.handlers.error();
   await downloads.startTransfer(request, listener);
-  expect(library.createDownloadTask).toHaveBeenCalledTimes(2);
+  expect(library.createDownloadTask).toHaveBeenLastCalledWith({
+    id: 'gulf',
+    url: `${request.url}?offset=7`,
+    destination: '/files/packs/gulf.part.tail',
+  });
+});
+
+it("counts a tail's progress from the start of the file", async () => {
+  const { downloads, listener, task } = createAdapter('DOWNLOADING');
+  await downloads.startTransfer(request, listener);
+  task.handlers.progress({ bytesDownloaded: 1, bytesTotal: 3 });
+  expect(listener.onProgress).toHaveBeenCalledWith(8);
+});
+
+it('joins a finished tail to the bytes before it', async () => {
+  const { downloads, listener, contents } = createAdapter('DONE');
+  contents.set('/files/packs/gulf.part', '0123456').set('/files/packs/gulf.part.tail', '789');
+  await downloads.startTransfer(request, listener);
+  await vi.waitFor(() => expect(listener.onDone).toHaveBeenCalled());
+  expect([...contents]).toEqual([['/files/packs/gulf.part', '0123456789']]);
 });
 
 it('cancels a task from an earlier launch', async () => {
