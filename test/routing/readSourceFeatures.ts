@@ -44,6 +44,7 @@ function loadGdal() {
   return (gdalPromise ??= require('gdal3.js/node')({
     path: path.relative('.', path.dirname(require.resolve('gdal3.js'))),
     dest: tmpdir(),
+    errorHandler: (message: string) => message.startsWith('ERROR') && console.error(message),
     env: {
       OGR_S57_OPTIONS: 'SPLIT_MULTIPOINT=ON,ADD_SOUNDG_DEPTH=ON,LIST_AS_STRING=ON,LNAM_REFS=OFF',
     },

@@ -15,6 +15,8 @@ export interface Component extends SearchNode {
 export interface Portal extends SearchNode {
   first: Component;
   second: Component;
+  /** Dangers on both sides leave no room for the margin. */
+  isNarrow: boolean;
 }
 
 interface Tile {
@@ -168,18 +170,19 @@ export class ComponentGraph {
     const lowOffset = start === 0 ? CORNER_INSET : start + PORTAL_INSET;
     const highOffset = end - 1 - (end === GRID_TILE_SIZE ? CORNER_INSET : PORTAL_INSET);
     if (highOffset - lowOffset < MIN_PORTAL_SPACING) {
-      this.addPortal(first.component, second.component, Math.floor((start + end) / 2));
+      const isNarrow = start > 0 && end < GRID_TILE_SIZE && end - start <= 2 * PORTAL_INSET;
+      this.addPortal(first.component, second.component, Math.floor((start + end) / 2), isNarrow);
     } else {
       this.addPortal(first.component, second.component, lowOffset);
       this.addPortal(first.component, second.component, highOffset);
     }
   }
 
-  private addPortal(first: Component, second: Component, offset: number): void {
+  private addPortal(first: Component, second: Component, offset: number, isNarrow = false): void {
     // The shared side starts at the north-west corner of the eastern or southern tile.
     const x = first.x === second.x ? first.x + offset + 0.5 : Math.max(first.x, second.x);
     const y = first.y === second.y ? first.y + offset + 0.5 : Math.max(first.y, second.y);
-    const portal = { key: this.nextKey++, x, y, first, second };
+    const portal = { key: this.nextKey++, x, y, first, second, isNarrow };
     first.portals.push(portal);
     second.portals.push(portal);
   }

@@ -7,7 +7,9 @@ import type { Steps } from './steps';
 
 const HEURISTIC_WEIGHT = 1.03;
 /** A guess at how much longer than a straight line the way through a foul tile is. */
-const DETOUR_PER_OBSTACLE = 0.03;
+const DETOUR_PER_OBSTACLE = 0.02;
+/** A detour of up to this length is preferred to a narrow gap. */
+const NARROW_PORTAL_COST = 12;
 const START_KEY = -1;
 const GOAL_KEY = -2;
 
@@ -26,7 +28,8 @@ export function searchCoarsePath(
     if (component === spot.component) addNeighbor(goal, detourFactor * getLength(from, goal));
     const portals = graph.getPortals(component);
     for (let index = 0; index < portals.length; index++) {
-      addNeighbor(portals[index]!, detourFactor * getLength(from, portals[index]!));
+      const to = portals[index]!;
+      addNeighbor(to, detourFactor * getLength(from, to) + (to.isNarrow ? NARROW_PORTAL_COST : 0));
     }
   }
 
@@ -44,5 +47,5 @@ export function searchCoarsePath(
 }
 
 function toPortal({ point, component }: EntryPoint, key: number): Portal {
-  return { key, x: point.x, y: point.y, first: component, second: component };
+  return { key, x: point.x, y: point.y, first: component, second: component, isNarrow: false };
 }

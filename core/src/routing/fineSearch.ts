@@ -11,7 +11,7 @@ interface SquareEntry extends SearchNode {
 
 const GOAL_KEY = -1;
 /** Small squares occur only beside dangers, so a surcharge on them favors open water. */
-const UNIT_SQUARE_SURCHARGE = 2;
+const UNIT_SQUARE_SURCHARGE = 3.5;
 /** The part of a shared edge, at each of its ends, that a crossing avoids. */
 const EDGE_INSET_FRACTION = 0.25;
 
@@ -37,7 +37,8 @@ export function* searchFinePath(
       const neighbors = water.listSafeNeighbors(entry.square);
       for (let index = 0; index < neighbors.length; index++) {
         const next = crossInto(neighbors[index]!, entry, goal);
-        const surcharge = UNIT_SQUARE_SURCHARGE / (next.square.size * next.square.size);
+        const { size } = next.square;
+        const surcharge = UNIT_SQUARE_SURCHARGE / (size * size * size);
         addNeighbor(next, getLength(entry, next) + surcharge);
       }
     },

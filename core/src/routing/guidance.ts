@@ -54,6 +54,9 @@ export function getProgress(route: Route, boat: Position, minLegIndex: number): 
   const offsets = legs.map((leg) => getLegOffset(leg, boat));
   let legIndex = minLegIndex;
   for (let index = minLegIndex + 1; index < legs.length; index++) {
+    // Joining the spot's stub from elsewhere would steer the boat across the reef.
+    const { isStub, from } = legs[index]!;
+    if (isStub && getDistanceM(boat, from) > MAX_OFF_TRACK_M) continue;
     if (offsets[index]!.offTrackM <= offsets[legIndex]!.offTrackM) legIndex = index;
   }
   return {

@@ -5,7 +5,7 @@ import type { SafeWater } from './SafeWater';
 import type { Steps } from './steps';
 
 /** Longer sections leave the fine search more freedom to improve on the coarse path, more slowly. */
-const MIN_SECTION_LENGTH = 150;
+const MIN_SECTION_LENGTH = 200;
 const MAX_SECTION_LENGTH = 500;
 /** On a short route a slightly wrong choice is a large share of the whole, and there is time. */
 const SHORT_ROUTE_HEURISTIC_WEIGHT = 1.02;

@@ -80,6 +80,17 @@ describe('grid file', () => {
     expect(readCell(new DepthGrid([readGridFile(bytes)]), column, row)).toBe(NO_DATA_CELL);
   });
 
+  it('returns the cells of a grid that needs several pages', () => {
+    const getNoise = (column: number, row: number) =>
+      Math.floor(Math.abs(Math.sin(column * 999 + row ** 2)) * 1e6) % DEEPEST_CELL;
+    const file = chart.createFile({ width: 512, height: 512, getCell: getNoise });
+    const diagonal = Array.from({ length: 512 }, (_, index) => index);
+    expect(file.pages.length).toBeGreaterThan(1);
+    expect(diagonal.map((index) => readCell(new DepthGrid([file]), index, index))).toEqual(
+      diagonal.map((index) => getNoise(index, index)),
+    );
+  });
+
   it('is read from bytes at an unaligned offset', () => {
     const unaligned = Uint8Array.from([0, ...bytes]).subarray(1);
     expect(readCell(new DepthGrid([readGridFile(unaligned)]), 9, 9)).toBe(getCell(9, 9));

@@ -14,6 +14,11 @@ it.each([
   expect(getProgress(route, getDestination(start, 0, alongM), 0).legIndex).toBe(legIndex);
 });
 
+it('does not join the spot’s stub far from where it begins', () => {
+  const besideSpot = getDestination(route.waypoints[2], 180, 60);
+  expect(getProgress({ ...route, hasSpotStub: true }, besideSpot, 0).legIndex).toBe(0);
+});
+
 it('measures the distance to go along the route', () => {
   expect(getProgress(route, getDestination(start, 0, 400), 0).remainingM).toBeCloseTo(1100);
 });

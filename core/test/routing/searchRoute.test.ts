@@ -264,11 +264,10 @@ describe('the ends', () => {
 });
 
 describe('the 100 nm limit', () => {
-  const land = LAND_CELL;
   const file = chart.createFile({
     width: 7800,
     height: 64,
-    getCell: (column, row) => (row === 32 && column < 3800 ? land : DEEP),
+    getCell: (column, row) => (row === 32 && column < 3800 ? LAND_CELL : DEEP),
   });
 
   it('allows a route just under it', () => {

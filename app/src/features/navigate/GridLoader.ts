@@ -26,7 +26,8 @@ export class GridLoader {
       filesByPath.set(paths.grid, file);
     }
     this.filesByPath = filesByPath;
-    return [...filesByPath.values()];
+    // Regions are listed in order of installation, and the newer should win the tiles on a seam.
+    return [...filesByPath.values()].reverse();
   }
 }
 

@@ -152,6 +152,7 @@ export class RouteStore {
         needsNewRoute(route, progress, () => isLineSafe(this.gridFiles, lineToTurn));
     }
 
+    if (this.outcome?.status === 'chart_unreadable') return;
     const needsRoute = route ? this.isOffRoute : !this.hasArrived;
     const movedM = getDistanceM(this.lastSearchStart ?? plan.from, boat);
     if (needsRoute && !this.isSearching && movedM >= MIN_MOVE_BETWEEN_SEARCHES_M) {
