@@ -10,6 +10,7 @@ import {
 import { useMemo } from 'react';
 import { importScreens } from '../features/import/importScreens';
 import { downloadScreens } from '../features/downloads/downloadScreens';
+import { navigateScreens } from '../features/navigate/navigateScreens';
 import { syncScreens } from '../features/sync/syncScreens';
 import { signInScreens, useNeedsSignIn } from '../features/account/signIn/signInScreens';
 import { fonts, textStyles, type Theme } from '../ui/theme';
@@ -36,6 +37,7 @@ const RootStack = createNativeStackNavigator({
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...importScreens,
     ...downloadScreens,
+    ...navigateScreens,
     ...syncScreens,
     Settings,
   },
