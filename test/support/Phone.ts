@@ -27,9 +27,9 @@ export class Phone {
   async signIn(user?: Awaited<ReturnType<Site['createUser']>>) {
     user ??= await this.site.createUser();
     const session = await this.site.backend.context.sessions.createSession(user);
-    await this.page.evaluate(() => window.phone.root.deviceStores.firstRun.completeFirstRun());
+    await this.page.evaluate(() => window.phone.root.deviceStores!.firstRun.completeFirstRun());
     await this.page.evaluate(
-      (session) => window.phone.root.deviceStores.session.startSession(session),
+      (session) => window.phone.root.deviceStores!.session.startSession(session),
       session,
     );
     await this.page.waitForFunction(
@@ -47,7 +47,7 @@ export class Phone {
   async moveBoat(position: SimulatorState['position']) {
     await this.simulate({ position });
     await this.page.waitForFunction(({ lat, lon }) => {
-      const fix = window.phone.root.deviceStores.position.currentFix;
+      const fix = window.phone.root.deviceStores!.position.currentFix;
       return fix?.lat === lat && fix.lon === lon;
     }, position);
   }

@@ -9,7 +9,7 @@ import { preview } from 'vite';
 
 /** The built app and the real server, on a database of their own. */
 export class Site {
-  backend: Awaited<ReturnType<typeof startBackend>>;
+  backend!: Awaited<ReturnType<typeof startBackend>>;
   readonly logLines: string[] = [];
 
   private constructor(
@@ -29,7 +29,7 @@ export class Site {
       preview: { host: '127.0.0.1', port: 0, proxy },
     });
     const site = new Site(
-      new URL(pageServer.resolvedUrls.local[0]).origin,
+      new URL(pageServer.resolvedUrls!.local[0]!).origin,
       serverPort,
       database,
       pageServer,
@@ -57,11 +57,12 @@ export class Site {
   /** Creates an empty account and returns its user. */
   async createUser(displayName = 'Test User') {
     const { context } = this.backend;
-    return insertUser(context.database, {
+    const user = await insertUser(context.database, {
       display_name: displayName,
       email: `${randomUUID()}@example.com`,
       created_at: new Date(),
     });
+    return user!;
   }
 
   async close() {
