@@ -9,11 +9,21 @@ interface Timer {
 /** A clock that moves only when `advance` is called. */
 export class ManualClock implements Clock {
   private readonly timers = new Set<Timer>();
+  private wallClockOffsetMs = 0;
 
   constructor(private nowMs = Date.UTC(2027, 0, 8)) {}
 
   now(): number {
+    return this.nowMs + this.wallClockOffsetMs;
+  }
+
+  getMonotonicMs(): number {
     return this.nowMs;
+  }
+
+  /** Changes only `now`, as when the user sets the phone's clock. */
+  shiftWallClock(offsetMs: number): void {
+    this.wallClockOffsetMs += offsetMs;
   }
 
   setTimeout(callback: () => void, delayMs: number): CancelTimer {
