@@ -4,6 +4,8 @@ import { ForecastOverlay } from '../features/conditions/chart/ForecastOverlay';
 import { SpotConditions } from '../features/conditions/SpotConditions';
 import { SettingsChartButton } from '../features/settings/SettingsButton';
 import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
+import { GoButton } from '../features/navigate/GoButton';
+import { NavigateOverlay } from '../features/navigate/NavigateOverlay';
 import { SpotsOverlay } from '../features/spots/chart/SpotsOverlay';
 import { ClosedAreasOverlay } from '../features/closedAreas/ClosedAreasOverlay';
 import { DownloadsOverlay } from '../features/downloads/DownloadsOverlay';
@@ -14,7 +16,11 @@ export function ChartTab() {
       <ChartSignInBanner />
       <SettingsChartButton />
       <ForecastOverlay />
-      <SpotsOverlay renderSections={(spot) => <SpotConditions position={spot.position} />} />
+      <NavigateOverlay />
+      <SpotsOverlay
+        renderActions={(spot) => <GoButton spot={spot} />}
+        renderSections={(spot) => <SpotConditions position={spot.position} />}
+      />
       <IncomingDocumentOpener />
       <ClosedAreasOverlay />
       <DownloadsOverlay />
