@@ -1,6 +1,5 @@
 import { SPOT_TYPES, type SpotType } from '@fishing-chart/core/api/spot';
 import Anchor from 'lucide-react-native/icons/anchor';
-import Fish from 'lucide-react-native/icons/fish';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconComponent } from '../../ui/Icon';
@@ -20,7 +19,7 @@ function createLineIcon(path: string): IconComponent {
 }
 
 const SPOT_TYPE_ICONS: Record<SpotType, IconComponent> = {
-  fishing: Fish,
+  fishing: createLineIcon('M7 12C10 4 18 4 22 12C18 20 10 20 7 12L2 7v10zM16.5 10.5h.5v.5h-.5z'),
   diving: createLineIcon(
     'M6 6h12a4 4 0 0 1 4 4v4a4 4 0 0 1-7 2.5q-3-5-6 0A4 4 0 0 1 2 14v-4a4 4 0 0 1 4-4z',
   ),

@@ -18,7 +18,8 @@ export const SPOT_TABLE: RecordTable<'spot'> = {
          lon REAL NOT NULL, created_at_ms INTEGER NOT NULL, sort_name TEXT NOT NULL,
          search_text TEXT NOT NULL)`,
       'CREATE INDEX spots_by_position ON spots (lat, lon)',
-      'CREATE INDEX spots_by_date ON spots (created_at_ms)',
+      // Covers every filter and order of the list, so a search never reads the wide rows.
+      'CREATE INDEX spots_for_list ON spots (created_at_ms DESC, sort_name, search_text, type, lat, lon)',
     ],
   ],
   columns: {

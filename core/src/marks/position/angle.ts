@@ -65,7 +65,9 @@ function readOneNumber(token: NumberToken, hasHemisphere: boolean): Magnitude | 
 }
 
 function readTwoNumbers(degrees: NumberToken, minutes: NumberToken): Magnitude | Refusal {
-  const magnitude = sumParts(getValue(degrees), getValue(minutes));
+  // 36 42350 has lost its decimal point.
+  const minutesScale = minutes.wholeDigits.length === 5 ? 1000 : 1;
+  const magnitude = sumParts(getValue(degrees), getValue(minutes) / minutesScale);
   const isDotted = degrees.startIndex === minutes.startIndex;
   if (!isDotted || minutes.fractionDigits.length !== 2) return magnitude;
   // 36.42.21 may end in hundredths of a minute or in seconds.
@@ -87,12 +89,18 @@ function readThreeNumbers(
     : sumParts(getValue(degrees), getValue(minutes), getValue(last));
 }
 
+function hasFittingUnit({ unit, fractionDigits }: NumberToken, index: number): boolean {
+  // People end decimal minutes with either mark: 36°42.350"
+  const isMarkedDecimalMinutes = index === 1 && unit === 'seconds' && fractionDigits !== '';
+  return unit === null || unit === UNIT_BY_INDEX[index] || isMarkedDecimalMinutes;
+}
+
 function areAngleParts(numbers: NumberToken[]): boolean {
   return numbers.every(
     (token, index) =>
       index < UNIT_BY_INDEX.length &&
       token.wholeDigits !== '' &&
-      (token.unit === null || token.unit === UNIT_BY_INDEX[index]) &&
+      hasFittingUnit(token, index) &&
       (token.sign === null || index === 0) &&
       (token.fractionDigits === '' || index === numbers.length - 1),
   );

@@ -10,7 +10,7 @@ export const GRID_REFUSAL: Refusal = {
   refusal: 'This looks like a map grid reference. Use a latitude and longitude instead.',
 };
 
-function countNumbers(tokens: Token[]): number {
+export function countNumbers(tokens: Token[]): number {
   return tokens.filter((token) => token.kind === 'number').length;
 }
 

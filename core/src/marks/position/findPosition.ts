@@ -1,5 +1,5 @@
 import type { Angle, Refusal } from './angle';
-import { MAX_POSITION_TOKEN_COUNT, readAnglePair, readPosition } from './anglePair';
+import { countNumbers, MAX_POSITION_TOKEN_COUNT, readAnglePair, readPosition } from './anglePair';
 import { combineAngles, isInNewZealandWaters, type PositionReading } from './reading';
 import { tokenizePosition, type Token } from './tokens';
 
@@ -10,6 +10,8 @@ export interface PositionMatch extends PositionReading {
 
 /** How many tokens of a name, such as the number in `Mark 12,`, may adjoin the position. */
 const MAX_SKIPPED_TOKEN_COUNT = 6;
+/** Two angles of one, two or three parts each. */
+const POSITION_NUMBER_COUNTS = [2, 4, 6];
 
 function trimSeparators(run: Token[]): Token[] {
   const isContent = run.map((token) => token.kind !== 'separator');
@@ -38,6 +40,7 @@ function matchTokens(tokens: Token[], isWholeRun: boolean): PositionMatch | null
   const firstToken = tokens[0]!;
   const lastToken = tokens[tokens.length - 1]!;
   if (firstToken.kind === 'separator' || lastToken.kind === 'separator') return null;
+  if (!POSITION_NUMBER_COUNTS.includes(countNumbers(tokens))) return null;
   const angles = readAnglePair(tokens);
   if (!angles || 'refusal' in angles || !areWrittenAlike(...angles)) return null;
   const reading = combineAngles(...angles);

@@ -3,7 +3,7 @@ import { readAngle, type Angle, type Refusal } from './angle';
 import { GRID_REFUSAL, isGridReference, readPosition } from './anglePair';
 import { findPosition } from './findPosition';
 import { expandMapLinks } from './mapLinks';
-import { combineAngles, type PositionReading } from './reading';
+import { combineAngles, isInNewZealandWaters, type PositionReading } from './reading';
 import { tokenizePosition, type Token } from './tokens';
 
 const MAX_TEXT_LENGTH = 2000;
@@ -34,6 +34,12 @@ function parseAngleCell(text: string, tokens: Token[], axisName: string): Angle 
 
 /** Reads a position whose latitude and longitude are in separate cells. */
 export function parsePositionCells(latText: string, lonText: string): PositionReading | Refusal {
+  // Most tables hold plain signed decimals, which need no tokens.
+  const position = { lat: Number(latText), lon: Number(lonText) };
+  if (latText.includes('.') && Math.abs(position.lon) <= 180 && isInNewZealandWaters(position)) {
+    return { position, doubt: null, alternative: null };
+  }
+
   const latTokens = tokenizeCell(latText);
   const lonTokens = tokenizeCell(lonText);
   if (isGridReference([...latTokens, ...lonTokens])) return GRID_REFUSAL;

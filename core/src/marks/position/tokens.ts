@@ -95,7 +95,9 @@ function createWordToken(word: string, startIndex: number): Token {
 export function tokenizePosition(text: string): Token[] {
   const normalizedText = normalizeNotation(text);
   const tokens: Token[] = [];
-  for (const match of normalizedText.matchAll(TOKEN_PATTERN)) {
+  // matchAll would copy the pattern on every call.
+  let match: RegExpExecArray | null;
+  while ((match = TOKEN_PATTERN.exec(normalizedText))) {
     if (match[2] !== undefined) tokens.push(...createNumberTokens(match, normalizedText));
     else if (match[9]) tokens.push(createWordToken(match[9], match.index));
     else tokens.push({ kind: 'separator', startIndex: match.index, endIndex: match.index + 1 });

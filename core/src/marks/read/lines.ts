@@ -26,6 +26,7 @@ function trimPunctuation(text: string): string {
 function splitLines(pastedText: string): TextLine[] {
   const lines: TextLine[] = [];
   pastedText.split('\n').forEach((rawText, index) => {
+    if (rawText === '') return;
     const text = expandMapLinks(rawText).replace(QUOTED_CELL_PATTERN, '$1$2');
     const previous = lines[lines.length - 1];
     if (previous?.line === index && LONE_LONGITUDE_PATTERN.test(text)) previous.text += ` ${text}`;

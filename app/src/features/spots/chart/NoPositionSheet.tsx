@@ -1,19 +1,21 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useDeviceStores } from '../../../shell/storeContexts';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { NewSpotSheet } from '../form/NewSpotSheet';
+import { EMPTY_DRAFT } from '../form/spotDraft';
 
 interface NoPositionSheetProps {
-  onTypePosition: () => void;
   onClose: () => void;
 }
 
 export const NoPositionSheet = observer(function NoPositionSheet({
-  onTypePosition,
   onClose,
 }: NoPositionSheetProps) {
   const { position } = useDeviceStores();
+  const [isTyping, setIsTyping] = useState(false);
   const isAllowed = position.permission === 'granted';
 
   const buttons = (
@@ -21,7 +23,7 @@ export const NoPositionSheet = observer(function NoPositionSheet({
       {!isAllowed && (
         <Button label="Allow location" onPress={() => position.requestPermission().then(onClose)} />
       )}
-      <Button label="Type a position" variant="secondary" onPress={onTypePosition} />
+      <Button label="Type a position" variant="secondary" onPress={() => setIsTyping(true)} />
     </>
   );
   return (
@@ -36,6 +38,7 @@ export const NoPositionSheet = observer(function NoPositionSheet({
           : 'The app needs your location to save where you are.'}{' '}
         You can still press and hold on the chart to save a spot there.
       </Text>
+      {isTyping && <NewSpotSheet draft={EMPTY_DRAFT} onClose={onClose} />}
     </Sheet>
   );
 });

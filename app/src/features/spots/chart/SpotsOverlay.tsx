@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
 import { ChartButton, useChartLongPress } from '../../chart/extensions/chartExtensions';
 import { NewSpotSheet } from '../form/NewSpotSheet';
-import { createDraftAt, createDraftAtFix, EMPTY_DRAFT, type SpotDraft } from '../form/spotDraft';
+import { createDraftAt, createDraftAtFix, type SpotDraft } from '../form/spotDraft';
 import { NoPositionSheet } from './NoPositionSheet';
 import { SpotMarkerOverlay } from './SpotMarkerOverlay';
 import { SpotPanel, type SpotPanelSlots } from './SpotPanel';
@@ -34,7 +34,7 @@ export const SpotsOverlay = observer(function SpotsOverlay(slots: SpotPanelSlots
       />
       {selectedSpot && <SpotPanel key={selectedSpot.id} spot={selectedSpot} {...slots} />}
       {sheet === 'noPosition' ? (
-        <NoPositionSheet onTypePosition={() => setSheet(EMPTY_DRAFT)} onClose={closeSheet} />
+        <NoPositionSheet onClose={closeSheet} />
       ) : (
         sheet && <NewSpotSheet draft={sheet} onClose={closeSheet} />
       )}

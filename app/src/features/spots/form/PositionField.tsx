@@ -47,7 +47,7 @@ export const PositionField = observer(function PositionField({
         autoCapitalize="characters"
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
-        hint={isEdited ? hint : undefined}
+        hint={isEdited && candidates.length < 2 ? hint : undefined}
         error={error}
         onChangeText={(text) => {
           setIsEdited(true);

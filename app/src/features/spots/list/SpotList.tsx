@@ -22,6 +22,11 @@ function renderRow({ item }: { item: Spot }) {
   return <SpotRow spot={item} />;
 }
 
+/** Rows hold no state, and updating one for a new result costs far less than mounting another. */
+function getRowKey(_spot: Spot, index: number): string {
+  return String(index);
+}
+
 export const SpotList = observer(function SpotList() {
   const navigation = useNavigation();
   const { spotList } = useAccountStores();
@@ -74,6 +79,7 @@ export const SpotList = observer(function SpotList() {
         ref={listRef}
         data={page.result.spots}
         renderItem={renderRow}
+        keyExtractor={getRowKey}
         windowSize={RENDER_WINDOW_SIZE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

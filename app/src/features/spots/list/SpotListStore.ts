@@ -30,7 +30,8 @@ interface SqlFragment {
   params: SqlValue[];
 }
 
-const PAGE_SIZE = 30;
+/** One screenful, so that a keystroke renders no more than the user sees. */
+const PAGE_SIZE = 12;
 const NO_FILTER: SpotFilter = { searchText: '', type: null, isNoFishingOnly: false };
 
 /** The Spots tab: its filter, order, loaded rows and multi-selection. */
@@ -115,8 +116,9 @@ export class SpotListStore {
     const ordering = this.buildOrdering();
     const condition = await this.buildCondition();
     const spots = await this.spots.findSpots(
-      `WHERE ${condition.sql} ORDER BY ${ordering.sql} LIMIT ?`,
-      [...condition.params, ...ordering.params, rowLimit],
+      `WHERE rowid IN (SELECT rowid FROM spots WHERE ${condition.sql} ORDER BY ${ordering.sql} LIMIT ?)
+       ORDER BY ${ordering.sql}`,
+      [...condition.params, ...ordering.params, rowLimit, ...ordering.params],
     );
     return { spots, hasMore: spots.length === rowLimit, isFiltered: condition.params.length > 0 };
   }
@@ -140,7 +142,7 @@ export class SpotListStore {
   private buildOrdering(): SqlFragment {
     if (this.order === 'name') return { sql: 'sort_name, rowid', params: [] };
     if (this.order === 'date' || !this.origin) {
-      return { sql: 'created_at_ms DESC, rowid DESC', params: [] };
+      return { sql: 'created_at_ms DESC, sort_name', params: [] };
     }
     // Squared distance on a flat projection, taking the shorter way around in longitude.
     const { lat, lon } = this.origin;
