@@ -1,0 +1,127 @@
+import type { Fix } from '../geo/fix';
+import { getDistanceM } from '../geo/greatCircle';
+import { isZeroPosition } from '../geo/zeroPosition';
+import { MINUTE_MS } from '../time/durations';
+import type { AnchorCircle } from './anchorCircle';
+
+export type AlarmKind = 'drift' | 'gps_lost';
+export type WatchFix = Pick<Fix, 'lat' | 'lon' | 'accuracyM'>;
+
+const OUTSIDE_COUNT_THRESHOLD = 2;
+const BEYOND_LIMIT_TIMEOUT_MS = MINUTE_MS;
+const GPS_TIMEOUT_MS = MINUTE_MS;
+
+/** An armed watch. Every time is read from a monotonic clock, never from a fix. */
+export interface WatchState {
+  circle: AnchorCircle;
+  /** The distance that sounds the drift alarm: the radius, or more after a dismissal. */
+  limitM: number;
+  /** Stays true until it is dismissed, even if the boat returns. */
+  isDriftSounding: boolean;
+  gpsStatus: 'ok' | 'lost' | 'lost_dismissed';
+  gpsDeadlineMs: number;
+  /** The distance of the latest fix that was outside, or accurate to within the radius. */
+  distanceM: number | null;
+  outsideCount: number;
+  /** Every fix since this time has been beyond `limitM`. */
+  beyondSinceMs: number | null;
+}
+
+export function startWatch(circle: AnchorCircle, nowMs: number): WatchState {
+  return {
+    circle,
+    limitM: circle.radiusM,
+    isDriftSounding: false,
+    gpsStatus: 'ok',
+    gpsDeadlineMs: nowMs + GPS_TIMEOUT_MS,
+    distanceM: null,
+    outsideCount: 0,
+    beyondSinceMs: null,
+  };
+}
+
+/** Restarts drift detection. The GPS timeout carries on. */
+export function changeCircle(state: WatchState, circle: AnchorCircle): WatchState {
+  const { gpsStatus, gpsDeadlineMs } = state;
+  return { ...startWatch(circle, 0), gpsStatus, gpsDeadlineMs };
+}
+
+function isOutside(limitM: number, radiusM: number, distanceM: number, accuracyM: number): boolean {
+  return (distanceM > limitM && accuracyM < radiusM / 2) || distanceM - accuracyM > limitM;
+}
+
+/**
+ * A dismissed limit follows the boat back in, so that it never lies far beyond a boat that has
+ * re-anchored. Taking the further of two fixes keeps a lone outlier from lowering it.
+ */
+function tightenLimitM(state: WatchState, distanceM: number, accuracyM: number): number {
+  const maxDistanceM = Math.max(distanceM, state.distanceM ?? Infinity) + accuracyM;
+  return Math.min(state.limitM, maxDistanceM + state.circle.radiusM / 2);
+}
+
+function detectDrift(
+  state: WatchState,
+  distanceM: number,
+  accuracyM: number,
+  nowMs: number,
+): WatchState {
+  const { limitM, circle } = state;
+  if (distanceM <= limitM) {
+    const isInside = accuracyM <= circle.radiusM;
+    return { ...state, beyondSinceMs: null, outsideCount: isInside ? 0 : state.outsideCount };
+  }
+  const beyondSinceMs = state.beyondSinceMs ?? nowMs;
+  const outsideCount =
+    state.outsideCount + (isOutside(limitM, circle.radiusM, distanceM, accuracyM) ? 1 : 0);
+  const isDriftSounding =
+    state.isDriftSounding ||
+    outsideCount >= OUTSIDE_COUNT_THRESHOLD ||
+    nowMs - beyondSinceMs >= BEYOND_LIMIT_TIMEOUT_MS;
+  return { ...state, beyondSinceMs, outsideCount, isDriftSounding };
+}
+
+export function applyFix(state: WatchState, fix: WatchFix, nowMs: number): WatchState {
+  if (isZeroPosition(fix)) return state;
+  const { anchor, radiusM } = state.circle;
+  const { accuracyM } = fix;
+  const distanceM = getDistanceM(anchor, fix);
+  const nextState = detectDrift(state, distanceM, accuracyM, nowMs);
+
+  const isUsable = accuracyM <= radiusM || isOutside(radiusM, radiusM, distanceM, accuracyM);
+  if (!isUsable) return nextState;
+  return {
+    ...nextState,
+    limitM: distanceM <= radiusM ? radiusM : tightenLimitM(state, distanceM, accuracyM),
+    gpsStatus: 'ok',
+    gpsDeadlineMs: nowMs + GPS_TIMEOUT_MS,
+    distanceM,
+  };
+}
+
+export function applyTime(state: WatchState, nowMs: number): WatchState {
+  const hasTimedOut = state.gpsStatus === 'ok' && nowMs >= state.gpsDeadlineMs;
+  return hasTimedOut ? { ...state, gpsStatus: 'lost' } : state;
+}
+
+/** Silences whatever is sounding, and leaves the watch armed. */
+export function dismissAlarms(state: WatchState): WatchState {
+  const gpsStatus = state.gpsStatus === 'ok' ? 'ok' : 'lost_dismissed';
+  if (!state.isDriftSounding) return { ...state, gpsStatus };
+  const { radiusM } = state.circle;
+  return {
+    ...state,
+    gpsStatus,
+    limitM: Math.max(state.distanceM ?? state.limitM, radiusM) + radiusM / 2,
+    isDriftSounding: false,
+    outsideCount: 0,
+    beyondSinceMs: null,
+  };
+}
+
+/** The more urgent first. */
+export function listSoundingAlarms(state: WatchState): AlarmKind[] {
+  const alarms: AlarmKind[] = [];
+  if (state.isDriftSounding) alarms.push('drift');
+  if (state.gpsStatus === 'lost') alarms.push('gps_lost');
+  return alarms;
+}
