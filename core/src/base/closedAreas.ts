@@ -18,7 +18,7 @@ export interface ClosedArea {
   polygons: PolygonRings[];
 }
 
-export interface ClosedAreaRules {
+interface ClosedAreaRules {
   label: string;
   bannedActivities: RestrictedActivity[];
   /** Never says that anything is allowed: other rules may apply in the same water. */

@@ -93,6 +93,13 @@ const RegionBrowser = observer(function RegionBrowser() {
         renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={<Summary />}
+        ListFooterComponent={
+          <Column padding="lg">
+            <Text variant="small" color="textMuted">
+              {stores.packs.basePack?.credit}
+            </Text>
+          </Column>
+        }
       />
     </>
   );

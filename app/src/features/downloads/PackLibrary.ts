@@ -19,11 +19,11 @@ import {
   type Pack,
 } from './packFiles';
 
-export interface InstalledRegion extends RegionPack {
+interface InstalledRegion extends RegionPack {
   paths: { tiles: string; grid: string };
 }
 
-export interface InstalledBasePack extends BasePack {
+interface InstalledBasePack extends BasePack {
   paths: BasePackContents<string>;
 }
 
