@@ -1,11 +1,14 @@
 import type { z } from 'zod';
 import { preferencesSchema } from './preferences';
 import { spotSchema } from './spot';
+import { trackChunkSchema, tripSchema } from './trip';
 
 /** Every kind of record that syncs. Each top-level property of a schema merges on its own. */
 export const RECORD_SCHEMAS = {
   preferences: preferencesSchema,
   spot: spotSchema,
+  trackChunk: trackChunkSchema,
+  trip: tripSchema,
 } satisfies Record<string, z.ZodObject>;
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
