@@ -7,7 +7,7 @@ import {
   type RecordState,
 } from './recordState';
 
-export interface MergeResult {
+interface MergeResult {
   merged: RecordState;
   /** Whether `merged` holds anything that the remote state lacks. */
   needsPush: boolean;

@@ -11,7 +11,7 @@ import { Replica } from './Replica';
 import { SYNC_MIGRATIONS } from './syncSchema';
 
 /** What a transaction did. Listeners receive it after the commit. */
-export interface CommitSummary {
+interface CommitSummary {
   changeSets: { kind: string; changes: StateChange[] }[];
   /** The kinds that gained outbox entries. */
   enqueuedKinds: Set<string>;

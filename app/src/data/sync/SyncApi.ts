@@ -13,7 +13,7 @@ import type { ZodType } from 'zod';
 import type { Clock } from '../../device/clock';
 import type { ApiClient, ApiRequest } from '../ApiClient';
 
-export type Timed<Reply> = Reply & { reading: ClockReading };
+type Timed<Reply> = Reply & { reading: ClockReading };
 
 /** Allows a full page at about 3 kB/s. */
 const TIMEOUT_MS = 2 * MINUTE_MS;

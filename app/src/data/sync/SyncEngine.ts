@@ -10,7 +10,7 @@ import { RecordSynchronizer } from './RecordSynchronizer';
 import { RetryLoop } from './RetryLoop';
 import { SyncApi } from './SyncApi';
 
-export type SyncDevice = Pick<Device, 'clock' | 'crashReporter' | 'lifecycle' | 'network'>;
+type SyncDevice = Pick<Device, 'clock' | 'crashReporter' | 'lifecycle' | 'network'>;
 
 const POLL_INTERVAL_MS = MINUTE_MS;
 

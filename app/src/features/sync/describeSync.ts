@@ -1,7 +1,7 @@
 import { formatCount } from '@fishing-chart/core/format/quantities';
 import type { SyncState, SyncSummary } from './SyncStatusStore';
 
-export interface SyncDescription {
+interface SyncDescription {
   tone: 'done' | 'working' | 'waiting' | 'attention';
   title: string;
   message: string;
