@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 import type { Component, ComponentGraph } from './ComponentGraph';
-import { getLength } from './point';
+import { getLength, type Point } from './point';
 import type { Steps } from './steps';
 
 const EXPANSIONS_PER_STEP = 8;
@@ -8,18 +8,21 @@ const EXPANSIONS_PER_STEP = 8;
 /** A flood fill over components that spreads first where it is nearest to its target. */
 class Flood {
   readonly reachedKeys = new Set<number>();
+  /** The water continues beyond the range of the search. */
+  private isClipped = false;
   private readonly queue = new FlatQueue<Component>();
 
   constructor(
     private readonly graph: ComponentGraph,
+    private readonly isInRange: (point: Point) => boolean,
     source: Component,
     private readonly target: Component,
   ) {
     this.addComponent(source);
   }
 
-  get isComplete(): boolean {
-    return this.queue.length === 0;
+  get isEnclosed(): boolean {
+    return this.queue.length === 0 && !this.isClipped;
   }
 
   /** Spreads from one more component and returns it, or undefined once the flood is complete. */
@@ -35,6 +38,10 @@ class Flood {
 
   private addComponent(component: Component): void {
     if (this.reachedKeys.has(component.key)) return;
+    if (!this.isInRange(component)) {
+      this.isClipped = true;
+      return;
+    }
     this.reachedKeys.add(component.key);
     this.queue.push(component, getLength(component, this.target));
   }
@@ -47,7 +54,10 @@ class Flood {
 export class Connectivity {
   private readonly floods = new Map<number, Flood>();
 
-  constructor(private readonly graph: ComponentGraph) {}
+  constructor(
+    private readonly graph: ComponentGraph,
+    private readonly isInRange: (point: Point) => boolean,
+  ) {}
 
   *areConnected(start: Component, spot: Component): Steps<boolean> {
     const startFlood = this.getFlood(start, spot);
@@ -66,14 +76,15 @@ export class Connectivity {
     }
   }
 
-  /** Counts the components joined to `source`; Infinity unless its flood has run to completion. */
+  /** Counts the components joined to `source`; Infinity unless they are known to be enclosed. */
   getWaterSize(source: Component): number {
     const flood = this.floods.get(source.key);
-    return flood?.isComplete ? flood.reachedKeys.size : Infinity;
+    return flood?.isEnclosed ? flood.reachedKeys.size : Infinity;
   }
 
   private getFlood(source: Component, target: Component): Flood {
-    const flood = this.floods.get(source.key) ?? new Flood(this.graph, source, target);
+    const flood =
+      this.floods.get(source.key) ?? new Flood(this.graph, this.isInRange, source, target);
     this.floods.set(source.key, flood);
     return flood;
   }

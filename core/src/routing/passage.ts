@@ -1,12 +1,17 @@
-import { MIN_SAFE_DEPTH_M } from './safeDepth';
 import type { DepthGrid } from '../chart/DepthGrid';
 import { getCellDepthM, toMinSafeCell } from '../chart/gridCell';
+import { METERS_PER_NM } from '../geo/units';
 import { ComponentGraph } from './ComponentGraph';
 import { Connectivity } from './Connectivity';
-import type { BlockedStatus } from './route';
+import { getLength, interpolatePoint } from './point';
+import { MAX_ROUTE_NM, type BlockedStatus } from './route';
 import type { EntryPoint, RouteEnd } from './RouteEnd';
+import { MIN_SAFE_DEPTH_M } from './safeDepth';
 import { SafeWater } from './SafeWater';
 import type { Steps } from './steps';
+
+/** A route stays within half its length of the point midway between its ends. */
+const SEARCH_RANGE_M = 0.52 * MAX_ROUTE_NM * METERS_PER_NM;
 
 /** Two entry points that safe water is known to join. */
 export interface Passage {
@@ -22,7 +27,7 @@ export function* findPassage(
   startEnd: RouteEnd,
   spotEnd: RouteEnd,
   minSafeCell: number,
-): Steps<Passage | { status: BlockedStatus }> {
+): Steps<Passage | { status: BlockedStatus | 'too_far' }> {
   const graph = new ComponentGraph(new SafeWater(grid, minSafeCell));
   const starts = yield* startEnd.listEntryPoints(graph);
   if (starts.length === 0) return { status: 'start_too_shallow' };
@@ -34,19 +39,23 @@ export function* findPassage(
     .sort(
       (a, b) => a.start.stubLength + a.spot.stubLength - b.start.stubLength - b.spot.stubLength,
     );
-  const connectivity = new Connectivity(graph);
+  const middle = interpolatePoint(startEnd.point, spotEnd.point, 0.5);
+  const range = SEARCH_RANGE_M / Math.min(startEnd.cellSizeM, spotEnd.cellSizeM);
+  const connectivity = new Connectivity(graph, (point) => getLength(middle, point) <= range);
   for (const { start, spot } of pairs) {
     if (yield* connectivity.areConnected(start.component, spot.component)) {
       return { status: 'ok', graph, start, spot };
     }
   }
 
-  // A blocked end is at fault only if it is the enclosed one: a ramp on the open coast is not too
-  // shallow just because the spot lies behind a bar.
   const getWaterSize = (entryPoints: EntryPoint[]) =>
     Math.max(...entryPoints.map(({ component }) => connectivity.getWaterSize(component)));
   const startSize = getWaterSize(starts);
   const spotSize = getWaterSize(spots);
+  // Two open seas, as on either side of an isthmus, can meet only beyond the range.
+  if (startSize === Infinity && spotSize === Infinity) return { status: 'too_far' };
+  // A blocked end is at fault only if it is the enclosed one: a ramp on the open coast is not too
+  // shallow just because the spot lies behind a bar.
   if (startEnd.cell < minSafeCell && startSize <= spotSize) return { status: 'start_too_shallow' };
   if (spotEnd.cell < minSafeCell && spotSize <= startSize) return { status: 'spot_too_shallow' };
   return { status: 'no_passage' };

@@ -40,6 +40,7 @@ export function* searchRoute(
 
   const minSafeCell = toMinSafeCell(safeDepthM);
   const passage = yield* findPassage(grid, start, spot, minSafeCell);
+  if (passage.status === 'too_far') return { status: 'too_far' };
   if (passage.status !== 'ok') {
     const greatestDepthM = yield* findGreatestDepthM(grid, start, spot, minSafeCell);
     return { status: passage.status, greatestDepthM };

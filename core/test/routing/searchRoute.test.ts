@@ -274,6 +274,15 @@ describe('the 100 nm limit', () => {
     expect(searchFiles([file], [150, 16], [150, 48]).status).toBe('ok');
   });
 
+  it('refuses a spot in another open sea, without searching beyond the limit', () => {
+    const isthmus = chart.createFile({
+      width: 4500,
+      height: 64,
+      getCell: (_, row) => (row === 32 ? LAND_CELL : DEEP),
+    });
+    expect(searchFiles([isthmus], [10, 16], [10, 48]).status).toBe('too_far');
+  });
+
   it('refuses a spot beyond it', () => {
     expect(searchFiles([file], [10, 16], [7700, 16]).status).toBe('too_far');
   });

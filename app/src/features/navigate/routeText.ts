@@ -53,7 +53,7 @@ export function describeFailure(
     case 'too_far':
       return {
         title: 'Too far for a route',
-        message: `Routes stop at ${MAX_ROUTE_NM} nm. Choose a spot on the way.`,
+        message: `Your downloaded charts show no way within ${MAX_ROUTE_NM} nm. Choose a nearer spot.`,
       };
     case 'chart_unreadable':
       return { title: 'The chart could not be read', message: 'Delete it and download it again.' };
