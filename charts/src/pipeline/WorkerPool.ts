@@ -3,13 +3,13 @@ import { Piscina } from 'piscina';
 import type { Tasks } from './worker';
 
 /** Each thread holds one region, so this bounds memory on a machine with many cores. */
-const MAX_THREAD_COUNT = 4;
+const MAX_THREAD_COUNT = 3;
 
 /** A thread takes over a second to load GDAL, which less work than this does not repay. */
 const MIN_SOURCE_BYTES_PER_THREAD = 3e6;
 
 /** With a limit of 2 GB or more, V8 lets garbage grow to four times the live heap. */
-const HEAP_LIMITS = { maxOldGenerationSizeMb: 1800, maxYoungGenerationSizeMb: 96 };
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1800 };
 
 export class WorkerPool {
   private readonly pool: Piscina;

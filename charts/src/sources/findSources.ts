@@ -13,6 +13,8 @@ export const BASE_DIRECTORY_NAME = 'base';
 
 const CHART_FILE_PATTERN = /\.(000|gpkg|shp|geojson|json)$/i;
 
+const UNSUPPORTED_EXPORT_PATTERN = /-hydro-.*\.(csv|km[lz]|gdb|tab|dwg)$/i;
+
 const COMPANION_EXTENSIONS: [RegExp, string[]][] = [
   [/\.sh[px]$/i, ['.shp', '.shx', '.dbf', '.prj']],
   [/\.\d{3}$/, ['.000']],
@@ -34,6 +36,9 @@ export async function findSources(
   const sources: SourceFile[] = [];
 
   async function visitPath(entryPath: string, displayName: string, extent: Bounds | null) {
+    if (UNSUPPORTED_EXPORT_PATTERN.test(path.basename(entryPath))) {
+      throw new SourceError(displayName, 'export the layer as a GeoPackage or a shapefile');
+    }
     const stats = await stat(entryPath);
     if (stats.isDirectory()) {
       const directoryExtent = (await readExtent(entryPath)) ?? extent;
@@ -45,7 +50,7 @@ export async function findSources(
         await visitPath(path.join(entryPath, name), path.join(displayName, name), directoryExtent);
       }
     } else if (/\.zip$/i.test(entryPath)) {
-      await visitPath(
+      await visitRoot(
         await extractArchive(entryPath, displayName, workDirectory),
         displayName,
         extent,
@@ -55,13 +60,17 @@ export async function findSources(
     }
   }
 
+  async function visitRoot(rootPath: string, displayName: string, extent: Bounds | null) {
+    const previousCount = sources.length;
+    await visitPath(rootPath, displayName, extent);
+    if (sources.length === previousCount) {
+      throw new Error(`${displayName} holds no GeoPackage, shapefile, GeoJSON or S-57 chart files`);
+    }
+  }
+
   for (const sourcePath of sourcePaths) {
     if (!existsSync(sourcePath)) throw new Error(`${sourcePath} does not exist`);
-    const previousCount = sources.length;
-    await visitPath(sourcePath, sourcePath, null);
-    if (sources.length === previousCount) {
-      throw new Error(`${sourcePath} holds no GeoPackage, shapefile, GeoJSON or S-57 chart files`);
-    }
+    await visitRoot(sourcePath, sourcePath, null);
   }
   return sources;
 }

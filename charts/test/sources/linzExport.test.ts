@@ -63,6 +63,13 @@ test('a layer that cannot be identified is refused', async () => {
   );
 });
 
+test('an export in an unsupported format is refused, not ignored', async () => {
+  const archive = zipSync({ [`${WRECKS}.csv`]: new Uint8Array(1) });
+  await expect(ingestFile('export.zip', archive)).rejects.toThrow(
+    'export the layer as a GeoPackage',
+  );
+});
+
 test('a polygon that wraps the globe is skipped and counted', async () => {
   const ring = [
     [0, -30],
