@@ -7,6 +7,7 @@ const DEPTH_UNITS: [RegExp, number][] = [
   [/^(?:fms?|ftms?|fath(?:om)?s?)$/i, 6 * METERS_PER_FOOT],
 ];
 const MAX_TEXT_LENGTH = 40;
+const PLAIN_DEPTH_PATTERN = /^\d{1,4}(?:\.\d+)?$/;
 const DEPTH_PATTERN = /^[-+]?(\d+(?:[.,]\d*)?(?:e\+?\d+)?)\s*([a-z']*)\.?$/i;
 const NO_VALUE_PATTERN = /^(?:[-–—?]*|#?n\/?a|null|none|nan|unknown)$/i;
 /** 1 250, or 1,250.5 and 1.250,5, whose decimal mark shows what the first mark is. */
@@ -26,6 +27,7 @@ export function findDepthUnitM(word: string): number | null {
 
 /** Reads `18`, `-18,5` or `60 ft`. `defaultUnitM` applies where `text` names no unit. */
 export function parseDepthM(text: string, defaultUnitM: number): number | null | 'invalid' {
+  if (defaultUnitM === 1 && PLAIN_DEPTH_PATTERN.test(text)) return Number(text);
   const trimmedText = text.normalize('NFKC').trim().replace(THOUSANDS_PATTERN, '$1$2');
   if (NO_VALUE_PATTERN.test(trimmedText)) return null;
   if (trimmedText.length > MAX_TEXT_LENGTH || AMBIGUOUS_COMMA_PATTERN.test(trimmedText))

@@ -4,12 +4,28 @@ import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
 import { findElementLines, readDecimalPosition, visitXml } from './xml';
 
-/** A waypoint's attributes and the text of its elements, by name. */
-type Waypoint = Partial<Record<string, string>>;
+const EMPTY_WAYPOINT = {
+  lat: '',
+  lon: '',
+  name: '',
+  desc: '',
+  cmt: '',
+  type: '',
+  sym: '',
+  depth: '',
+  time: '',
+};
+
+/** The text of a waypoint's attributes and elements. */
+type Waypoint = typeof EMPTY_WAYPOINT;
 
 const HUMMINBIRD_DEPTH_UNIT_M = 0.01;
 
-function listNotes({ name = '', desc = '', cmt = '' }: Waypoint): string[] {
+function createWaypoint({ lat = '', lon = '' }: Record<string, string>): Waypoint {
+  return { ...EMPTY_WAYPOINT, lat, lon };
+}
+
+function listNotes({ name, desc, cmt }: Waypoint): string[] {
   // GPSBabel fills an empty comment and description with the name.
   if (cmt === name) return desc === name ? [] : [desc];
   // Garmin's comment is often the description cut short.
@@ -20,12 +36,12 @@ function createEntry(waypoint: Waypoint, line: number, depthUnitM: number): Mark
   return {
     line,
     reading: readDecimalPosition(waypoint.lat, waypoint.lon),
-    name: waypoint.name ?? '',
+    name: waypoint.name,
     notes: listNotes(waypoint),
-    symbols: [waypoint.type ?? '', waypoint.sym ?? ''],
-    depthText: waypoint.depth ?? '',
+    symbols: [waypoint.type, waypoint.sym],
+    depthText: waypoint.depth,
     depthUnitM,
-    timeText: waypoint.time ?? '',
+    timeText: waypoint.time,
   };
 }
 
@@ -49,7 +65,7 @@ export function readGpx(xml: string): MarkFile {
   let trackCount = 0;
   visitXml(xml, {
     onOpen(name, getAttributes) {
-      if (name === 'wpt') waypoint = { ...getAttributes() };
+      if (name === 'wpt') waypoint = createWaypoint(getAttributes());
       else if (name === 'rte') routeCount++;
       else if (name === 'trk') trackCount++;
     },
@@ -61,7 +77,7 @@ export function readGpx(xml: string): MarkFile {
         collector.addEntry(createEntry(waypoint, waypointLines[waypointCount++]!, depthUnitM));
         waypoint = null;
       } else if (name === 'depth' || name === 'waterdepth') waypoint.depth = text;
-      else if (parentName === 'wpt') waypoint[name] = text;
+      else if (parentName === 'wpt' && name in waypoint) waypoint[name as keyof Waypoint] = text;
     },
   });
 

@@ -16,8 +16,22 @@ interface XmlVisitor {
 /** Their content may be HTML that is not escaped. */
 const MIXED_CONTENT_ELEMENTS = new Set(['desc', 'description']);
 
+/** A file repeats a few names many times, and one string for each makes comparing them cheap. */
+function createLocalNameCache(): (qualifiedName: string) => string {
+  const localNames = new Map<string, string>();
+  return (qualifiedName) => {
+    let name = localNames.get(qualifiedName);
+    if (name === undefined) {
+      name = qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
+      localNames.set(qualifiedName, name);
+    }
+    return name;
+  };
+}
+
 /** Streams through `xml` without building a tree, which would take gigabytes at the size limit. */
 export function visitXml(xml: string, visitor: XmlVisitor): void {
+  const getLocalName = createLocalNameCache();
   const openNames: string[] = [];
   let mixedContentDepth = 0;
   let text = '';
@@ -27,7 +41,7 @@ export function visitXml(xml: string, visitor: XmlVisitor): void {
         mixedContentDepth++;
         return;
       }
-      const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
+      const name = getLocalName(qualifiedName);
       if (MIXED_CONTENT_ELEMENTS.has(name)) mixedContentDepth = 1;
       openNames.push(name);
       text = '';
