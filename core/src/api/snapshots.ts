@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { positionSchema, spotSchema, type Spot } from './spot';
+
+export const MAX_SET_NAME_LENGTH = 60;
+export const MAX_SHARED_SPOT_COUNT = 500;
+
+/** What a recipient gets of a spot. `id` is the source's, and identifies the recipient's copy. */
+export const spotSnapshotSchema = spotSchema
+  .omit({ createdAtMs: true })
+  .partial({ note: true })
+  .extend({ id: z.uuid() });
+export type SpotSnapshot = z.infer<typeof spotSnapshotSchema>;
+
+const setSnapshotSchema = z.object({
+  name: z.string().trim().min(1).max(MAX_SET_NAME_LENGTH),
+  spots: z
+    .array(z.unknown())
+    .min(1, 'There are no spots to send.')
+    .max(MAX_SHARED_SPOT_COUNT, `A message holds at most ${MAX_SHARED_SPOT_COUNT} spots.`)
+    .pipe(z.array(spotSnapshotSchema)),
+});
+export type SetSnapshot = z.infer<typeof setSnapshotSchema>;
+
+/** `note`, `position` and `spot` are present only if the sender added them. */
+const catchSnapshotSchema = z.object({
+  id: z.uuid(),
+  species: z.string().trim().min(1).max(100),
+  lengthCm: z.number().positive().nullable(),
+  isLengthEstimated: z.boolean(),
+  weightKg: z.number().positive().nullable(),
+  caughtAtMs: z.int().min(0).max(Date.UTC(3000, 0)),
+  method: z.string().max(100),
+  isKept: z.boolean(),
+  hasPhoto: z.boolean(),
+  note: z.string().max(1000).optional(),
+  position: positionSchema.optional(),
+  spot: spotSnapshotSchema.optional(),
+});
+export type CatchSnapshot = z.infer<typeof catchSnapshotSchema>;
+
+export const cardSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('spot'), spot: spotSnapshotSchema }),
+  z.object({ kind: z.literal('set'), set: setSnapshotSchema }),
+  z.object({ kind: z.literal('catch'), catch: catchSnapshotSchema }),
+]);
+export type Card = z.infer<typeof cardSchema>;
+
+/** Copies by allow-list, so that a field added to spots is private until it is added here. */
+export function createSpotSnapshot(spot: Spot, options: { includeNote: boolean }): SpotSnapshot {
+  const { id, type, name, position, depthM, note } = spot;
+  return { id, type, name, position, depthM, ...(options.includeNote && note ? { note } : {}) };
+}
