@@ -1,6 +1,7 @@
 import type { AccountDeletion } from './accounts/AccountDeletion';
 import type { Sessions } from './accounts/Sessions';
 import type { Database } from './database/database';
+import type { PhotoAccess } from './media/PhotoAccess';
 import type { RateLimiter } from './rateLimits/RateLimiter';
 import type { RecordHooks } from './sync/RecordHooks';
 
@@ -19,4 +20,5 @@ export interface ServerContext {
   rateLimiter: RateLimiter;
   accountDeletion: AccountDeletion;
   recordHooks: RecordHooks;
+  photoAccess: PhotoAccess;
 }

@@ -10,6 +10,7 @@ import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpOptions } from './http/createHttpServer';
 import { registerHealthRoutes } from './http/health';
 import type { Server } from './http/server';
+import { PhotoAccess } from './media/PhotoAccess';
 import { RateLimiter } from './rateLimits/RateLimiter';
 import { RecordHooks } from './sync/RecordHooks';
 import { registerSync } from './sync/registerSync';
@@ -35,6 +36,7 @@ function createContext({ databaseUrl, publicUrl, secret, now }: ServerDependenci
     rateLimiter: new RateLimiter(database, secret, now),
     accountDeletion: new AccountDeletion(database),
     recordHooks: new RecordHooks(),
+    photoAccess: new PhotoAccess(),
   };
 }
 

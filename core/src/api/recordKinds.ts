@@ -1,10 +1,12 @@
 import type { z } from 'zod';
+import { catchSchema } from './catch';
 import { preferencesSchema } from './preferences';
 import { spotSchema } from './spot';
 import { trackChunkSchema, tripSchema } from './trip';
 
 /** Every kind of record that syncs. Each top-level property of a schema merges on its own. */
 export const RECORD_SCHEMAS = {
+  catch: catchSchema,
   preferences: preferencesSchema,
   spot: spotSchema,
   trackChunk: trackChunkSchema,
