@@ -12,6 +12,7 @@ import { AppRegistry, AppState, Linking, Platform, Share } from 'react-native';
 import compassHeading from 'react-native-compass-heading';
 import geolocation from 'react-native-geolocation-service';
 import * as keychain from 'react-native-keychain';
+import * as notifyKit from 'react-native-notify-kit';
 import * as permissions from 'react-native-permissions';
 import fileShare from 'react-native-share';
 import settings from './app.json';
@@ -27,6 +28,7 @@ import { createLifecycle } from './src/phone/lifecycle';
 import { createLinks } from './src/phone/links';
 import { createLocation } from './src/phone/location';
 import { createNetwork } from './src/phone/network';
+import { createNotifier } from './src/phone/notifier';
 import { createPermissions } from './src/phone/permissions';
 import { createScreen } from './src/phone/screen';
 import { createSharing } from './src/phone/sharing';
@@ -50,6 +52,7 @@ const device: Device = {
   links: createLinks(Linking),
   location: createLocation(geolocation, platform, systemClock),
   network: createNetwork(netInfo, serverUrl),
+  notifier: createNotifier(notifyKit, platform, Linking),
   permissions: createPermissions(permissions, platform),
   screen: createScreen(keepAwake),
   sharing: createSharing(Share, fileShare, fileSystem),

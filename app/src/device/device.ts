@@ -10,6 +10,7 @@ import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
 import type { Location } from './location';
 import type { Network } from './network';
+import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
 import type { Screen } from './screen';
 import type { Sharing } from './sharing';
@@ -29,6 +30,7 @@ export interface Device {
   links: Links;
   location: Location;
   network: Network;
+  notifier: Notifier;
   permissions: Permissions;
   screen: Screen;
   sharing: Sharing;

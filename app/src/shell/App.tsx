@@ -2,12 +2,13 @@ import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AnchorWatchFrame } from '../features/anchorWatch/AnchorWatchFrame';
 import { LoadingState } from '../ui/LoadingState';
 import { themes } from '../ui/theme';
 import { ToastProvider } from '../ui/Toast';
 import { ThemeContext } from '../ui/useTheme';
 import { ErrorBoundary, FailureScreen } from './ErrorBoundary';
-import { Navigation } from './Navigation';
+import { Navigation, openAnchorWatchScreen } from './Navigation';
 import type { RootStore } from './RootStore';
 import { AccountStoresContext, DeviceStoresContext } from './storeContexts';
 
@@ -49,9 +50,11 @@ export const App = observer(function App({ root }: { root: RootStore }) {
         <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
           <ToastProvider onUnexpectedError={reportError}>
             <DeviceStoresContext value={root.deviceStores}>
-              <ErrorBoundary onError={reportError}>
-                <Content root={root} />
-              </ErrorBoundary>
+              <AnchorWatchFrame onOpen={root.accountStores && openAnchorWatchScreen}>
+                <ErrorBoundary onError={reportError}>
+                  <Content root={root} />
+                </ErrorBoundary>
+              </AnchorWatchFrame>
             </DeviceStoresContext>
           </ToastProvider>
         </View>

@@ -1,7 +1,10 @@
 import { ChartSignInBanner } from '../features/account/SignInBanner';
+import { AnchorWatchOverlay } from '../features/anchorWatch/AnchorOverlays';
 import { ChartScreen } from '../features/chart/ChartScreen';
 import { ForecastOverlay } from '../features/conditions/chart/ForecastOverlay';
 import { SpotConditions } from '../features/conditions/SpotConditions';
+import { EmergencyOverlay } from '../features/emergency/EmergencyOverlay';
+import { TripsOverlay } from '../features/trips/TripsOverlay';
 import { SettingsChartButton } from '../features/settings/SettingsButton';
 import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
 import { GoButton } from '../features/navigate/GoButton';
@@ -13,6 +16,9 @@ import { DownloadsOverlay } from '../features/downloads/DownloadsOverlay';
 export function ChartTab() {
   return (
     <ChartScreen>
+      <EmergencyOverlay />
+      <AnchorWatchOverlay />
+      <TripsOverlay />
       <ChartSignInBanner />
       <SettingsChartButton />
       <ForecastOverlay />

@@ -1,4 +1,5 @@
 import {
+  createNavigationContainerRef,
   createStaticNavigation,
   DefaultTheme,
   type Theme as NavigationTheme,
@@ -8,6 +9,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { anchorWatchScreens } from '../features/anchorWatch/anchorWatchScreens';
+import { emergencyScreens } from '../features/emergency/emergencyScreens';
+import { tripScreens } from '../features/trips/tripScreens';
 import { importScreens } from '../features/import/importScreens';
 import { downloadScreens } from '../features/downloads/downloadScreens';
 import { navigateScreens } from '../features/navigate/navigateScreens';
@@ -35,6 +39,9 @@ const RootStack = createNativeStackNavigator({
   screenOptions,
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
+    ...anchorWatchScreens,
+    ...emergencyScreens,
+    ...tripScreens,
     ...importScreens,
     ...downloadScreens,
     ...navigateScreens,
@@ -52,6 +59,12 @@ declare module '@react-navigation/core' {
 }
 
 const RootNavigation = createStaticNavigation(RootStack);
+const navigationRef = createNavigationContainerRef();
+
+/** For the anchor watch's bar, which is outside the navigator. */
+export function openAnchorWatchScreen(): void {
+  if (navigationRef.isReady()) navigationRef.navigate('AnchorWatch', undefined, { pop: true });
+}
 
 function toNavigationTheme({ palette, colors }: Theme): NavigationTheme {
   return {
@@ -72,5 +85,5 @@ export function Navigation({ isSignedIn }: { isSignedIn: boolean }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   if (!isSignedIn) return <SignedOutNavigation theme={navigationTheme} />;
-  return <RootNavigation theme={navigationTheme} />;
+  return <RootNavigation ref={navigationRef} theme={navigationTheme} />;
 }

@@ -11,6 +11,9 @@ import { createSpotArchiveSource } from '../features/spots/spotArchive';
 import { SpotStore } from '../features/spots/SpotStore';
 import { HistoryStore } from '../features/sync/HistoryStore';
 import { SyncStatusStore } from '../features/sync/SyncStatusStore';
+import { createTripArchiveSource } from '../features/trips/tripExport';
+import { TripRecorder } from '../features/trips/TripRecorder';
+import { TripStore } from '../features/trips/TripStore';
 import type { DeviceStores } from './deviceStores';
 
 export type AccountStores = Awaited<ReturnType<typeof openAccountStores>>;
@@ -28,6 +31,8 @@ export async function openAccountStores(
   const spots = await SpotStore.open(records);
   const keyValues = await KeyValueStore.open(database);
   const activeRoute = await RouteStore.open(device, keyValues, packs, position);
+  const trips = await TripStore.open(records);
+  const tripRecorder = await TripRecorder.open({ ...deviceStores, records, trips });
 
   // Last, because only the collections and queues that are open by now take part.
   sync.start();
@@ -41,13 +46,19 @@ export async function openAccountStores(
     preferences,
     spots,
     activeRoute,
+    trips,
+    tripRecorder,
     spotList: new SpotListStore(spots, deviceStores.closedAreas, device.crashReporter),
     markImport: new ImportStore(device, spots, deviceStores.closedAreas),
-    exporter: new Exporter(device, [createSpotArchiveSource(spots)]),
+    exporter: new Exporter(device, [
+      createSpotArchiveSource(spots),
+      createTripArchiveSource(trips),
+    ]),
 
     async close() {
       sync.stop();
       activeRoute.close();
+      await tripRecorder.close();
       await database.close();
     },
   };

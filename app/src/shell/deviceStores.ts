@@ -2,6 +2,8 @@ import type { Database } from '../data/Database';
 import { KeyValueStore } from '../data/KeyValueStore';
 import type { Device } from '../device/device';
 import { SessionStore } from '../features/account/SessionStore';
+import { AnchorWatch } from '../features/anchorWatch/AnchorWatch';
+import { WatchDiagnostics } from '../features/anchorWatch/WatchDiagnostics';
 import { AppearanceStore } from '../features/appearance/AppearanceStore';
 import { ChartCamera } from '../features/chart/ChartCamera';
 import { ClosedAreaStore } from '../features/closedAreas/ClosedAreaStore';
@@ -10,8 +12,10 @@ import { BUNDLED_BASE_PACK } from '../features/downloads/bundledBasePack';
 import { DownloadQueue } from '../features/downloads/DownloadQueue';
 import { FirstRunStore } from '../features/downloads/FirstRunStore';
 import { PackLibrary } from '../features/downloads/PackLibrary';
+import { ManOverboardStore } from '../features/emergency/ManOverboardStore';
 import { IncomingDocuments } from '../features/import/IncomingDocuments';
 import { PlaceStore } from '../features/places/PlaceStore';
+import { BackgroundLocation } from '../features/position/BackgroundLocation';
 import { PositionFeed } from '../features/position/PositionFeed';
 
 export type DeviceStores = Awaited<ReturnType<typeof openDeviceStores>>;
@@ -27,8 +31,10 @@ export async function openDeviceStores(device: Device, database: Database) {
     .installBundledBasePack(BUNDLED_BASE_PACK)
     .catch((error: unknown) => device.crashReporter.reportError(error));
   const position = await PositionFeed.start(device);
+  const backgroundLocation = new BackgroundLocation(device, position);
+  const anchorWatch = await AnchorWatch.open(device, keyValues, position, backgroundLocation);
 
-  return {
+  const stores = {
     device,
     session,
     appearance,
@@ -36,6 +42,10 @@ export async function openDeviceStores(device: Device, database: Database) {
     downloads: await DownloadQueue.open(device, keyValues, packs),
     firstRun: await FirstRunStore.open(keyValues),
     position,
+    backgroundLocation,
+    anchorWatch,
+    watchDiagnostics: new WatchDiagnostics(device, position, backgroundLocation, anchorWatch),
+    manOverboard: await ManOverboardStore.open(device, keyValues, position),
     places: new PlaceStore(device, packs),
     closedAreas: new ClosedAreaStore(device, packs),
     incomingDocuments: new IncomingDocuments(device.links),
@@ -48,4 +58,8 @@ export async function openDeviceStores(device: Device, database: Database) {
     }),
     chartCamera: await ChartCamera.open(keyValues, position),
   };
+
+  // Last, so that a failure above never leaves a watch running that no screen can disarm.
+  anchorWatch.start();
+  return stores;
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -7,6 +7,9 @@ import { Text } from './Text';
 import { radii, sizes, spacing } from './theme';
 import { ToastOutlet } from './Toast';
 import { createStyleHook } from './useTheme';
+
+/** An alert that no sheet may hide. A modal covers the root view, so each sheet repeats it. */
+export const SheetAlertContext = createContext<ReactNode>(null);
 
 interface SheetProps {
   title: string;
@@ -24,6 +27,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, layout = 'form', footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const alert = useContext(SheetAlertContext);
 
   return (
     <Modal
@@ -54,6 +58,7 @@ export function Sheet({ title, onClose, layout = 'form', footer, children }: She
             {children}
           </ScrollView>
           {!!footer && <View style={styles.footer}>{footer}</View>}
+          {alert}
         </View>
       </KeyboardAvoidingView>
       <ToastOutlet errorsOnly />

@@ -1,5 +1,6 @@
 import { MAX_FIX_AGE_MS, MIN_COURSE_SPEED_KN, type Fix } from '@fishing-chart/core/geo/fix';
 import { getVariationDeg, toTrueDeg } from '@fishing-chart/core/geo/variation';
+import { isZeroPosition } from '@fishing-chart/core/geo/zeroPosition';
 import { SECOND_MS } from '@fishing-chart/core/time/durations';
 import {
   action,
@@ -173,8 +174,7 @@ export class PositionFeed {
   }
 
   private receiveFix(fix: Fix): void {
-    // Receivers report 0,0 when they have no position.
-    if (fix.lat === 0 && fix.lon === 0) return;
+    if (isZeroPosition(fix)) return;
     runInAction(() => {
       this.lastFix = fix;
       this.updateTime();

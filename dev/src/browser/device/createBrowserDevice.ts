@@ -13,6 +13,7 @@ import { createSimulatedPermissions } from './permissions';
 import { createSimulatedCompass, createSimulatedLocation } from './sensors';
 import { createBrowserSharing } from './sharing';
 import { SimulatedLinks } from './SimulatedLinks';
+import { SimulatedNotifier } from './SimulatedNotifier';
 import { createBrowserSql } from './sql';
 
 export type BrowserDevice = ReturnType<typeof createBrowserDevice>;
@@ -34,6 +35,7 @@ export function createBrowserDevice(storage: PhoneStorage, simulator: Simulator)
     links: new SimulatedLinks(simulator),
     location: createSimulatedLocation(simulator),
     network,
+    notifier: new SimulatedNotifier(simulator),
     permissions: createSimulatedPermissions(simulator),
     screen: { setKeepAwake: (isKeptAwake) => simulator.update({ isKeptAwake }) },
     sharing: createBrowserSharing(simulator, files),

@@ -4,6 +4,7 @@ import { BoatSection } from './BoatSection';
 import { InboxSection } from './InboxSection';
 import { DocumentsSection } from './DocumentsSection';
 import { LinksSection } from './LinksSection';
+import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PhoneSection } from './PhoneSection';
 
@@ -14,6 +15,7 @@ export function Panel({ phone }: { phone: SimulatedPhone }) {
       <InboxSection />
       <BoatSection phone={phone} />
       <PhoneSection phone={phone} />
+      <NotificationsSection phone={phone} />
       <PermissionsSection phone={phone} />
       <LinksSection phone={phone} />
       <DocumentsSection phone={phone} />

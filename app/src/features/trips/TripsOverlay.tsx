@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import { observer } from 'mobx-react-lite';
+import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
+import { Banner } from '../../ui/Banner';
+import { ChartBanner, ChartButton } from '../chart/extensions/chartExtensions';
+import type { LiveTrack } from './LiveTrack';
+import { TrackOverlay } from './TrackOverlay';
+import { useRecordingControl } from './useRecordingControl';
+import { useTripQuery } from './useTripQuery';
+
+const LiveTrackOverlay = observer(function LiveTrackOverlay({ track }: { track: LiveTrack }) {
+  return track.sections.map((points, index) => (
+    <TrackOverlay key={index} id={`live-track-${index}`} points={points} />
+  ));
+});
+
+const RecordingProblemBanner = observer(function RecordingProblemBanner() {
+  const { isRefused } = useDeviceStores().backgroundLocation;
+  const { hasWriteFailed } = useAccountStores().tripRecorder;
+  if (!isRefused && !hasWriteFailed) return null;
+  const message = hasWriteFailed
+    ? 'Your track isn’t being saved. Free up some space on the phone.'
+    : 'Your track records only while the app is open.';
+  return (
+    <ChartBanner>
+      <Banner tone="warning" message={message} />
+    </ChartBanner>
+  );
+});
+
+const ShownTripOverlay = observer(function ShownTripOverlay({ tripId }: { tripId: string }) {
+  const { trips } = useAccountStores();
+  const trip = useTripQuery(tripId).result?.trip;
+  if (!trip) return null;
+  return (
+    <>
+      <TrackOverlay id="shown-track" points={trip.track} isDashed />
+      <ChartBanner>
+        <Banner
+          message={`Track: ${trip.name}`}
+          action={{ label: 'Hide', onPress: () => trips.showTrip(null) }}
+        />
+      </ChartBanner>
+    </>
+  );
+});
+
+export const TripsOverlay = observer(function TripsOverlay() {
+  const navigation = useNavigation();
+  const { trips, tripRecorder } = useAccountStores();
+  const { liveTrack } = tripRecorder;
+  const { buttonProps, dialog } = useRecordingControl();
+  return (
+    <>
+      <ChartButton slot="tool" isActive={liveTrack !== null} {...buttonProps} />
+      <ChartButton
+        slot="tool"
+        icon={Waypoints}
+        label="Trips"
+        onPress={() => navigation.navigate('Trips')}
+      />
+      {trips.shownTripId !== null && <ShownTripOverlay tripId={trips.shownTripId} />}
+      {liveTrack && <LiveTrackOverlay track={liveTrack} />}
+      {liveTrack && <RecordingProblemBanner />}
+      {dialog}
+    </>
+  );
+});
