@@ -1,15 +1,22 @@
 import { createServer, type ServerDependencies } from '@fishing-chart/server/createServer';
+import { join } from 'node:path';
 import { Inbox } from './Inbox';
+import { CACHE_DIRECTORY } from './paths';
 
-interface BackendOptions extends Omit<ServerDependencies, 'secret' | 'now' | 'mailer' | 'sms'> {
+interface BackendOptions extends Omit<
+  ServerDependencies,
+  'secret' | 'now' | 'mailer' | 'sms' | 'mediaDirectory'
+> {
   /** 0 picks a free port. */
   port: number;
+  mediaDirectory?: string;
 }
 
 /** Starts the real server on loopback, with a fake in place of each outside service. */
 export async function startBackend({ port, ...options }: BackendOptions) {
   const inbox = new Inbox();
   const { server, context } = await createServer({
+    mediaDirectory: join(CACHE_DIRECTORY, 'media'),
     ...options,
     secret: 'development-secret-never-for-production',
     now: Date.now,

@@ -2,6 +2,7 @@ import type { AccountDeletion } from './accounts/AccountDeletion';
 import type { Sessions } from './accounts/Sessions';
 import type { Database } from './database/database';
 import type { PhotoAccess } from './media/PhotoAccess';
+import type { PhotoStorage } from './media/PhotoStorage';
 import type { RateLimiter } from './rateLimits/RateLimiter';
 import type { RecordHooks } from './sync/RecordHooks';
 
@@ -21,4 +22,5 @@ export interface ServerContext {
   accountDeletion: AccountDeletion;
   recordHooks: RecordHooks;
   photoAccess: PhotoAccess;
+  photoStorage: PhotoStorage;
 }

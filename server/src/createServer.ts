@@ -11,6 +11,8 @@ import { createHttpServer, type HttpOptions } from './http/createHttpServer';
 import { registerHealthRoutes } from './http/health';
 import type { Server } from './http/server';
 import { PhotoAccess } from './media/PhotoAccess';
+import { PhotoStorage } from './media/PhotoStorage';
+import { registerMedia, type MediaDependencies } from './media/registerMedia';
 import { RateLimiter } from './rateLimits/RateLimiter';
 import { RecordHooks } from './sync/RecordHooks';
 import { registerSync } from './sync/registerSync';
@@ -22,9 +24,11 @@ export type ServerDependencies = Pick<
   ForecastDependencies &
   HttpOptions &
   ChartsDependencies &
+  MediaDependencies &
   DeliveryDependencies;
 
-function createContext({ databaseUrl, publicUrl, secret, now }: ServerDependencies): ServerContext {
+function createContext(dependencies: ServerDependencies): ServerContext {
+  const { databaseUrl, publicUrl, secret, now } = dependencies;
   const database = openDatabase(databaseUrl);
   return {
     database,
@@ -37,6 +41,7 @@ function createContext({ databaseUrl, publicUrl, secret, now }: ServerDependenci
     accountDeletion: new AccountDeletion(database),
     recordHooks: new RecordHooks(),
     photoAccess: new PhotoAccess(),
+    photoStorage: new PhotoStorage(database, dependencies.mediaDirectory),
   };
 }
 
@@ -54,6 +59,7 @@ export async function createServer(
   registerForecast(server, context, dependencies);
   await registerAccounts(server, context, dependencies);
   registerSync(server, context);
+  await registerMedia(server, context);
   registerCharts(server, dependencies);
 
   return { server, context };

@@ -30,8 +30,10 @@ async function stopServer(server: Server): Promise<void> {
 }
 
 async function startServer(settings: Settings): Promise<void> {
-  if (!statSync(settings.PACKS_DIRECTORY, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new Error(`PACKS_DIRECTORY (${settings.PACKS_DIRECTORY}) is not a directory.`);
+  for (const name of ['PACKS_DIRECTORY', 'MEDIA_DIRECTORY'] as const) {
+    if (!statSync(settings[name], { throwIfNoEntry: false })?.isDirectory()) {
+      throw new Error(`${name} (${settings[name]}) is not a directory.`);
+    }
   }
   const { server, context } = await createServer({
     databaseUrl: settings.DATABASE_URL,
@@ -44,6 +46,7 @@ async function startServer(settings: Settings): Promise<void> {
     sms: createSms(settings),
     smsPrefixes: settings.SMS_PREFIXES,
     packsDirectory: settings.PACKS_DIRECTORY,
+    mediaDirectory: settings.MEDIA_DIRECTORY,
     forecastSource: createGfsSource({
       ...NOMADS_SETTINGS,
       atmosphereUrlTemplate: settings.GFS_ATMOSPHERE_URL,

@@ -22,6 +22,7 @@ const settingsSchema = z
       .string()
       .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
     PACKS_DIRECTORY: z.string(),
+    MEDIA_DIRECTORY: z.string(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
 

@@ -22,6 +22,7 @@ async function spawnServer(overrides = {}) {
       PUBLIC_URL: 'https://chart.example',
       SERVER_SECRET: 'x'.repeat(32),
       PACKS_DIRECTORY: import.meta.dirname,
+      MEDIA_DIRECTORY: import.meta.dirname,
       HOST: '127.0.0.1',
       PORT: '0',
       SMTP_URL: smtpServer.url,

@@ -1,13 +1,12 @@
-export interface PhotoRead {
+import type { PhotoKey } from '@fishing-chart/core/api/media';
+
+export interface PhotoRead extends PhotoKey {
   viewerId: string;
-  ownerId: string;
-  catchId: string;
-  photoId: string;
 }
 
 type AccessCheck = (read: PhotoRead) => Promise<boolean>;
 
-/** Who may read a catch's photo. It is asked on every read, so revoking access takes effect at once. */
+/** Who may read a catch's photo. Every read asks, so a revocation takes effect at once. */
 export class PhotoAccess {
   private readonly checks: AccessCheck[] = [];
 

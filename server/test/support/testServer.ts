@@ -1,5 +1,8 @@
 import type { Session } from '@fishing-chart/core/api/accounts';
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { insertUser } from '../../src/accounts/users';
 import { createServer, type ServerDependencies } from '../../src/createServer';
 import { RecordingInbox } from './RecordingInbox';
@@ -21,6 +24,7 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
   const database = overrides.databaseUrl
     ? { url: overrides.databaseUrl, drop: async () => {} }
     : await createTestDatabase();
+  const mediaDirectory = join(tmpdir(), `media-${randomUUID()}`);
   const inbox = new RecordingInbox();
   const logLines: string[] = [];
   let clockOffsetMs = 0;
@@ -31,6 +35,7 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     secret: 'test-secret-of-at-least-32-characters',
     now: () => Date.now() + clockOffsetMs,
     logStream: { write: (line) => logLines.push(line) },
+    mediaDirectory,
     mailer: inbox,
     sms: inbox,
     ...overrides,
@@ -43,6 +48,7 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     context,
     inbox,
     logLines,
+    mediaDirectory,
 
     advanceClock(durationMs: number) {
       clockOffsetMs += durationMs;
@@ -78,6 +84,7 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     async stop() {
       await server.close();
       await database.drop();
+      await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
 }
