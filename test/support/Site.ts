@@ -5,12 +5,16 @@ import { insertUser } from '@fishing-chart/server/accounts/users';
 import { createTestDatabase } from '@fishing-chart/server/test-support/testDatabase';
 import getPort from 'get-port';
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { preview } from 'vite';
 
 /** The built app and the real server, on a database of their own. */
 export class Site {
   backend!: Awaited<ReturnType<typeof startBackend>>;
   readonly logLines: string[] = [];
+  readonly mediaDirectory = join(tmpdir(), `media-${randomUUID()}`);
 
   private constructor(
     readonly url: string,
@@ -45,6 +49,7 @@ export class Site {
       port: this.serverPort,
       logStream: { write: (line) => this.logLines.push(line) },
       packsDirectory: await preparePacks(),
+      mediaDirectory: this.mediaDirectory,
       ...overrides,
     });
   }
@@ -69,5 +74,6 @@ export class Site {
     await this.pageServer.close();
     await this.stopServer();
     await this.database.drop();
+    await rm(this.mediaDirectory, { recursive: true, force: true });
   }
 }
