@@ -13,6 +13,7 @@ import type { Server } from './http/server';
 import { PhotoAccess } from './media/PhotoAccess';
 import { PhotoStorage } from './media/PhotoStorage';
 import { registerMedia, type MediaDependencies } from './media/registerMedia';
+import { registerMessages } from './messages/registerMessages';
 import { RateLimiter } from './rateLimits/RateLimiter';
 import { RecordHooks } from './sync/RecordHooks';
 import { registerSync } from './sync/registerSync';
@@ -61,6 +62,7 @@ export async function createServer(
   registerSync(server, context);
   await registerMedia(server, context);
   registerCharts(server, dependencies);
+  registerMessages(server, context);
 
   return { server, context };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { catchSchema, type Catch } from './catch';
 import { positionSchema, spotSchema, type Spot } from './spot';
 
 export const MAX_SET_NAME_LENGTH = 60;
@@ -22,20 +23,22 @@ const setSnapshotSchema = z.object({
 export type SetSnapshot = z.infer<typeof setSnapshotSchema>;
 
 /** `note`, `position` and `spot` are present only if the sender added them. */
-const catchSnapshotSchema = z.object({
-  id: z.uuid(),
-  species: z.string().trim().min(1).max(100),
-  lengthCm: z.number().positive().nullable(),
-  isLengthEstimated: z.boolean(),
-  weightKg: z.number().positive().nullable(),
-  caughtAtMs: z.int().min(0).max(Date.UTC(3000, 0)),
-  method: z.string().max(100),
-  isKept: z.boolean(),
-  hasPhoto: z.boolean(),
-  note: z.string().max(1000).optional(),
-  position: positionSchema.optional(),
-  spot: spotSnapshotSchema.optional(),
-});
+const catchSnapshotSchema = catchSchema
+  .pick({
+    species: true,
+    length: true,
+    weightKg: true,
+    photoId: true,
+    caughtAtMs: true,
+    method: true,
+    isKept: true,
+  })
+  .extend({
+    id: z.uuid(),
+    note: catchSchema.shape.note.optional(),
+    position: positionSchema.optional(),
+    spot: spotSnapshotSchema.optional(),
+  });
 export type CatchSnapshot = z.infer<typeof catchSnapshotSchema>;
 
 export const cardSchema = z.discriminatedUnion('kind', [
@@ -49,4 +52,31 @@ export type Card = z.infer<typeof cardSchema>;
 export function createSpotSnapshot(spot: Spot, options: { includeNote: boolean }): SpotSnapshot {
   const { id, type, name, position, depthM, note } = spot;
   return { id, type, name, position, depthM, ...(options.includeNote && note ? { note } : {}) };
+}
+
+/**
+ * `spot` is the catch's own, and goes without its note. The tide phase and bite rating never go:
+ * with the time, they would narrow down the place.
+ */
+export function createCatchSnapshot(
+  fish: Catch,
+  spot: Spot | null,
+  options: { includeNote: boolean; includePlace: boolean },
+): CatchSnapshot {
+  const { id, species, length, weightKg, photoId, caughtAtMs, method, isKept } = fish;
+  const snapshot: CatchSnapshot = {
+    id,
+    species,
+    length,
+    weightKg,
+    photoId,
+    caughtAtMs,
+    method,
+    isKept,
+  };
+  if (options.includeNote && fish.note) snapshot.note = fish.note;
+  if (options.includePlace && fish.place) snapshot.position = fish.place.position;
+  if (options.includePlace && spot)
+    snapshot.spot = createSpotSnapshot(spot, { includeNote: false });
+  return snapshot;
 }

@@ -10,6 +10,7 @@ import { sendError } from './errorHandler';
 import { HttpError } from './HttpError';
 import { createLogOptions, type LogStream } from './logging';
 import type { Server } from './server';
+import { registerWebSockets } from './webSockets';
 
 export interface HttpOptions {
   logStream: LogStream;
@@ -57,5 +58,6 @@ export async function createHttpServer(options: HttpOptions): Promise<Server> {
   closeConnectionsWhenDrained(server);
   disableCaching(server);
   await server.register(helmet);
+  await registerWebSockets(server);
   return server;
 }

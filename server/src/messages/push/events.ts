@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { MessageDatabase } from '../tables';
+
+/** The `publish_session_end` trigger names it too. */
+export const EVENT_CHANNEL = 'message_events';
+
+/** Carries no content: each process reads the message, and who may see it, when it delivers. */
+export interface MessageEvent {
+  type: 'message';
+  messageId: string;
+  previousEventMs: number;
+  memberIds: string[];
+}
+
+export type UserEvent = { userId: string } & (
+  | { type: 'changed' }
+  | { type: 'read'; conversationId: string; readUntilMs: number }
+  | { type: 'removed'; conversationId: string }
+  | { type: 'session_ended'; sessionId: string }
+);
+
+export type PushEvent = MessageEvent | UserEvent;
+
+/** Reaches every server process when the transaction commits, in commit order. */
+export async function publishEvents(database: MessageDatabase, events: PushEvent[]): Promise<void> {
+  const payloads = events.map((event) => JSON.stringify(event));
+  await sql`
+    SELECT pg_notify(${EVENT_CHANNEL}, payload) FROM unnest(${payloads}::text[]) AS payload
+  `.execute(database);
+}
+
+/** Tells the users' devices to fetch their conversations again. */
+export function publishChange(database: MessageDatabase, userIds: string[]): Promise<void> {
+  return publishEvents(
+    database,
+    userIds.map((userId) => ({ type: 'changed', userId })),
+  );
+}
