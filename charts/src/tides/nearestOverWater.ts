@@ -62,6 +62,7 @@ function findNearestSites(tree: CoastQuadtree, seeds: Seed[]): Int32Array {
     if (isSettled[leaf.index]) continue;
     isSettled[leaf.index] = 1;
     for (const neighbor of leaf.neighbors) {
+      if (isSettled[neighbor.index]) continue;
       const costFactor = leaf.isLand || neighbor.isLand ? LAND_COST_FACTOR : 1;
       const cost = costs[leaf.index]! + getMapDistanceM(leaf, neighbor) * costFactor;
       relaxLeaf(neighbor, cost, siteIndexes[leaf.index]!);

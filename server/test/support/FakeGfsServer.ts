@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import type { GfsSettings } from '../../src/forecast/gfs/gfsClient';
 import { writeGribMessage, type GribField } from './gribWriter';
 
-export interface GfsRequest {
+interface GfsRequest {
   product: string;
   runMs: number;
   hour: number;

@@ -26,8 +26,12 @@ export function describeStation(station: TideStation, from: Position): string {
 }
 
 /** Names the station, and says so if its tables end before `untilMs`. */
-export function describeTideSource({ tides, zone }: Outlook, untilMs: number): string {
-  if (!tides) return 'Download a chart area for tide tables.';
+export function describeTideSource({ position, tides, zone }: Outlook, untilMs: number): string {
+  if (!tides) {
+    return containsPosition(FORECAST_BOUNDS, position)
+      ? 'Tide tables come with any chart download.'
+      : 'There is no tide station here.';
+  }
   const { station, table } = tides;
   const endMs = table.turns[table.turns.length - 1]?.timeMs ?? 0;
   if (endMs >= untilMs) return `Tide at ${station.name}.`;

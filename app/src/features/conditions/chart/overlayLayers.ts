@@ -17,12 +17,10 @@ const WASH_RADIUS_PX = 1.5 * LATTICE_SPACING_PX;
 const TIDE_BADGE_RADIUS_PX = 23;
 
 // Ignoring placement keeps the overlay from displacing soundings and dangers.
-const ARROW_LAYOUT: SymbolLayerSpecification['layout'] = {
-  'icon-rotate': ['get', 'towardsDeg'],
+const MARKER_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'icon-rotate': ['coalesce', ['get', 'towardsDeg'], 0],
   'icon-allow-overlap': true,
   'icon-ignore-placement': true,
-};
-const LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
   'text-field': ['get', 'label'],
   'text-font': UPRIGHT_FONT,
   'text-size': textStyles.small.fontSize,
@@ -72,20 +70,20 @@ export function createWeatherLayers(
     {
       id: 'forecast-arrows',
       type: 'symbol',
-      filter: ['has', 'towardsDeg'],
       layout: {
-        ...ARROW_LAYOUT,
+        ...MARKER_LAYOUT,
         'icon-image': layerName === 'swell' ? SWELL_ARROW_ICON : WIND_ARROW_ICON,
         'icon-size': 0.8,
         'icon-rotation-alignment': 'map',
+        'text-offset': [0, layerName === 'rain' ? 0 : 1.6],
       },
-      paint: { 'icon-color': palette.ink, 'icon-opacity': 0.8 },
-    },
-    {
-      id: 'forecast-labels',
-      type: 'symbol',
-      layout: { ...LABEL_LAYOUT, 'text-offset': [0, layerName === 'rain' ? 0 : 1.6] },
-      paint: { 'text-color': palette.ink, 'text-halo-color': palette.halo, 'text-halo-width': 1 },
+      paint: {
+        'icon-color': palette.ink,
+        'icon-opacity': ['case', ['has', 'towardsDeg'], 0.8, 0],
+        'text-color': palette.ink,
+        'text-halo-color': palette.halo,
+        'text-halo-width': 1,
+      },
     },
   ];
 }
@@ -106,8 +104,7 @@ export function createTideLayers(colors: DataColors, palette: ChartPalette): Cha
       id: 'tide-labels',
       type: 'symbol',
       layout: {
-        ...ARROW_LAYOUT,
-        ...LABEL_LAYOUT,
+        ...MARKER_LAYOUT,
         'icon-image': WIND_ARROW_ICON,
         'icon-size': 0.55,
         // The arrow means up or down, not a direction on the chart.
