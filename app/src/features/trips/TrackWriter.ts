@@ -89,14 +89,6 @@ export class TrackWriter {
     });
   }
 
-  /** Deletes what this writer has stored, including any write in progress. */
-  discardTrack(): Promise<void> {
-    return this.queue.enqueue(async () => {
-      await this.trips.deleteTrip(this.tripId);
-      await this.records.database.execute('DELETE FROM active_trip');
-    });
-  }
-
   private isChunkDue(): boolean {
     const points = this.pendingPoints;
     if (points.length === 0) return false;
@@ -112,6 +104,7 @@ export class TrackWriter {
 
     await this.records.runTransaction(async (transaction) => {
       const trip = await trips.collection.get(tripId, transaction);
+      // The points of a deleted trip are dropped.
       if (!trip) return;
       const chunk = { tripId, index: chunkCount, deltas: encodeTrackPoints(points) };
       const totals = {

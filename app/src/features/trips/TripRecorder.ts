@@ -16,7 +16,7 @@ import type { TripStore } from './TripStore';
 interface RecorderDependencies {
   device: Pick<Device, 'clock' | 'crashReporter'>;
   position: PositionFeed;
-  backgroundLocation: BackgroundLocation;
+  backgroundLocation: Pick<BackgroundLocation, 'acquireHold'>;
   records: RecordStore;
   trips: TripStore;
 }
@@ -53,6 +53,11 @@ export class TripRecorder {
     const recorder = new TripRecorder(dependencies);
     const openTrack = await TrackWriter.reopenTrip(records, trips);
     if (openTrack) recorder.startRecording(openTrack);
+    trips.collection.watchChanges((changes) => {
+      for (const { id, before, after } of changes) {
+        if (before && !after) void recorder.reportWrite(recorder.discardTrip(id));
+      }
+    });
     return recorder;
   }
 
@@ -87,18 +92,18 @@ export class TripRecorder {
     this.stopRecording();
   }
 
+  /** The device that deleted the trip may not have seen the chunks that this one recorded last. */
+  private async discardTrip(tripId: string): Promise<void> {
+    if (this.liveTrack?.tripId === tripId) await this.endTrip();
+    await this.dependencies.trips.deleteOrphanedChunks(tripId);
+  }
+
   private startRecording({ writer, trip }: OpenTrack): void {
-    const { backgroundLocation, position, trips } = this.dependencies;
+    const { backgroundLocation, position } = this.dependencies;
     const track = new LiveTrack(trip);
     const subscriptions = [
       backgroundLocation.acquireHold('Recording your trip'),
       position.watchFixes((fix) => this.receiveFix(fix, writer, track)),
-      trips.collection.watchChanges((changes) => {
-        if (!changes.some(({ id, after }) => id === trip.id && after === null)) return;
-        // Another device deleted the trip, and may not have seen its latest chunks.
-        this.stopRecording();
-        void this.reportWrite(this.queue.enqueue(() => writer.discardTrack()));
-      }),
     ];
     this.previousFix = position.currentFix;
     this.recording = { writer, track, subscriptions };

@@ -3,7 +3,7 @@ import type { TrackPoint } from '@fishing-chart/core/tracks/track';
 import { decodeTrackPoints } from '@fishing-chart/core/tracks/trackChunks';
 import { action, createAtom, makeObservable, observable } from 'mobx';
 import type { Collection } from '../../data/records/Collection';
-import type { RecordStore } from '../../data/records/RecordStore';
+import type { RecordStore, RecordTransaction } from '../../data/records/RecordStore';
 import { TRACK_CHUNK_TABLE, TRIP_TABLE } from './tripTables';
 
 export interface TripWithTrack extends Trip {
@@ -60,10 +60,22 @@ export class TripStore {
   /** Also deletes the track. `collection.restoreMany` restores both. */
   deleteTrip(tripId: string): Promise<void> {
     return this.records.runTransaction(async (transaction) => {
-      const chunks = await this.chunks.select('WHERE trip_id = ?', [tripId], transaction);
-      const chunkIds = chunks.map(({ id }) => id);
-      await this.chunks.deleteMany(chunkIds, transaction);
+      await this.deleteChunks(tripId, transaction);
       await this.collection.delete(tripId, transaction);
     });
+  }
+
+  /** Deletes the chunks that a deleted trip left behind, unless it has been restored. */
+  deleteOrphanedChunks(tripId: string): Promise<void> {
+    return this.records.runTransaction(async (transaction) => {
+      const trip = await this.collection.get(tripId, transaction);
+      if (!trip) await this.deleteChunks(tripId, transaction);
+    });
+  }
+
+  private async deleteChunks(tripId: string, transaction: RecordTransaction): Promise<void> {
+    const chunks = await this.chunks.select('WHERE trip_id = ?', [tripId], transaction);
+    const chunkIds = chunks.map(({ id }) => id);
+    await this.chunks.deleteMany(chunkIds, transaction);
   }
 }
