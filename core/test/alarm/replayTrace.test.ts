@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { replayTrace } from '../../src/alarm/replayTrace';
+import { getDestination } from '../../src/geo/greatCircle';
+
+const ANCHOR = { lat: -44, lon: 179.9999 };
+
+function replayDistances(endS, samples) {
+  const fixes = samples.map(([atS, distanceM]) => ({
+    ...getDestination(ANCHOR, 90, distanceM),
+    atS,
+    accuracyM: 5,
+  }));
+  return replayTrace({ anchor: ANCHOR, radiusM: 100, endS, fixes });
+}
+
+// prettier-ignore
+test.each([
+  ['no fixes', 90, [], [[60, 'gps_lost']]],
+  ['a swing across the antimeridian', 9, [[1, 50], [2, 60]], []],
+  ['a drag, once', 9, [[1, 150], [2, 160], [3, 400], [4, 500]], [[2, 'drift']]],
+  ['each dropout', 300, [[10, 0], [200, 0]], [[70, 'gps_lost'], [260, 'gps_lost']]],
+  ['a dropout during a drag', 99, [[1, 150], [2, 160]], [[2, 'drift'], [62, 'gps_lost']]],
+  ['fixes out of order', 9, [[3, 150], [1, 150], [2, 0]], []],
+  ['fixes after the end', 9, [[1, 0], [10, 150], [11, 150]], []],
+])('replays %s', (_, endS, samples, expected) => {
+  expect(replayDistances(endS, samples)).toEqual(expected.map(([atS, alarm]) => ({ atS, alarm })));
+});
