@@ -3,6 +3,7 @@ import { insertUser, type UserRow } from '@fishing-chart/server/accounts/users';
 import type { ServerContext } from '@fishing-chart/server/context';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sampleAccounts';
 import { SAMPLE_SPOTS } from './sampleSpots';
+import { createSampleTrips } from './sampleTrips';
 import { seedRecords } from './seedRecords';
 
 async function findOrCreateAccount(
@@ -27,4 +28,7 @@ export async function seedSamples(context: ServerContext): Promise<void> {
   const skipper = await findOrCreateAccount(context, SAMPLE_ACCOUNTS.skipper);
   await findOrCreateAccount(context, SAMPLE_ACCOUNTS.crew);
   await seedRecords(context, skipper.id, 'spot', SAMPLE_SPOTS);
+  const { trips, chunks } = createSampleTrips(context.now());
+  await seedRecords(context, skipper.id, 'trip', trips);
+  await seedRecords(context, skipper.id, 'trackChunk', chunks);
 }
