@@ -77,3 +77,14 @@ test('the spots that a search finds can be deleted together, and brought back', 
 
   await expect(getSpotRow(phone, 'Ōtata south')).toBeVisible();
 });
+
+test('an old fix is shown as old before it can be saved', async ({ phone }) => {
+  await phone.moveBoat(DEFAULT_BOAT_POSITION);
+  await phone.simulate({ isGpsOn: false });
+  await phone.page.waitForFunction(() => !window.phone.root.deviceStores.position.currentFix);
+
+  await phone.pressButton('Save a spot');
+
+  await expect(phone.page.getByText(/The last GPS fix was \d+ s ago/)).toBeVisible();
+  await expect(phone.getButton('Save anyway')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
 import { strToU8 } from 'fflate';
+import { SerialQueue } from '../../data/SerialQueue';
 import type { Device } from '../../device/device';
 import { writeArchive, type ArchiveSource } from './archive';
 
@@ -16,6 +17,9 @@ function createFileName(title: string, extension: FileExtension): string {
 
 /** Hands files to the system share sheet. */
 export class Exporter {
+  /** Two archives written at once would append to the same file. */
+  private readonly queue = new SerialQueue();
+
   constructor(
     private readonly device: Pick<Device, 'files' | 'sharing'>,
     private readonly archiveSources: readonly ArchiveSource[],
@@ -34,20 +38,22 @@ export class Exporter {
     );
   }
 
-  private async shareFile(
+  private shareFile(
     title: string,
     extension: FileExtension,
     writeFile: (path: string) => Promise<void>,
   ): Promise<void> {
     const { files, sharing } = this.device;
     const path = `${EXPORT_DIRECTORY}/${createFileName(title, extension)}`;
-    // An export that was interrupted would otherwise be appended to.
-    await files.remove(path);
-    try {
-      await writeFile(path);
-      await sharing.shareFile(path, MIME_TYPES[extension]);
-    } finally {
+    return this.queue.enqueue(async () => {
+      // An export that was interrupted would otherwise be appended to.
       await files.remove(path);
-    }
+      try {
+        await writeFile(path);
+        await sharing.shareFile(path, MIME_TYPES[extension]);
+      } finally {
+        await files.remove(path);
+      }
+    });
   }
 }

@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Files } from '../../device/files';
 
 /** Text is compressed. Bytes are stored as they are, since photos do not compress. */
-export type AddArchiveFile = (name: string, content: string | Uint8Array) => Promise<void>;
+type AddArchiveFile = (name: string, content: string | Uint8Array) => Promise<void>;
 
 /** Adds one feature's files to the archive of everything, awaiting each in turn. */
 export type ArchiveSource = (addFile: AddArchiveFile) => Promise<void>;

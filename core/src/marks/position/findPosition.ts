@@ -3,7 +3,7 @@ import { countNumbers, MAX_POSITION_TOKEN_COUNT, readAnglePair, readPosition } f
 import { combineAngles, isInNewZealandWaters, type PositionReading } from './reading';
 import { tokenizePosition, type Token } from './tokens';
 
-export interface PositionMatch extends PositionReading {
+interface PositionMatch extends PositionReading {
   startIndex: number;
   endIndex: number;
 }

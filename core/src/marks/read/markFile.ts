@@ -3,7 +3,7 @@ import type { Position } from '../../geo/position';
 import type { Mark } from '../mark';
 
 export const MAX_FILE_BYTES = 50_000_000;
-export const MAX_MARK_COUNT = 100_000;
+const MAX_MARK_COUNT = 100_000;
 
 export interface LineMessage {
   /** One-based; a spreadsheet's row number. */

@@ -85,6 +85,7 @@ export const SpotList = observer(function SpotList() {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={filter.isNoFishingOnly ? noFishingNotice : undefined}
         ListEmptyComponent={noMatches}
+        onEndReachedThreshold={0.5}
         onEndReached={() => spotList.loadMore()}
       />
     </>
