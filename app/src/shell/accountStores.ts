@@ -4,6 +4,8 @@ import { RecordStore } from '../data/records/RecordStore';
 import { SyncEngine } from '../data/sync/SyncEngine';
 import { Exporter } from '../features/export/Exporter';
 import { ImportStore } from '../features/import/ImportStore';
+import { createMessageArchiveSource } from '../features/messages/messageArchive';
+import { MessageStore } from '../features/messages/MessageStore';
 import { RouteStore } from '../features/navigate/RouteStore';
 import { PreferencesStore } from '../features/preferences/PreferencesStore';
 import { SpotListStore } from '../features/spots/list/SpotListStore';
@@ -33,6 +35,7 @@ export async function openAccountStores(
   const activeRoute = await RouteStore.open(device, keyValues, packs, position);
   const trips = await TripStore.open(records);
   const tripRecorder = await TripRecorder.open({ ...deviceStores, records, trips });
+  const messages = await MessageStore.open({ device, session, records, sync, userId });
 
   // Last, because only the collections and queues that are open by now take part.
   sync.start();
@@ -48,15 +51,18 @@ export async function openAccountStores(
     activeRoute,
     trips,
     tripRecorder,
+    messages,
     spotList: new SpotListStore(spots, deviceStores.closedAreas, device.crashReporter),
     markImport: new ImportStore(device, spots, deviceStores.closedAreas),
     exporter: new Exporter(device, [
       createSpotArchiveSource(spots),
       createTripArchiveSource(trips),
+      createMessageArchiveSource(messages),
     ]),
 
     async close() {
       sync.stop();
+      messages.close();
       activeRoute.close();
       await tripRecorder.close();
       await database.close();
