@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const INVITE_PATH = '/invite';
+export const PERSONAL_INVITE_LIFETIME_DAYS = 14;
 
 /** 128 random bits in base64url. The server knows whether it is a crew's or a person's. */
 export const inviteCodeSchema = z.string().regex(/^[\w-]{22}$/, 'This invite link is incomplete.');

@@ -1,3 +1,4 @@
+import { PERSONAL_INVITE_LIFETIME_DAYS } from '@fishing-chart/core/api/invites';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fishing-chart/core/time/durations';
 import type { RateLimit } from '../rateLimits/RateLimiter';
 
@@ -6,7 +7,7 @@ export const MAX_CREW_MEMBERS = 50;
 export const MAX_CREWS_PER_USER = 30;
 /** In each server process. */
 export const MAX_SOCKETS_PER_USER = 20;
-export const PERSONAL_INVITE_LIFETIME_MS = 14 * DAY_MS;
+export const PERSONAL_INVITE_LIFETIME_MS = PERSONAL_INVITE_LIFETIME_DAYS * DAY_MS;
 
 export const MESSAGES_PER_USER: RateLimit = {
   name: 'messages_per_user',

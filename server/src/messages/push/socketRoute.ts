@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { authenticationFrameSchema, HEARTBEAT_INTERVAL_MS } from '@fishing-chart/core/api/messages';
 import { SECOND_MS } from '@fishing-chart/core/time/durations';
 import { once } from 'node:events';
+import { clearInterval, setInterval } from 'node:timers';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/HttpError';
