@@ -1,3 +1,5 @@
+import AxeBuilder from '@axe-core/playwright';
+import { NIGHT_PALETTE } from '@fishing-chart/app/features/chart/style/palette';
 import { DEFAULT_BOAT_POSITION } from '@fishing-chart/dev/practice/practicePositions';
 import type { Page } from '@playwright/test';
 import { flyChartTo, getChart, getDrawnFeatures, tapChart, waitForChart } from '../support/chart';
@@ -27,6 +29,24 @@ test('a tap names what is there, with its bearing and distance', async ({ phone 
   const panel = phone.page.getByRole('region', { name: 'Wreck, 3.4 m deep' });
   await expect(panel.getByLabel('Bearing 317°T')).toBeVisible();
   await expect(panel.getByLabel('Distance 1.48 nm')).toBeVisible();
+});
+
+test('the night switch darkens the chart, and its controls stay accessible', async ({ phone }) => {
+  await phone.pressButton('Chart tools');
+
+  await phone.pressButton('Night colours');
+
+  await waitForChart(phone.page);
+  expect(
+    await getChart(phone.page).evaluate(({ map }) =>
+      map.getPaintProperty('background', 'background-color'),
+    ),
+  ).toBe(NIGHT_PALETTE.unchartedWater);
+  await phone.pressButton('Chart tools');
+  const { violations } = await new AxeBuilder({ page: phone.page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .analyze();
+  expect(violations).toEqual([]);
 });
 
 test('the shading follows the safe depth', async ({ phone }) => {

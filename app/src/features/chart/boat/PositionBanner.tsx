@@ -11,7 +11,7 @@ const PositionProblem = observer(function PositionProblem() {
     return (
       <Banner
         tone="warning"
-        message="Location is off, so your boat can’t be shown. Long-press the chart to save a spot."
+        message="Location is off. Long-press the chart to save a spot."
         action={{ label: 'Turn on', onPress: () => position.requestPermission() }}
       />
     );

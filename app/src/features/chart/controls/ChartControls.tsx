@@ -47,7 +47,7 @@ export function ChartControls() {
       </View>
       <View style={styles.spacer} />
       <BottomControls />
-      <View style={styles.bottom} onLayout={handleBottomLayout}>
+      <View onLayout={handleBottomLayout}>
         <PanelHost maxHeight={windowHeight * MAX_PANEL_HEIGHT_RATIO} />
         <ChartCredit />
       </View>
@@ -59,5 +59,4 @@ const styles = StyleSheet.create({
   container: { flex: 1, pointerEvents: 'box-none' },
   top: { flexShrink: 1, pointerEvents: 'box-none' },
   spacer: { flex: 1, pointerEvents: 'none' },
-  bottom: { pointerEvents: 'box-none' },
 });

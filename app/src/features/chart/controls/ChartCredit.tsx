@@ -35,6 +35,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 2,
     backgroundColor: colors.surface,
+    // If this is opaque, Chromium without a GPU leaves a blank strip at the top of the map.
+    opacity: 0.97,
   },
   caution: { fontFamily: fonts.strong },
 }));

@@ -50,7 +50,7 @@ export const ChartKey = observer(function ChartKey({ onClose }: { onClose: () =>
   const safeDepth = formatDepth(safeDepthM, depthUnit).text;
   return (
     <Sheet title="Chart key" onClose={onClose}>
-      <Text color="textMuted">Tap any symbol on the chart to see what it is.</Text>
+      <Text color="textMuted">Tap the chart to identify any symbol.</Text>
       <Column gap="sm">
         <Swatch color={palette.drying} label="Dries at low tide" />
         <Swatch

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
@@ -50,7 +50,7 @@ export const PanelHost = observer(function PanelHost({ maxHeight }: { maxHeight:
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {panel.children}
       </ScrollView>
-      {!!footer && <View style={styles.content}>{footer}</View>}
+      {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </View>
   );
 });
@@ -67,5 +67,11 @@ const useStyles = createStyleHook((colors) => ({
   },
   header: { flexDirection: 'row', padding: spacing.xs, paddingBottom: 0, paddingLeft: spacing.lg },
   titles: { flex: 1, justifyContent: 'center', paddingVertical: spacing.sm },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  footer: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.divider,
+  },
 }));

@@ -11,6 +11,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { SearchField } from '../../../ui/SearchField';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 import { ChartControl } from './ChartControl';
 
 const PLACE_ZOOM = 12;
@@ -48,7 +49,7 @@ function PlaceSearchSheet({ onClose }: { onClose: () => void }) {
     <Sheet title="Find a place" layout="rows" onClose={onClose}>
       {/* A constant height keeps the field still while the results change. */}
       <View style={{ minHeight: windowHeight }}>
-        <Column padding="lg" style={{ paddingTop: 0 }}>
+        <Column padding="lg" style={{ paddingTop: spacing.xs }}>
           <SearchField autoFocus label="Place name" value={query} onChangeText={setQuery} />
           {result.matches.length === 0 && (
             <Text color="textMuted">

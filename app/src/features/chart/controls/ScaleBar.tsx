@@ -60,7 +60,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
-    opacity: 0.9,
   },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
 }));

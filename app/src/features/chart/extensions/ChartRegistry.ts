@@ -21,7 +21,7 @@ export interface ChartOverlayProps {
 }
 
 export interface ChartButtonProps {
-  /** `primary` is at the thumb and `emergency` at the top; each `tool` is a row of the tools menu. */
+  /** `primary` is at the thumb and `emergency` at the top; each `tool` is a tile in the tools menu. */
   slot: 'primary' | 'emergency' | 'tool';
   icon: IconComponent;
   label: string;

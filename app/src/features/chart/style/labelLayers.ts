@@ -95,7 +95,7 @@ export function createNameStyle({ palette }: Pick<StyleOptions, 'palette'>, isWa
       'text-size': interpolateByZoom([8, 12], [14, 14]),
       'text-letter-spacing': isWater ? 0.06 : 0.02,
       'text-max-width': 7,
-      'text-padding': 4,
+      'text-padding': interpolateByZoom([10, 18], [12, 4]),
     },
     paint: {
       'text-color': isWater ? palette.waterText : palette.landText,
