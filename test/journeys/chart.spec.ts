@@ -1,11 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
-import { NIGHT_PALETTE } from '@fishing-chart/app/features/chart/style/palette';
 import { DEFAULT_BOAT_POSITION } from '@fishing-chart/dev/practice/practicePositions';
 import type { Page } from '@playwright/test';
 import { flyChartTo, getChart, getDrawnFeatures, tapChart, waitForChart } from '../support/chart';
 import { expect, test } from '../support/fixtures';
 import { installRegion } from '../support/packs';
 
+const NIGHT_WATER_COLOR = '#11161A';
 const WRECK_POSITION = { lat: -36.777, lon: 174.794 };
 
 function getCamera(page: Page) {
@@ -41,7 +41,7 @@ test('the night switch darkens the chart, and its controls stay accessible', asy
     await getChart(phone.page).evaluate(({ map }) =>
       map.getPaintProperty('background', 'background-color'),
     ),
-  ).toBe(NIGHT_PALETTE.unchartedWater);
+  ).toBe(NIGHT_WATER_COLOR);
   await phone.pressButton('Chart tools');
   const { violations } = await new AxeBuilder({ page: phone.page })
     .withTags(['wcag2a', 'wcag2aa'])
@@ -135,7 +135,7 @@ test('the chart still draws when the coastline cannot be read', async ({ phone }
   await installRegion(phone);
   await phone.page.evaluate(() => {
     const { device, packs } = window.phone.root.deviceStores;
-    return device.files.remove(packs.basePack.paths.coastline);
+    return device.files.writeBytes(packs.basePack.paths.coastline, new Uint8Array(1024));
   });
   await phone.simulate({ hasSignal: false });
 

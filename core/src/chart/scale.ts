@@ -11,7 +11,7 @@ const SCALE_STEPS = [
   })),
 ];
 
-export interface ScaleBar {
+interface ScaleBar {
   label: string;
   widthPx: number;
 }

@@ -9,7 +9,6 @@ import {
 } from '@fishing-chart/app/device/chartView';
 import {
   addProtocol,
-  type AddLayerObject,
   type GeoJSONSource,
   type Map as MapLibreMap,
   type SourceSpecification,
@@ -81,7 +80,7 @@ function useSource(id: string, specification: SourceSpecification, layers: Ancho
   const replaceLayers = useEffectEvent(() => {
     removeLayers(map, id);
     for (const { beforeId, ...layer } of layers) {
-      map.addLayer({ ...layer, source: id } as AddLayerObject, beforeId);
+      map.addLayer({ ...layer, source: id }, beforeId);
     }
   });
   const layersJson = JSON.stringify(layers);

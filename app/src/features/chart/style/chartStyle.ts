@@ -60,7 +60,7 @@ export const BASE_STYLE: StyleSpecification = {
   ],
 };
 
-export type AnchoredRegionLayer = RegionLayer & AnchoredLayer;
+type AnchoredRegionLayer = RegionLayer & AnchoredLayer;
 
 /** Each layer's id is `<sourceId>/<layer name>`. */
 export function createRegionLayers(sourceId: string, options: StyleOptions): AnchoredRegionLayer[] {
