@@ -2,7 +2,6 @@ import type { WebSocket } from '@fastify/websocket';
 import { authenticationFrameSchema, HEARTBEAT_INTERVAL_MS } from '@fishing-chart/core/api/messages';
 import { SECOND_MS } from '@fishing-chart/core/time/durations';
 import { once } from 'node:events';
-import { clearInterval, setInterval } from 'node:timers';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/HttpError';
@@ -59,7 +58,7 @@ export function registerSocketRoute(server: Server, context: ServerContext): voi
   const heartbeatTimer = setInterval(() => {
     listener.checkConnection();
     sendHeartbeats(clients, awaitingPong);
-  }, HEARTBEAT_INTERVAL_MS).unref();
+  }, HEARTBEAT_INTERVAL_MS);
   server.addHook('onClose', async () => {
     clearInterval(heartbeatTimer);
     await listener.close();
