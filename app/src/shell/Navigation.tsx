@@ -14,6 +14,7 @@ import { emergencyScreens } from '../features/emergency/emergencyScreens';
 import { tripScreens } from '../features/trips/tripScreens';
 import { importScreens } from '../features/import/importScreens';
 import { downloadScreens } from '../features/downloads/downloadScreens';
+import { messageScreens } from '../features/messages/messageScreens';
 import { navigateScreens } from '../features/navigate/navigateScreens';
 import { syncScreens } from '../features/sync/syncScreens';
 import { signInScreens, useNeedsSignIn } from '../features/account/signIn/signInScreens';
@@ -44,6 +45,7 @@ const RootStack = createNativeStackNavigator({
     ...tripScreens,
     ...importScreens,
     ...downloadScreens,
+    ...messageScreens,
     ...navigateScreens,
     ...syncScreens,
     Settings,

@@ -4,8 +4,11 @@ import {
 } from '@react-navigation/material-top-tabs';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Wind from 'lucide-react-native/icons/wind';
 import { ConditionsScreen } from '../features/conditions/screen/ConditionsScreen';
+import { MessagesScreen } from '../features/messages/MessagesScreen';
+import { MessagesTabBadge } from '../features/messages/UnreadBadge';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { ChartTab } from './ChartTab';
 import { SpotsTab } from './SpotsTab';
@@ -25,5 +28,9 @@ export const Tabs = createMaterialTopTabNavigator({
     Chart: { screen: ChartTab, options: createTabOptions(MapIcon) },
     Spots: { screen: SpotsTab, options: createTabOptions(MapPin) },
     Conditions: { screen: ConditionsScreen, options: createTabOptions(Wind) },
+    Messages: {
+      screen: MessagesScreen,
+      options: { ...createTabOptions(MessageSquare), tabBarBadge: () => <MessagesTabBadge /> },
+    },
   },
 });

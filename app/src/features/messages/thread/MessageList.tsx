@@ -1,0 +1,110 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
+import { Button } from '../../../ui/Button';
+import { Column } from '../../../ui/layout';
+import { LoadingState } from '../../../ui/LoadingState';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { CrewInviteButton } from '../../crews/CrewInviteButton';
+import { Avatar } from '../Avatar';
+import type { StoredConversation, StoredMessage } from '../data/MessageCache';
+import { QueryPlaceholder } from '../QueryPlaceholder';
+import { MessageBubble } from './MessageBubble';
+import { MessageSheet } from './MessageSheet';
+import { Thread } from './Thread';
+import { buildThreadItems, type ThreadItem } from './threadItems';
+
+function ThreadIntroduction({ conversation }: { conversation: StoredConversation }) {
+  const { name, crew, members, isMember } = conversation;
+  return (
+    <Column padding="xl" style={styles.introduction}>
+      <Avatar name={name} isCrew={!!crew} />
+      <Text variant="caption" color="textMuted" align="center">
+        {crew
+          ? 'Members see only what is sent after they join.'
+          : `This is the start of your messages with ${name}.`}
+      </Text>
+      {crew && isMember && members.length === 1 && (
+        <CrewInviteButton name={name} inviteUrl={crew.inviteUrl} />
+      )}
+    </Column>
+  );
+}
+
+const HistoryControl = observer(function HistoryControl({ thread }: { thread: Thread }) {
+  if (thread.historyStatus === 'loading')
+    return <LoadingState message="Fetching earlier messages…" />;
+  return (
+    <Button
+      variant="plain"
+      label={
+        thread.historyStatus === 'failed'
+          ? 'Earlier messages need signal. Try again'
+          : 'Show earlier messages'
+      }
+      onPress={() => thread.loadOlderMessages()}
+    />
+  );
+});
+
+export const MessageList = observer(function MessageList({
+  conversation,
+}: {
+  conversation: StoredConversation;
+}) {
+  const { crashReporter } = useDeviceStores().device;
+  const { messages, userId } = useAccountStores();
+  const [thread] = useState(() => new Thread(messages, conversation.id, crashReporter));
+  const [selectedMessage, setSelectedMessage] = useState<StoredMessage | null>(null);
+  useEffect(() => thread.query.start(), [thread]);
+
+  const { query, hasOlderMessages } = thread;
+  if (!query.result) return <QueryPlaceholder query={query} />;
+
+  const renderItem = ({ item }: { item: ThreadItem }) =>
+    'message' in item ? (
+      <MessageBubble
+        message={item.message}
+        showSender={!!conversation.crew}
+        onSelect={setSelectedMessage}
+      />
+    ) : (
+      <Text variant="caption" color="textMuted" align="center" style={styles.notice}>
+        {item.notice}
+      </Text>
+    );
+  return (
+    <>
+      <FlatList
+        inverted
+        data={buildThreadItems(conversation, query.result, { userId, hasOlderMessages })}
+        renderItem={renderItem}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: spacing.xxl,
+        }}
+        contentContainerStyle={styles.content}
+        onEndReached={() => void thread.loadOlderMessages()}
+        ListFooterComponent={
+          hasOlderMessages ? (
+            <HistoryControl thread={thread} />
+          ) : (
+            <ThreadIntroduction conversation={conversation} />
+          )
+        }
+      />
+      {selectedMessage && (
+        <MessageSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  introduction: { alignItems: 'center' },
+  notice: { padding: spacing.sm },
+});
