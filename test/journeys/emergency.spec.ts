@@ -1,0 +1,25 @@
+import { getDestination } from '@fishing-chart/core/geo/greatCircle';
+import { DEFAULT_BOAT_POSITION } from '@fishing-chart/dev/practice/practicePositions';
+import { expect, test } from '../support/fixtures';
+
+test('with no signal, Emergency gives the position, and its mark survives a restart', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await phone.signIn();
+  await phone.simulate({ hasSignal: false });
+
+  await phone.pressButton('Emergency');
+  await expect(page.getByText(`36°47.700'S 174°48.900'E`)).toBeVisible();
+  await expect(page.getByText(/^\d\.\d nautical miles [a-z-]+ of \S/)).toBeVisible();
+  await phone.pressButton('Call 111');
+  expect(await page.evaluate(() => window.phone.simulator.outgoingTexts)).toEqual(['tel:111']);
+
+  await phone.pressButton('Man overboard');
+  await phone.moveBoat(getDestination(DEFAULT_BOAT_POSITION, 45, 120));
+  await phone.launchApp();
+
+  const mark = page.getByRole('region', { name: 'Man overboard' });
+  await expect(mark.getByRole('group', { name: 'Bearing 225°T' })).toBeVisible();
+  await expect(mark.getByRole('group', { name: 'Distance 120 m' })).toBeVisible();
+});
