@@ -20,7 +20,7 @@ import { containsBounds, type RegionDefinition } from './regions/region';
 import { findSources, type SourceFile } from './sources/findSources';
 import { encodePmtiles } from './tiles/pmtiles';
 
-export interface BuildOptions {
+interface BuildOptions {
   /** Chart files, or directories to search for them. */
   sourcePaths: string[];
   outputDirectory: string;

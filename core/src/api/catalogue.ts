@@ -6,7 +6,7 @@ export const CATALOGUE_FORMAT_VERSION = 1;
 /** The only mutable file of a pack directory; every pack file is its sibling. */
 export const CATALOGUE_FILE_NAME = 'catalogue.json';
 
-export const packIdSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+const packIdSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 
 /** `<stem>.<first 16 hex digits of the SHA-256>.<extension>`, safe as a path segment and in a URL. */
 export const packFileNameSchema = z.string().regex(/^[a-z0-9-]+\.[0-9a-f]{16}(\.[a-z0-9]+)+$/);
