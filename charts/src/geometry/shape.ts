@@ -58,9 +58,13 @@ export function getRingArea(ring: Path): number {
   return sum / 2;
 }
 
+export function isClosed(path: Path): boolean {
+  return path[0] === path.at(-2) && path[1] === path.at(-1);
+}
+
 /** Closes `ring` in place. */
 export function closeRing(ring: Path): Path {
-  if (ring[0] !== ring.at(-2) || ring[1] !== ring.at(-1)) ring.push(ring[0]!, ring[1]!);
+  if (!isClosed(ring)) ring.push(ring[0]!, ring[1]!);
   return ring;
 }
 

@@ -9,7 +9,7 @@ const MAX_THREAD_COUNT = 3;
 const MIN_SOURCE_BYTES_PER_THREAD = 3e6;
 
 /** With a limit of 2 GB or more, V8 lets garbage grow to four times the live heap. */
-const HEAP_LIMITS = { maxOldGenerationSizeMb: 1800 };
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 1400, maxYoungGenerationSizeMb: 48 };
 
 export class WorkerPool {
   private readonly pool: Piscina;

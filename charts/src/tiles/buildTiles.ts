@@ -1,5 +1,5 @@
 import { MAX_TILE_ZOOM } from '@fishing-chart/core/chart/tileSchema';
-import { gzipSync } from 'node:zlib';
+import { gzipSync } from 'fflate';
 import type { ChartFeature } from '../features/chartFeature';
 import { splitIntoTiles, type TileContent } from '../geometry/clip';
 import {
@@ -17,7 +17,7 @@ import { selectFeatures } from './selectFeatures';
 import { simplifyShape } from './simplify';
 
 const DETAIL_EXTENT = 8192;
-const DETAIL_TOLERANCE_M = 1.9;
+const DETAIL_TOLERANCE_M = 1.95;
 
 const OVERVIEW_EXTENT = 1024;
 /** In tile units, of which a pixel has two. */
@@ -55,8 +55,8 @@ export function buildTiles(quilt: ChartFeature[], box: Box, zooms: number[]): En
     for (const content of zoom === 0 ? [mergeWorldCopies([...contents])] : contents) {
       const bytes = encodeTile(content, tileSize, extent);
       if (!bytes) continue;
-      // The copy releases zlib's 16 kB output buffer, of which a small result is a view.
-      const gzipped = new Uint8Array(gzipSync(bytes));
+      // zlib's output varies with the Node version, which would change every region's hash.
+      const gzipped = gzipSync(bytes, { level: 9, mtime: 0 });
       tiles.push({ zoom, x: content.column % 2 ** zoom, y: content.row, gzipped });
     }
   }

@@ -1,9 +1,11 @@
 import { MAX_TILE_ZOOM, TILE_LAYER_MIN_ZOOM } from '@fishing-chart/core/chart/tileSchema';
 import type { ChartFeature } from '../features/chartFeature';
+import { isClosed } from '../geometry/shape';
 import { WORLD_SIZE } from '../geometry/world';
 
 const TILE_SIZE_PX = 512;
-const SOUNDING_SPACING_PX = 24;
+const SOUNDING_SPACING_PX = 28;
+const MIN_RING_SIZE_PX = 6;
 
 /** A named area is cut into one feature for each chart cell, each with the name. */
 const SAME_NAME_SPACING_PX = 512;
@@ -25,7 +27,11 @@ export function selectFeatures(features: ChartFeature[], zoom: number): ChartFea
     return true;
   }
 
-  const visible = features.filter(({ layer }) => zoom >= TILE_LAYER_MIN_ZOOM[layer]);
+  const visible = features.filter(
+    (feature) =>
+      zoom >= TILE_LAYER_MIN_ZOOM[feature.layer] &&
+      (zoom === MAX_TILE_ZOOM || !isTinyRing(feature, pixelSize)),
+  );
   const soundings = visible
     .filter((feature) => feature.layer === 'soundings')
     .sort((a, b) => a.properties.depthM - b.properties.depthM)
@@ -36,4 +42,15 @@ export function selectFeatures(features: ChartFeature[], zoom: number): ChartFea
       : feature.layer !== 'soundings',
   );
   return others.concat(soundings);
+}
+
+/** A ring this small draws as a blot, and the area inside it still shows. Islets keep their coastline. */
+function isTinyRing({ layer, properties, shape }: ChartFeature, pixelSize: number): boolean {
+  const isOptional = layer === 'contours' || (layer === 'outlines' && properties.kind !== 'land');
+  const [minX, minY, maxX, maxY] = shape.box;
+  return (
+    isOptional &&
+    Math.max(maxX - minX, maxY - minY) < MIN_RING_SIZE_PX * pixelSize &&
+    shape.paths.every(isClosed)
+  );
 }
