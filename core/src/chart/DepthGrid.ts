@@ -6,7 +6,7 @@ import { GRID_TILE_SIZE, toLatticeX, toLatticeY, type Lattice } from './lattice'
 import type { Overhead } from './overhead';
 import type { QuadtreePage } from './quadtree';
 
-export interface GridTile {
+interface GridTile {
   file: GridFile;
   pattern: number;
   page: QuadtreePage;

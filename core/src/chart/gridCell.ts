@@ -12,7 +12,7 @@ const STEPS_PER_METER = 10;
 /** Absorbs binary rounding, in float32 sources too: 2.3 m is stored there as 2.29999995. */
 const STEP_TOLERANCE = 1e-4;
 
-export const MAX_GRID_DEPTH_M = 30;
+const MAX_GRID_DEPTH_M = 30;
 export const DEEPEST_CELL = ZERO_DEPTH_CELL + MAX_GRID_DEPTH_M * STEPS_PER_METER;
 
 /** Converts a charted depth, rounding down to 0.1 m. A drying height or NaN is a danger. */

@@ -1,7 +1,7 @@
 import { GRID_TILE_SIZE } from './lattice';
 import type { QuadtreePage } from './quadtree';
 
-export const GRID_FORMAT_VERSION = 1;
+const GRID_FORMAT_VERSION = 1;
 
 /** "GRID" in ASCII, little-endian like every number in the file. */
 const MAGIC = 0x44495247;

@@ -7,7 +7,11 @@ export interface SearchNode extends Point {
   key: number;
 }
 
-export type AddNeighbor<Node> = (neighbor: Node, edgeCost: number) => void;
+export interface Frontier<Node> {
+  addNeighbor: (neighbor: Node, edgeCost: number) => void;
+  /** Lets a caller skip the work of making a neighbor that would be ignored. */
+  isClosed: (key: number) => boolean;
+}
 
 interface Search<Node> {
   start: Node;
@@ -16,7 +20,7 @@ interface Search<Node> {
   heuristicWeight: number;
   /** Paths that must cost more than this are dropped. */
   maxCost: number;
-  expandNode: (node: Node, addNeighbor: AddNeighbor<Node>, parent: Node | undefined) => void;
+  expandNode: (node: Node, frontier: Frontier<Node>, parent: Node | undefined) => void;
 }
 
 interface Visit<Node> {
@@ -50,8 +54,9 @@ export function* searchAStar<Node extends SearchNode>(search: Search<Node>): Ste
     queue.push(visit, priority);
   }
 
+  const frontier = { addNeighbor, isClosed: (key: number) => visits.get(key)?.isClosed === true };
   for (let expansionCount = 1; current.node.key !== goal.key; expansionCount++) {
-    expandNode(current.node, addNeighbor, current.parent?.node);
+    expandNode(current.node, frontier, current.parent?.node);
     const next = popOpenVisit(queue);
     if (!next) return null;
     current = next;

@@ -1,4 +1,4 @@
-import { searchAStar, type AddNeighbor } from './aStar';
+import { searchAStar, type Frontier } from './aStar';
 import type { Component, Portal } from './ComponentGraph';
 import type { Passage } from './passage';
 import { getLength, type Point } from './point';
@@ -23,7 +23,7 @@ export function searchCoarsePath(
 ): Steps<Point[] | null> {
   const goal = toPortal(spot, GOAL_KEY);
 
-  function crossComponent(from: Portal, component: Component, addNeighbor: AddNeighbor<Portal>) {
+  function crossComponent(from: Portal, component: Component, { addNeighbor }: Frontier<Portal>) {
     const detourFactor = 1 + DETOUR_PER_OBSTACLE * (component.tile?.obstacleCount ?? 0);
     if (component === spot.component) addNeighbor(goal, detourFactor * getLength(from, goal));
     const portals = graph.getPortals(component);
@@ -38,10 +38,10 @@ export function searchCoarsePath(
     goal,
     heuristicWeight: HEURISTIC_WEIGHT,
     maxCost: maxLength,
-    expandNode(portal, addNeighbor, parent) {
+    expandNode(portal, frontier, parent) {
       // The parent has already reached every portal of the component that the two share.
       const isFromFirst = portal.first === parent?.first || portal.first === parent?.second;
-      crossComponent(portal, isFromFirst ? portal.second : portal.first, addNeighbor);
+      crossComponent(portal, isFromFirst ? portal.second : portal.first, frontier);
     },
   });
 }

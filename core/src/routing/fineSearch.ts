@@ -32,12 +32,13 @@ export function* searchFinePath(
     goal,
     heuristicWeight,
     maxCost: Infinity,
-    expandNode(entry, addNeighbor) {
+    expandNode(entry, { addNeighbor, isClosed }) {
       if (entry.key === goalSquareKey) return addNeighbor(goal, getLength(entry, goal));
       const neighbors = water.listSafeNeighbors(entry.square);
       for (let index = 0; index < neighbors.length; index++) {
+        const { west, north, size } = neighbors[index]!;
+        if (isClosed(toKey(west, north))) continue;
         const next = crossInto(neighbors[index]!, entry, goal);
-        const { size } = next.square;
         const surcharge = UNIT_SQUARE_SURCHARGE / (size * size * size);
         addNeighbor(next, getLength(entry, next) + surcharge);
       }
@@ -92,8 +93,11 @@ function getCrossingFraction(from: number, edge: number, goal: number): number {
 }
 
 function clampToEdge(value: number, edgeStart: number, edgeLength: number): number {
-  const inset = Math.max(0.5, edgeLength * EDGE_INSET_FRACTION);
-  return Math.min(Math.max(value, edgeStart + inset), edgeStart + edgeLength - inset);
+  const inset = edgeLength === 1 ? 0.5 : edgeLength * EDGE_INSET_FRACTION;
+  const min = edgeStart + inset;
+  const max = edgeStart + edgeLength - inset;
+  if (value < min) return min;
+  return value > max ? max : value;
 }
 
 function createEntry(square: Square, x: number, y: number, previous: Point): SquareEntry {

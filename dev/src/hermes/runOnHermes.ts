@@ -21,20 +21,11 @@ const PLATFORM = `${process.platform}-${process.arch}`;
 /** hermes-engine-cli has no build for Linux on Arm. */
 export const CAN_RUN_HERMES = PLATFORM in BINARY_DIRECTORIES;
 
-interface HermesRun<Output> {
-  output: Output;
-  /** The peak resident memory of the whole Hermes process. */
-  peakMemoryBytes: number;
-}
-
 /**
  * Calls the default export of the TypeScript module at `entryUrl` on Hermes, the phone's engine, as
  * optimized bytecode. `input` and the function's awaited result cross as JSON.
  */
-export async function runOnHermes<Output>(
-  entryUrl: URL,
-  input: unknown,
-): Promise<HermesRun<Output>> {
+export async function runOnHermes<Output>(entryUrl: URL, input: unknown): Promise<Output> {
   const directory = await mkdtemp(join(tmpdir(), 'hermes-'));
   try {
     const scriptPath = join(directory, 'main.js');
@@ -45,11 +36,10 @@ export async function runOnHermes<Output>(
       `var INPUT_JSON = ${JSON.stringify(JSON.stringify(input))};\n${script}`,
     );
     await runBinary('hermesc', ['-O', '-w', '-emit-binary', '-out', bytecodePath, scriptPath]);
-    const { stdout, stderr } = await runBinary('hermes', ['-gc-print-stats', bytecodePath]);
+    const { stdout } = await runBinary('hermes', [bytecodePath]);
     const result = JSON.parse(stdout) as { output: Output; error?: string };
     if (result.error) throw new Error(`${entryUrl.pathname} failed on Hermes: ${result.error}`);
-    const peakMemoryBytes = Number(/"Peak RSS": (\d+)/.exec(stderr)?.[1]);
-    return { output: result.output, peakMemoryBytes };
+    return result.output;
   } finally {
     await rm(directory, { recursive: true });
   }

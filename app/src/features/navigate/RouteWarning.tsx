@@ -16,9 +16,8 @@ export const RouteWarning = observer(function RouteWarning() {
   const messages = route.overheads
     .filter((overhead) => overhead.legIndex === legIndex || overhead.legIndex === legIndex + 1)
     .map((overhead) => `Ahead: ${describeOverhead(overhead, preferences.depthUnit)}.`);
-  if (isOffRoute) messages.unshift('Off the route. The way back to it is unchecked.');
-  else if (isStubLeg(route, legIndex))
-    messages.unshift('This leg is unchecked and may be shallow. Go slowly.');
+  if (isOffRoute) messages.unshift('Off route: the way back is unchecked.');
+  else if (isStubLeg(route, legIndex)) messages.unshift('Unchecked leg: go slowly.');
   if (messages.length === 0) return null;
   return (
     <ChartBanner>
