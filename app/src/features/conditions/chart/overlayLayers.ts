@@ -64,7 +64,15 @@ export function createWeatherLayers(
         'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], ...radiusStops],
         'circle-blur': 1,
         // The wash fades at boating zooms, where the chart's own colors show depth.
-        'circle-opacity': ['interpolate', ['linear'], ['zoom'], 8, 0.17, 11, 0.035],
+        'circle-opacity': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          8,
+          layerName === 'rain' ? 0.3 : 0.17,
+          11,
+          0.035,
+        ],
       },
     },
     {
