@@ -1,7 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Compass from 'lucide-react-native/icons/compass';
 import Moon from 'lucide-react-native/icons/moon';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Sun from 'lucide-react-native/icons/sun';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
@@ -11,7 +9,7 @@ import { ChartButton } from '../extensions/chartExtensions';
 import { ChartKey } from './ChartKey';
 
 export const DisplayTools = observer(function DisplayTools() {
-  const { appearance, chartCamera } = useDeviceStores();
+  const { appearance } = useDeviceStores();
   const isNight = useTheme().palette === 'night';
   const [isKeyOpen, setIsKeyOpen] = useState(false);
   return (
@@ -21,12 +19,6 @@ export const DisplayTools = observer(function DisplayTools() {
         icon={isNight ? Sun : Moon}
         label={isNight ? 'Day colours' : 'Night colours'}
         onPress={() => appearance.setPaletteSetting(isNight ? 'day' : 'night')}
-      />
-      <ChartButton
-        slot="tool"
-        icon={chartCamera.isCourseUp ? Compass : Navigation2}
-        label={chartCamera.isCourseUp ? 'North-up' : 'Course-up'}
-        onPress={() => chartCamera.toggleCourseUp()}
       />
       <ChartButton
         slot="tool"
