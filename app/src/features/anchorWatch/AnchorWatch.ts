@@ -147,8 +147,10 @@ export class AnchorWatch {
    * alarm was delivered; resuming there would cancel that alarm, and then receive no fixes.
    */
   private resumeStoredWatch(): void {
+    if (this.state || !this.device.lifecycle.isForeground()) return;
     const stored = this.storedWatch.value;
-    if (!stored || this.state || !this.device.lifecycle.isForeground()) return;
+    // A watch that could not be written may have left its fallback alarms behind.
+    if (!stored) return this.publisher.publishStatus('disarmed');
     const nowMs = this.device.clock.getMonotonicMs();
     this.startMonitoring({ ...startWatch(stored.circle, nowMs), ...stored });
   }

@@ -2,7 +2,11 @@ import Anchor from 'lucide-react-native/icons/anchor';
 import { observer } from 'mobx-react-lite';
 import { useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+  type EdgeInsets,
+} from 'react-native-safe-area-context';
 import { DeviceStoresContext, useDeviceStores } from '../../shell/storeContexts';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -18,13 +22,14 @@ import { summarizeWatch } from './describeWatch';
 import { DisarmDialog } from './DisarmDialog';
 
 interface WatchBarProps {
+  insets: EdgeInsets;
   /** Opens the Anchor watch screen. Null while signed out. */
   onOpen: (() => void) | null;
 }
 
-const WatchBar = observer(function WatchBar({ onOpen }: WatchBarProps) {
+const WatchBar = observer(function WatchBar({ insets, onOpen }: WatchBarProps) {
   const { colors } = useTheme();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { bottom, left, right } = insets;
   const { anchorWatch, watchDiagnostics } = useDeviceStores();
   const { state, soundingAlarm } = anchorWatch;
   const [isConfirmingDisarm, setIsConfirmingDisarm] = useState(false);
@@ -70,7 +75,7 @@ const WatchBar = observer(function WatchBar({ onOpen }: WatchBarProps) {
 export const AnchorWatchFrame = observer(function AnchorWatchFrame({
   onOpen,
   children,
-}: WatchBarProps & { children: ReactNode }) {
+}: Pick<WatchBarProps, 'onOpen'> & { children: ReactNode }) {
   const isArmed = !!useContext(DeviceStoresContext)?.anchorWatch.circle;
   const insets = useSafeAreaInsets();
   // The bar takes over the bottom inset.
@@ -78,12 +83,18 @@ export const AnchorWatchFrame = observer(function AnchorWatchFrame({
     () => (isArmed ? { ...insets, bottom: 0 } : insets),
     [insets, isArmed],
   );
+  // A sheet covers the bar, so it needs that inset back.
+  const sheetAlert = isArmed && (
+    <View style={{ paddingBottom: insets.bottom }}>
+      <AlarmBanner />
+    </View>
+  );
   return (
-    <SheetAlertContext value={isArmed && <AlarmBanner />}>
+    <SheetAlertContext value={sheetAlert}>
       <SafeAreaInsetsContext value={contentInsets}>
         <View style={styles.fill}>{children}</View>
+        {isArmed && <WatchBar insets={insets} onOpen={onOpen} />}
       </SafeAreaInsetsContext>
-      {isArmed && <WatchBar onOpen={onOpen} />}
     </SheetAlertContext>
   );
 });

@@ -157,6 +157,16 @@ describe('when a call fails', () => {
     expect(phone.watch.circle.radiusM).toBe(40);
   });
 
+  test('a restart cancels the fallbacks of a watch that was never written', async () => {
+    phone.watch.disarm();
+    await phone.setWritesFailing(true);
+    phone.watch.arm();
+    await phone.setWritesFailing(false);
+    await phone.launchApp();
+    await phone.advanceSeconds(600);
+    expect(phone.system.soundedTitles).toEqual([]);
+  });
+
   test('a failed notification is retried after 5 s', async () => {
     phone.system.notifee.displayNotification.mockRejectedValueOnce(new Error('Binder failure'));
     await phone.holdPosition(150, 7);
