@@ -8,7 +8,7 @@ export interface TrackPoint extends Position {
   timeMs: number;
 }
 
-const MAX_ACCURACY_M = 50;
+export const MAX_TRACK_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 80 / KNOTS_PER_MPS;
 const MIN_INTERVAL_MS = 3 * SECOND_MS;
 const MIN_STEP_M = 10;
@@ -27,7 +27,7 @@ function isGap(from: TrackPoint, to: TrackPoint): boolean {
 
 /** A fix is trusted when it is accurate and the boat could have reached it from the one before. */
 export function isFixPlausible(fix: Fix, previousFix: Fix | null): boolean {
-  if (!previousFix || isGap(previousFix, fix) || fix.accuracyM > MAX_ACCURACY_M) return false;
+  if (!previousFix || isGap(previousFix, fix) || fix.accuracyM > MAX_TRACK_ACCURACY_M) return false;
   const intervalS = getIntervalMs(previousFix, fix) / SECOND_MS;
   return getDistanceM(previousFix, fix) <= MAX_SPEED_MPS * intervalS;
 }

@@ -14,7 +14,7 @@ export const MaydayCard = observer(function MaydayCard() {
   const { manOverboard, position } = useDeviceStores();
   const script = createMaydayScript(position.lastFix, manOverboard.mark !== null);
   return (
-    <View style={styles.card}>
+    <View role="region" aria-label="Mayday call" tabIndex={0} style={styles.card}>
       <Row style={styles.line}>
         <Icon icon={RadioTower} color="danger" />
         <View style={styles.titles}>

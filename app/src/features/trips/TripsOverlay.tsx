@@ -1,9 +1,11 @@
+import { MAX_TRACK_ACCURACY_M } from '@fishing-chart/core/tracks/track';
 import { useNavigation } from '@react-navigation/native';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
 import { Banner } from '../../ui/Banner';
 import { ChartBanner, ChartButton } from '../chart/extensions/chartExtensions';
+import { observeDerived } from '../chart/observeDerived';
 import type { LiveTrack } from './LiveTrack';
 import { TrackOverlay } from './TrackOverlay';
 import { useRecordingControl } from './useRecordingControl';
@@ -15,13 +17,19 @@ const LiveTrackOverlay = observer(function LiveTrackOverlay({ track }: { track: 
   ));
 });
 
+function useRecordingProblem(): string | null {
+  const { backgroundLocation, position } = useDeviceStores();
+  const { tripRecorder } = useAccountStores();
+  if (tripRecorder.hasWriteFailed) return 'Your track isn’t being saved. Free up some space.';
+  if (observeDerived(() => (position.currentFix?.accuracyM ?? 0) > MAX_TRACK_ACCURACY_M)) {
+    return 'GPS is too weak to record your track. Check that precise location is on.';
+  }
+  return backgroundLocation.isRefused ? 'Your track records only while the app is open.' : null;
+}
+
 const RecordingProblemBanner = observer(function RecordingProblemBanner() {
-  const { isRefused } = useDeviceStores().backgroundLocation;
-  const { hasWriteFailed } = useAccountStores().tripRecorder;
-  if (!isRefused && !hasWriteFailed) return null;
-  const message = hasWriteFailed
-    ? 'Your track isn’t being saved. Free up some space on the phone.'
-    : 'Your track records only while the app is open.';
+  const message = useRecordingProblem();
+  if (message === null) return null;
   return (
     <ChartBanner>
       <Banner tone="warning" message={message} />
