@@ -4,6 +4,7 @@ import type { ServerContext } from '@fishing-chart/server/context';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sampleAccounts';
 import { SAMPLE_SPOTS } from './sampleSpots';
 import { createSampleTrips } from './sampleTrips';
+import { seedMessages } from './seedMessages';
 import { seedRecords } from './seedRecords';
 
 async function findOrCreateAccount(
@@ -26,9 +27,10 @@ async function findOrCreateAccount(
 /** Adds whatever the sample accounts lack. It runs at every start, so each step is idempotent. */
 export async function seedSamples(context: ServerContext): Promise<void> {
   const skipper = await findOrCreateAccount(context, SAMPLE_ACCOUNTS.skipper);
-  await findOrCreateAccount(context, SAMPLE_ACCOUNTS.crew);
+  const crew = await findOrCreateAccount(context, SAMPLE_ACCOUNTS.crew);
   await seedRecords(context, skipper.id, 'spot', SAMPLE_SPOTS);
   const { trips, chunks } = createSampleTrips(context.now());
   await seedRecords(context, skipper.id, 'trip', trips);
   await seedRecords(context, skipper.id, 'trackChunk', chunks);
+  await seedMessages(context, { skipper: skipper.id, crew: crew.id });
 }

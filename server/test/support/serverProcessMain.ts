@@ -1,4 +1,4 @@
-import { startTestServer } from '@fishing-chart/server/test-support/testServer';
+import { startTestServer } from './testServer';
 
 const server = await startTestServer({ databaseUrl: process.argv[2], logStream: { write() {} } });
 process.once('disconnect', () => void server.stop());
