@@ -1,11 +1,20 @@
-import { useEffect, useMemo } from 'react';
+import { observable, runInAction } from 'mobx';
+import { useEffect, useState } from 'react';
 import { LiveQuery } from '../data/LiveQuery';
 import { useDeviceStores } from './storeContexts';
 
-/** Keeps `query` current while the calling observer is mounted. `query` must be memoized. */
-export function useLiveQuery<Result>(query: () => Promise<Result>): LiveQuery<Result> {
+/**
+ * A `LiveQuery` that runs while its `observer` component is mounted and `isActive`. Wrap `load` in
+ * `useCallback`: a new function runs the query again.
+ */
+export function useLiveQuery<Result>(
+  load: () => Promise<Result>,
+  isActive = true,
+): LiveQuery<Result> {
   const { crashReporter } = useDeviceStores().device;
-  const liveQuery = useMemo(() => new LiveQuery(query, crashReporter), [query, crashReporter]);
-  useEffect(() => liveQuery.start(), [liveQuery]);
-  return liveQuery;
+  const [latestLoad] = useState(() => observable.box(load, { deep: false }));
+  const [query] = useState(() => new LiveQuery(() => latestLoad.get()(), crashReporter));
+  useEffect(() => runInAction(() => latestLoad.set(load)), [latestLoad, load]);
+  useEffect(() => (isActive ? query.start() : undefined), [query, isActive]);
+  return query;
 }
