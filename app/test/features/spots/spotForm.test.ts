@@ -40,6 +40,6 @@ test.each([
 });
 
 test('an edit writes only the fields that changed', () => {
-  const values = { ...VALUES, name: 'Reef edge' };
-  expect(pickEditedFields(parseForm(values).data, values, VALUES)).toEqual({ name: 'Reef edge' });
+  const values = { ...VALUES, name: 'New name' };
+  expect(pickEditedFields(parseForm(values).data, values, VALUES)).toEqual({ name: 'New name' });
 });
