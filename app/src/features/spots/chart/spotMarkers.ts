@@ -19,7 +19,7 @@ export interface SpotMarker {
 }
 
 /** The area whose markers are loaded, and the size of the grid cell that forms a cluster. */
-interface MarkerWindow {
+export interface MarkerWindow {
   bounds: Bounds;
   cellLatDeg: number;
   cellLonDeg: number;
@@ -41,7 +41,7 @@ function getCellSizePx(zoom: number): number {
   return zoom >= FISHING_ZOOM ? 20 : 36;
 }
 
-function getMarkerWindow({ bounds, zoom }: Viewport): MarkerWindow {
+export function getMarkerWindow({ bounds, zoom }: Viewport): MarkerWindow {
   const degreesPerPx = 360 / (WORLD_WIDTH_AT_ZOOM_0_PX * 2 ** Math.floor(zoom));
   const stepDeg = WINDOW_STEP_PX * degreesPerPx;
   const snapToStep = (deg: number, stepCount: number) =>
@@ -78,19 +78,27 @@ function mergeOverlappingMarkers(markers: SpotMarker[], window: MarkerWindow): S
   return [...keptByCell.values()];
 }
 
+/** The WHERE and GROUP BY clauses that cluster a table's `lat` and `lon` within `window`. */
+export function groupByMarkerCell({ bounds, cellLatDeg, cellLonDeg }: MarkerWindow) {
+  const [west, south, east, north] = bounds;
+  return {
+    sql: `WHERE lat BETWEEN ? AND ? AND (lon BETWEEN ? AND ? OR lon >= ? OR lon <= ?)
+      GROUP BY CAST((lat + 90) / ? AS INTEGER), CAST((lon + 180) / ? AS INTEGER)`,
+    params: [south, north, west, east, west + 360, east - 360, cellLatDeg, cellLonDeg],
+  };
+}
+
 /** Clusters in SQLite, so the JavaScript thread handles a screenful of markers at most. */
 async function findSpotMarkers(spots: SpotStore, window: MarkerWindow): Promise<SpotMarker[]> {
-  const [west, south, east, north] = window.bounds;
+  const grouping = groupByMarkerCell(window);
   const markers = await spots.queryRows<SpotMarker>(
     `SELECT id, json_extract(fields, '$.name') AS name, type, cell.lat, cell.lon, spotCount
      FROM (
        SELECT min(rowid) AS spot_rowid, avg(lat) AS lat, avg(lon) AS lon, count(*) AS spotCount
-       FROM spots
-       WHERE lat BETWEEN ? AND ? AND (lon BETWEEN ? AND ? OR lon >= ? OR lon <= ?)
-       GROUP BY CAST((lat + 90) / ? AS INTEGER), CAST((lon + 180) / ? AS INTEGER)
+       FROM spots ${grouping.sql}
      ) AS cell JOIN spots ON spots.rowid = spot_rowid
      ORDER BY spotCount DESC, spot_rowid`,
-    [south, north, west, east, west + 360, east - 360, window.cellLatDeg, window.cellLonDeg],
+    grouping.params,
   );
   return mergeOverlappingMarkers(markers, window);
 }
