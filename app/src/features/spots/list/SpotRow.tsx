@@ -33,7 +33,7 @@ const LiveDistance = observer(function LiveDistance({ target }: { target: Positi
   );
 });
 
-function SelectionMark({ isSelected }: { isSelected: boolean }) {
+export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   return (
     <View role="img" aria-label={isSelected ? 'Selected' : 'Not selected'}>
       <Icon

@@ -14,11 +14,16 @@ import { SpotList } from './SpotList';
 import { SpotsMenu } from './SpotsMenu';
 
 interface SpotsScreenProps {
+  /** Other features' buttons in the header. */
+  headerActions?: ReactNode;
   /** Other features' `BulkActionButton`s for the selected spots. */
   renderBulkActions?: (spotIds: string[]) => ReactNode;
 }
 
-export const SpotsScreen = observer(function SpotsScreen({ renderBulkActions }: SpotsScreenProps) {
+export const SpotsScreen = observer(function SpotsScreen({
+  headerActions,
+  renderBulkActions,
+}: SpotsScreenProps) {
   const { chartCamera, position } = useDeviceStores();
   const { spotList } = useAccountStores();
   const selectedIds = spotList.selectedIds && [...spotList.selectedIds];
@@ -37,6 +42,7 @@ export const SpotsScreen = observer(function SpotsScreen({ renderBulkActions }: 
     </>
   ) : (
     <>
+      {headerActions}
       <IconButton
         icon={ListChecks}
         label="Select spots"
