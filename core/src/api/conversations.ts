@@ -26,6 +26,8 @@ const conversationSchema = z.object({
   members: z.array(personSchema.extend({ joinedAtMs: z.int() })),
   /** False if the other person is blocked or is no longer a contact. */
   canSend: z.boolean(),
+  /** The user sees no message from before this. */
+  joinedAtMs: z.int(),
   /** No message is later than this. */
   lastEventMs: z.int(),
   readUntilMs: z.int(),

@@ -23,6 +23,7 @@ export async function listConversations(
       crews.owner_id AS "ownerId",
       crews.invite_code AS "inviteCode",
       coalesce(peers.is_contact AND NOT peers.has_blocked_peer, true) AS "canSend",
+      own.joined_at_ms::float8 AS "joinedAtMs",
       conversations.last_event_ms::float8 AS "lastEventMs",
       own.read_until_ms::float8 AS "readUntilMs",
       own.history_id AS "historyId",

@@ -7,6 +7,8 @@ import { ChartOverlay, useChartPalette } from '../chart/extensions/chartExtensio
 import { createPointFeature, createSpotLayers } from '../spots/chart/spotLayers';
 
 const PREVIEW_HEIGHT = 260;
+/** Wide enough to show the nearest coast. */
+const SINGLE_MARK_ZOOM = 9.5;
 const CLUSTER_OPTIONS = { radiusPx: 36, maxZoom: 12 };
 
 function MarksOverlay({ marks }: { marks: Mark[] }) {
@@ -37,7 +39,9 @@ export function MarksPreview({ marks }: { marks: Mark[] }) {
   return (
     <ChartPreview
       label="The marks on the chart"
-      target={{ bounds }}
+      target={
+        marks.length > 1 ? { bounds } : { center: marks[0]!.position, zoom: SINGLE_MARK_ZOOM }
+      }
       height={PREVIEW_HEIGHT}
       isInteractive
     >

@@ -55,6 +55,11 @@ export class MessageStore {
     };
     this.subscriptions = [
       this.conversations.start(),
+      // The server is reachable again, so queued messages need not wait out their backoff.
+      reaction(
+        () => !this.catchUpLoop.lastError,
+        (hasRecovered) => hasRecovered && void sync.syncNow(),
+      ),
       device.lifecycle.watchForeground(reconnect),
       device.network.watchConnectivity(reconnect),
       reaction(() => !session.needsSignIn, reconnect, { fireImmediately: true }),

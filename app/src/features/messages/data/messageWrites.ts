@@ -61,7 +61,8 @@ export async function storeConversationList(
   // Starting at the read marker fetches every unread message, so they can be counted here.
   await transaction.execute(
     `UPDATE conversations SET history_id = json_extract(details, '$.historyId'),
-       synced_until_ms = read_until_ms, oldest_ms = nullif(read_until_ms, 0) + 1
+       synced_until_ms = max(read_until_ms, json_extract(details, '$.joinedAtMs')),
+       oldest_ms = iif(read_until_ms > json_extract(details, '$.joinedAtMs'), read_until_ms + 1, NULL)
      WHERE history_id IS NULL AND id ${IN_JSON_ARRAY}`,
     [JSON.stringify(conversations.map(({ id }) => id))],
   );

@@ -53,14 +53,13 @@ interface MessageBubbleProps {
   message: StoredMessage;
   showSender: boolean;
   /** Opens the message's options. */
-  onSelect: (message: StoredMessage) => void;
+  onSelect: () => void;
 }
 
 export function MessageBubble({ message, showSender, onSelect }: MessageBubbleProps) {
   const styles = useStyles();
   const isOwn = message.senderId === useAccountStores().userId;
   const { content } = message;
-  const selectMessage = () => onSelect(message);
   const bubbleStyle = [styles.bubble, isOwn ? styles.ownBubble : styles.otherBubble];
   const sender = showSender && !isOwn && (
     <Text variant="label" color="textMuted" numberOfLines={1}>
@@ -71,7 +70,7 @@ export function MessageBubble({ message, showSender, onSelect }: MessageBubblePr
   return (
     <View style={[styles.row, isOwn && styles.ownRow]}>
       {content.kind === 'text' ? (
-        <Touchable style={bubbleStyle} onPress={selectMessage} onLongPress={selectMessage}>
+        <Touchable style={bubbleStyle} onPress={onSelect} onLongPress={onSelect}>
           {sender}
           <Text>{content.text}</Text>
           <MessageStatus message={message} isOwn={isOwn} />
@@ -79,7 +78,7 @@ export function MessageBubble({ message, showSender, onSelect }: MessageBubblePr
       ) : (
         <View style={[bubbleStyle, styles.cardBubble]}>
           {sender}
-          <MessageCard message={{ ...message, content }} onLongPress={selectMessage} />
+          <MessageCard message={{ ...message, content }} onLongPress={onSelect} />
           <MessageStatus message={message} isOwn={isOwn} />
         </View>
       )}

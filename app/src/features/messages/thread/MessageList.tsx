@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
 import { Button } from '../../../ui/Button';
@@ -9,7 +9,7 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { CrewInviteButton } from '../../crews/CrewInviteButton';
 import { Avatar } from '../Avatar';
-import type { StoredConversation, StoredMessage } from '../data/MessageCache';
+import type { StoredConversation } from '../data/MessageCache';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { MessageBubble } from './MessageBubble';
 import { MessageSheet } from './MessageSheet';
@@ -57,18 +57,26 @@ export const MessageList = observer(function MessageList({
   const { crashReporter } = useDeviceStores().device;
   const { messages, userId } = useAccountStores();
   const [thread] = useState(() => new Thread(messages, conversation.id, crashReporter));
-  const [selectedMessage, setSelectedMessage] = useState<StoredMessage | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<ThreadItem>>(null);
   useEffect(() => thread.query.start(), [thread]);
 
   const { query, hasOlderMessages } = thread;
+  const newestMessage = query.result?.[0];
+  const ownNewestId = newestMessage?.senderId === userId ? newestMessage.id : null;
+  useEffect(() => {
+    if (ownNewestId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [ownNewestId]);
+
   if (!query.result) return <QueryPlaceholder query={query} />;
+  const selectedMessage = query.result.find(({ id }) => id === selectedId);
 
   const renderItem = ({ item }: { item: ThreadItem }) =>
     'message' in item ? (
       <MessageBubble
         message={item.message}
         showSender={!!conversation.crew}
-        onSelect={setSelectedMessage}
+        onSelect={() => setSelectedId(item.message.id)}
       />
     ) : (
       <Text variant="caption" color="textMuted" align="center" style={styles.notice}>
@@ -78,6 +86,7 @@ export const MessageList = observer(function MessageList({
   return (
     <>
       <FlatList
+        ref={listRef}
         inverted
         data={buildThreadItems(conversation, query.result, { userId, hasOlderMessages })}
         renderItem={renderItem}
@@ -97,7 +106,7 @@ export const MessageList = observer(function MessageList({
         }
       />
       {selectedMessage && (
-        <MessageSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+        <MessageSheet message={selectedMessage} onClose={() => setSelectedId(null)} />
       )}
     </>
   );

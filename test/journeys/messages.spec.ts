@@ -1,0 +1,78 @@
+import AxeBuilder from '@axe-core/playwright';
+import { DEFAULT_BOAT_POSITION } from '@fishing-chart/dev/practice/practicePositions';
+import { expect, test } from '../support/fixtures';
+import { createCrew, openThread, sendText } from '../support/messages';
+import { createSpots, getSavedSpots } from '../support/spots';
+
+async function openCrewPhones({ site, openPhone }) {
+  const [owner, member] = [await openPhone(), await openPhone()];
+  await owner.signIn(await site.createUser('Sample Skipper'));
+  await member.signIn(await site.createUser('Sample Crew'));
+  await createCrew('Weekend crew', owner, member);
+  return { owner, member };
+}
+
+test('a message typed offline survives a restart, then arrives unread and as plain text', async ({
+  site,
+  openPhone,
+}) => {
+  const { owner, member } = await openCrewPhones({ site, openPhone });
+  await owner.simulate({ hasSignal: false });
+  await openThread(owner, 'Weekend crew');
+  await sendText(owner, '<b>Tāmure</b> at six');
+  await expect(owner.getButton(/at six Waiting to send/)).toBeVisible();
+  await owner.launchApp();
+  await openThread(owner, 'Weekend crew');
+  await expect(owner.getButton(/at six Waiting to send/)).toBeVisible();
+
+  await owner.simulate({ hasSignal: true });
+
+  await expect(owner.getButton(/at six Sent/)).toBeVisible();
+  await expect(member.page.getByRole('tab', { name: 'Messages 1 unread' })).toBeVisible();
+  await openThread(member, 'Weekend crew');
+  await expect(member.page.getByText('<b>Tāmure</b> at six', { exact: true })).toBeVisible();
+  await expect(member.page.getByLabel('1 unread')).toHaveCount(0);
+  const { violations } = await new AxeBuilder({ page: member.page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .analyze();
+  expect(violations).toEqual([]);
+});
+
+test('a removed member loses the thread and keeps the spot that they saved', async ({
+  site,
+  openPhone,
+}) => {
+  const { owner, member } = await openCrewPhones({ site, openPhone });
+  await createSpots(owner, [
+    { name: 'Reef edge', position: DEFAULT_BOAT_POSITION, note: 'Private' },
+  ]);
+  await openThread(owner, 'Weekend crew');
+  await owner.pressButton('Send a spot');
+  await owner.pressButton(/^Reef edge/);
+  await owner.pressButton('Send to Weekend crew');
+  await openThread(member, 'Weekend crew');
+  await member.pressButton('Save a copy');
+  await expect(member.page.getByText('In your spots')).toBeVisible();
+
+  await owner.pressButton('Crew details');
+  await owner.pressButton(/^Sample Crew/);
+  await owner.pressButton('Remove from crew');
+  await owner.pressButton('Remove');
+
+  await expect(member.page.getByText('You’re not in this conversation')).toBeVisible();
+  expect(await getSavedSpots(member)).toMatchObject([{ name: 'Reef edge', note: '' }]);
+});
+
+test('a new crew keeps a draft while the user is elsewhere', async ({ phone }) => {
+  await phone.signIn();
+  await phone.openTab('Messages');
+  await phone.pressButton('Start a crew');
+  await phone.fillField('Crew name', 'Weekend crew');
+  await phone.pressButton('Save');
+  await phone.fillField('Message', 'Half a thought');
+
+  await phone.page.getByLabel(/back/i).click();
+  await phone.pressButton(/Draft: Half a thought/);
+
+  await expect(phone.page.getByRole('textbox', { name: 'Message' })).toHaveValue('Half a thought');
+});
