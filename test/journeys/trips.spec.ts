@@ -41,6 +41,7 @@ test('a trip records through a restart, and another phone renames, exports and d
   await tablet.pressButton('Rename');
   await tablet.fillField('Name', 'Up the channel');
   await tablet.pressButton('Save');
+  await expect(tablet.page.getByRole('heading', { name: 'Up the channel' })).toBeVisible();
 
   const [download] = await Promise.all([
     tablet.page.waitForEvent('download'),

@@ -4,10 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { FlatList } from 'react-native';
-import { LiveQuery } from '../../data/LiveQuery';
-import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
+import { useAccountStores } from '../../shell/storeContexts';
+import { useLiveQuery } from '../../shell/useLiveQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
@@ -45,11 +45,9 @@ function TripRow({ trip }: { trip: Trip }) {
 }
 
 const TripList = observer(function TripList() {
-  const { crashReporter } = useDeviceStores().device;
   const { trips, tripRecorder } = useAccountStores();
   const { liveTrack } = tripRecorder;
-  const [query] = useState(() => new LiveQuery(() => trips.listTrips(), crashReporter));
-  useEffect(() => query.start(), [query]);
+  const query = useLiveQuery(useCallback(() => trips.listTrips(), [trips]));
 
   if (query.hasFailed) {
     return (
