@@ -5,7 +5,7 @@ import { CACHE_DIRECTORY } from './paths';
 
 interface BackendOptions extends Omit<
   ServerDependencies,
-  'secret' | 'now' | 'mailer' | 'sms' | 'mediaDirectory'
+  'secret' | 'now' | 'mailer' | 'sms' | 'mediaDirectory' | 'linkSigningKeys' | 'operator'
 > {
   /** 0 picks a free port. */
   port: number;
@@ -19,6 +19,10 @@ export async function startBackend({ port, ...options }: BackendOptions) {
     mediaDirectory: join(CACHE_DIRECTORY, 'media'),
     ...options,
     secret: 'development-secret-never-for-production',
+    linkSigningKeys: [Buffer.alloc(32, 'development').toString('base64')],
+    operator: { name: 'Sample Operator', email: 'support@example.com' },
+    appStoreUrl: 'https://example.com/app-store',
+    playStoreUrl: 'https://example.com/play-store',
     now: Date.now,
     mailer: inbox,
     sms: inbox,

@@ -10,6 +10,8 @@ import { registerAuthentication } from './http/authentication';
 import { createHttpServer, type HttpOptions } from './http/createHttpServer';
 import { registerHealthRoutes } from './http/health';
 import type { Server } from './http/server';
+import { registerLegal, type LegalDependencies } from './legal/registerLegal';
+import { registerLinks, type LinksDependencies } from './links/registerLinks';
 import { PhotoAccess } from './media/PhotoAccess';
 import { PhotoStorage } from './media/PhotoStorage';
 import { registerMedia, type MediaDependencies } from './media/registerMedia';
@@ -26,6 +28,8 @@ export type ServerDependencies = Pick<
   HttpOptions &
   ChartsDependencies &
   MediaDependencies &
+  LinksDependencies &
+  LegalDependencies &
   DeliveryDependencies;
 
 function createContext(dependencies: ServerDependencies): ServerContext {
@@ -63,6 +67,8 @@ export async function createServer(
   await registerMedia(server, context);
   registerCharts(server, dependencies);
   registerMessages(server, context);
+  registerLinks(server, context, dependencies);
+  registerLegal(server, dependencies);
 
   return { server, context };
 }

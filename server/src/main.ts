@@ -47,6 +47,12 @@ async function startServer(settings: Settings): Promise<void> {
     smsPrefixes: settings.SMS_PREFIXES,
     packsDirectory: settings.PACKS_DIRECTORY,
     mediaDirectory: settings.MEDIA_DIRECTORY,
+    linkSigningKeys: settings.LINK_SIGNING_KEYS,
+    appStoreUrl: settings.APP_STORE_URL,
+    playStoreUrl: settings.PLAY_STORE_URL,
+    appleTeamId: settings.APPLE_TEAM_ID,
+    androidCertFingerprints: settings.ANDROID_CERT_FINGERPRINTS,
+    operator: { name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL },
     forecastSource: createGfsSource({
       ...NOMADS_SETTINGS,
       atmosphereUrlTemplate: settings.GFS_ATMOSPHERE_URL,

@@ -10,6 +10,8 @@ function createListSchema(itemSchema: ZodType<string, string>) {
     .pipe(z.array(itemSchema));
 }
 
+const storeUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
+
 /** `.env.example` describes each variable. */
 const settingsSchema = z
   .object({
@@ -21,10 +23,15 @@ const settingsSchema = z
     SERVER_SECRET: z
       .string()
       .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+    LINK_SIGNING_KEYS: createListSchema(
+      z.string().regex(/^[A-Za-z\d+/]{43}=$/, 'must list keys of 32 bytes in base64'),
+    ),
     PACKS_DIRECTORY: z.string(),
     MEDIA_DIRECTORY: z.string(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
+    OPERATOR_NAME: z.string(),
+    OPERATOR_EMAIL: z.email('must be an e-mail address'),
 
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce
@@ -46,6 +53,19 @@ const settingsSchema = z
     TWILIO_API_URL: z.url('must be a URL').default('https://api.twilio.com'),
     SMS_PREFIXES: createListSchema(
       z.string().regex(/^\+\d+$/, 'must list prefixes such as +64'),
+    ).optional(),
+
+    APP_STORE_URL: storeUrlSchema.optional(),
+    PLAY_STORE_URL: storeUrlSchema.optional(),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters or digits')
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: createListSchema(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'must list SHA-256 fingerprints, with colons'),
     ).optional(),
 
     GFS_ATMOSPHERE_URL: z.url('must be a URL').default(NOMADS_SETTINGS.atmosphereUrlTemplate),

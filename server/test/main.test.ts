@@ -21,6 +21,9 @@ async function spawnServer(overrides = {}) {
       DATABASE_URL: database.url,
       PUBLIC_URL: 'https://chart.example',
       SERVER_SECRET: 'x'.repeat(32),
+      LINK_SIGNING_KEYS: Buffer.alloc(32).toString('base64'),
+      OPERATOR_NAME: 'Test Operator',
+      OPERATOR_EMAIL: 'support@example.com',
       PACKS_DIRECTORY: import.meta.dirname,
       MEDIA_DIRECTORY: import.meta.dirname,
       HOST: '127.0.0.1',
@@ -62,7 +65,9 @@ test('npm start migrates, delivers codes by SMTP and SMS, and exits cleanly on S
 
   await postJson('/auth/signup-code', account);
   const [code] = smtpServer.messages[0].source.match(/^\d{6}(?= is your code)/m);
-  expect((await postJson('/auth/signup', { ...account, code })).status).toBe(200);
+  expect(
+    (await postJson('/auth/signup', { ...account, code, hasAcceptedTerms: true })).status,
+  ).toBe(200);
 
   await postJson('/auth/phone-code', { phone: '027 555 0123' });
   expect(smsGateway.requests[0].body).toContain('To=%2B64275550123');

@@ -4,10 +4,16 @@ import { expect, test } from 'vitest';
 import { parseSettings } from '../src/settings';
 
 const exampleText = readFileSync(new URL('../../.env.example', import.meta.url), 'utf8');
-const validEnvironment = { ...parseEnv(exampleText), SERVER_SECRET: 'x'.repeat(32) };
+const validEnvironment = {
+  ...parseEnv(exampleText),
+  SERVER_SECRET: 'x'.repeat(32),
+  LINK_SIGNING_KEYS: Buffer.alloc(32).toString('base64'),
+};
 
-test('.env.example is valid except for its missing secret', () => {
-  expect(() => parseSettings(parseEnv(exampleText))).toThrow(/^SERVER_SECRET is not set\. See/);
+test('.env.example is valid except for its missing secrets', () => {
+  expect(() => parseSettings(parseEnv(exampleText))).toThrow(
+    /^SERVER_SECRET is not set; LINK_SIGNING_KEYS is not set\. See/,
+  );
 });
 
 test('.env.example shows every setting, with its real default', () => {
@@ -24,6 +30,9 @@ test.each([
   ['PUBLIC_URL', 'http://chart.example.com', 'must be an https:// origin'],
   ['PUBLIC_URL', 'https://example.com/chart', 'must be an https:// origin'],
   ['SMTP_URL', 'mail.example.com:587', 'must be an smtp:// or smtps:// URL'],
+  ['LINK_SIGNING_KEYS', 'c2hvcnQ=', 'must list keys of 32 bytes'],
+  ['APP_STORE_URL', 'apps.apple.com/app/id1', 'must be an https:// URL'],
+  ['ANDROID_CERT_FINGERPRINTS', 'AB:CD', 'must list SHA-256 fingerprints'],
   ['PORT', 'eighty', 'must be a number from 0 to 65535'],
   ['PORT', '70000', 'must be a number from 0 to 65535'],
   ['TRUSTED_PROXIES', 'true', 'must list IP addresses'],

@@ -1,7 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from '@fishing-chart/dev/samples/sampleAccounts';
 import { seedSamples } from '@fishing-chart/dev/samples/seedSamples';
-import { enterLatestCode, expectSignedInAs, signInWithPassword } from '../support/accounts';
+import {
+  acceptTerms,
+  enterLatestCode,
+  expectSignedInAs,
+  signInWithPassword,
+} from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
 const { skipper } = SAMPLE_ACCOUNTS;
@@ -14,6 +19,7 @@ test('a new user corrects a mistyped address, signs up and reaches Area Download
   await phone.fillField('Your name', 'Test User');
   await phone.fillField('E-mail', 'mistyped@example.com');
   await phone.fillField('Password', 'a long password');
+  await acceptTerms(phone);
   await phone.pressButton('Send code');
   await expect(phone.page.getByText('Check your e-mail')).toBeVisible();
 
@@ -47,6 +53,9 @@ test('sign-in says why it failed, and then succeeds', async ({ phone, site }) =>
 test('a mobile number signs in with a texted code', async ({ phone, site }) => {
   await phone.pressButton('Use mobile number');
   await phone.fillField('Mobile number', '(027) 555-0123');
+  await phone.pressButton('Send code');
+  await expect(phone.page.getByRole('alert')).toHaveText('Agree to the terms to continue.');
+  await acceptTerms(phone);
   await phone.pressButton('Send code');
   await expect(phone.page.getByText('027 555 0123')).toBeVisible();
   await enterLatestCode(phone, site);

@@ -12,6 +12,10 @@ export async function enterLatestCode(phone: Phone, site: Site) {
   await codeField.fill(getLatestCode(site));
 }
 
+export async function acceptTerms(phone: Phone) {
+  await phone.page.getByRole('checkbox', { name: 'I agree to the terms of use' }).click();
+}
+
 export async function signInWithPassword(phone: Phone, email: string, password: string) {
   await phone.fillField('E-mail', email);
   await phone.fillField('Password', password);

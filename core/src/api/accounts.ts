@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
+import { termsAcceptanceSchema } from './terms';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
@@ -76,12 +77,13 @@ export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
 export const phoneSignInSchema = phoneRequestSchema.extend({
   code: codeSchema,
   displayName: optionalDisplayNameSchema.optional(),
+  hasAcceptedTerms: termsAcceptanceSchema,
 });
 export type PhoneSignIn = z.infer<typeof phoneSignInSchema>;
 
 export const signInSchema = z.union(
   [passwordSignInSchema, phoneSignInSchema],
-  'Expected a valid email and password, or a valid phone and code.',
+  'Expected a valid email and password, or a valid phone and code with hasAcceptedTerms.',
 );
 export type SignIn = z.infer<typeof signInSchema>;
 
@@ -91,7 +93,10 @@ export const passwordResetSchema = emailRequestSchema.extend({
 });
 export type PasswordReset = z.infer<typeof passwordResetSchema>;
 
-export const signUpSchema = passwordResetSchema.extend({ displayName: displayNameSchema });
+export const signUpSchema = passwordResetSchema.extend({
+  displayName: displayNameSchema,
+  hasAcceptedTerms: termsAcceptanceSchema,
+});
 export type SignUp = z.infer<typeof signUpSchema>;
 
 export const refreshTokenRequestSchema = z.object({ refreshToken: z.string().max(200) });

@@ -2,6 +2,7 @@ import { hashPassword } from '@fishing-chart/server/accounts/passwords';
 import { insertUser, type UserRow } from '@fishing-chart/server/accounts/users';
 import type { ServerContext } from '@fishing-chart/server/context';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sampleAccounts';
+import { SAMPLE_MEMBERSHIPS, SAMPLE_SET } from './sampleSets';
 import { SAMPLE_SPOTS } from './sampleSpots';
 import { createSampleTrips } from './sampleTrips';
 import { seedMessages } from './seedMessages';
@@ -29,6 +30,8 @@ export async function seedSamples(context: ServerContext): Promise<void> {
   const skipper = await findOrCreateAccount(context, SAMPLE_ACCOUNTS.skipper);
   const crew = await findOrCreateAccount(context, SAMPLE_ACCOUNTS.crew);
   await seedRecords(context, skipper.id, 'spot', SAMPLE_SPOTS);
+  await seedRecords(context, skipper.id, 'spotSet', [SAMPLE_SET]);
+  await seedRecords(context, skipper.id, 'setMembership', SAMPLE_MEMBERSHIPS);
   const { trips, chunks } = createSampleTrips(context.now());
   await seedRecords(context, skipper.id, 'trip', trips);
   await seedRecords(context, skipper.id, 'trackChunk', chunks);

@@ -7,12 +7,19 @@ import type {
 } from '@fishing-chart/core/api/accounts';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
+import { TERMS_VERSION } from '../legal/termsPage';
 import { FAILURES_PER_CLIENT, WRONG_PASSWORDS_PER_EMAIL } from './limits';
 import { hashPassword, verifyPassword } from './passwords';
 import { findUser, insertUser } from './users';
 import { createInvalidCodeError, type VerificationCodes } from './VerificationCodes';
 
 const DEFAULT_DISPLAY_NAME = 'Skipper';
+
+/** Both requests that create an account are valid only with `hasAcceptedTerms`. */
+function createSignUpColumns(nowMs: number) {
+  const time = new Date(nowMs);
+  return { created_at: time, terms_version: TERMS_VERSION, terms_accepted_at: time };
+}
 
 /** Exchanges a password or a one-time code for a session. */
 export class Authenticator {
@@ -32,7 +39,7 @@ export class Authenticator {
       display_name: displayName,
       email,
       password_hash: await hashPassword(password),
-      created_at: new Date(now()),
+      ...createSignUpColumns(now()),
     });
     if (!user) throw createInvalidCodeError();
     return sessions.createSession(user);
@@ -68,7 +75,7 @@ export class Authenticator {
       (await insertUser(database, {
         display_name: displayName || DEFAULT_DISPLAY_NAME,
         phone,
-        created_at: new Date(now()),
+        ...createSignUpColumns(now()),
       }));
     if (!user) throw createInvalidCodeError();
     return sessions.createSession(user);

@@ -8,6 +8,8 @@ export interface AccountTables {
     phone: string | null;
     password_hash: string | null;
     created_at: Date;
+    terms_version: string | null;
+    terms_accepted_at: Date | null;
   };
   sessions: {
     id: string;

@@ -42,6 +42,12 @@ const STYLE = html`<style>
     font-size: 1.75rem;
     line-height: 1.2;
   }
+  h2 {
+    font-size: 1.25rem;
+  }
+  li {
+    margin: 0.5rem 0;
+  }
   a {
     color: #00607a;
   }
@@ -50,7 +56,8 @@ const STYLE = html`<style>
     font-weight: 600;
   }
   input,
-  button {
+  button,
+  .button {
     width: 100%;
     min-height: 3rem;
     padding: 0 0.75rem;
@@ -62,11 +69,18 @@ const STYLE = html`<style>
     border: 1px solid #748893;
     font-weight: 400;
   }
-  button {
+  button,
+  .button {
     border: 0;
     background: #00607a;
     color: #fff;
     font-weight: 600;
+  }
+  .button {
+    display: grid;
+    place-items: center;
+    margin: 0.75rem 0;
+    text-decoration: none;
   }
   button.danger {
     background: #c21f1f;

@@ -19,7 +19,7 @@ async function receiveCode(phone = createPhone()) {
 }
 
 function signIn(body) {
-  return server.sendRequest('POST', '/auth/signin', { body });
+  return server.sendRequest('POST', '/auth/signin', { body: { ...body, hasAcceptedTerms: true } });
 }
 
 function sendWrongCodes({ phone, code }, count) {

@@ -78,7 +78,7 @@ describe('the deletion page', () => {
     const phone = '+64275550123';
     await server.sendRequest('POST', '/auth/phone-code', { body: { phone } });
     const { body } = await server.sendRequest('POST', '/auth/signin', {
-      body: { phone, code: server.inbox.findCode(phone) },
+      body: { phone, code: server.inbox.findCode(phone), hasAcceptedTerms: true },
     });
 
     await postForm('/account/delete', { contact: '027 555 0123' });

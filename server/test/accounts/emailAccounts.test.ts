@@ -40,6 +40,7 @@ describe('sign-up', () => {
       code,
       password: PASSWORD,
       displayName: 'A',
+      hasAcceptedTerms: true,
     });
 
     expect(reply.body.code).toBe('invalid_code');
@@ -132,7 +133,12 @@ describe('replies are the same with and without an account', () => {
     '/auth/reset',
   ])('%s', async (path) => {
     const { user } = await signUp(server);
-    const fields = { password: 'wrong password', code: '123456', displayName: 'A' };
+    const fields = {
+      password: 'wrong password',
+      code: '123456',
+      displayName: 'A',
+      hasAcceptedTerms: true,
+    };
 
     const replyWithAccount = await postJson(path, { ...fields, email: user.email });
     const replyWithoutAccount = await postJson(path, { ...fields, email: createEmail() });

@@ -20,7 +20,13 @@ export function getWrongCode(code: string) {
 
 export async function signUp(server: TestServer, email = createEmail(), password = PASSWORD) {
   await server.sendRequest('POST', '/auth/signup-code', { body: { email } });
-  const body = { email, password, displayName: 'Test User', code: server.inbox.findCode(email) };
+  const body = {
+    email,
+    password,
+    displayName: 'Test User',
+    code: server.inbox.findCode(email),
+    hasAcceptedTerms: true,
+  };
   return (await server.sendRequest('POST', '/auth/signup', { body })).body;
 }
 

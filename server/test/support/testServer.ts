@@ -33,6 +33,8 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     databaseUrl: database.url,
     publicUrl: 'https://chart.example',
     secret: 'test-secret-of-at-least-32-characters',
+    linkSigningKeys: [Buffer.alloc(32, 'test').toString('base64')],
+    operator: { name: 'Test Operator', email: 'support@example.com' },
     now: () => Date.now() + clockOffsetMs,
     logStream: { write: (line) => logLines.push(line) },
     mediaDirectory,

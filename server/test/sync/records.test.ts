@@ -36,7 +36,7 @@ describe('pull', () => {
     const record = createSpotRecord({ name: 'Mākara "\\{NULL}\', 🐟', note: 'a\u0000b\ud800\n$1' });
     await pushPage([record]);
 
-    expect((await pullPage()).records).toEqual([{ ...record, signature: null }]);
+    expect((await pullPage()).records).toEqual([{ ...record, signature: expect.any(String) }]);
   });
 
   test('returns only what changed after the cursor', async () => {

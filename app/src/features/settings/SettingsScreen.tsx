@@ -10,6 +10,7 @@ import { ProfileRow } from '../account/ProfileRow';
 import { SignInBanner } from '../account/SignInBanner';
 import { SignOutRow } from '../account/SignOutRow';
 import { AppearanceSetting } from '../appearance/AppearanceSetting';
+import { LegalRows } from '../legal/legalLinks';
 import { SafeDepthRow } from './SafeDepthRow';
 import { UnitSettings } from './UnitSettings';
 
@@ -40,6 +41,9 @@ export const SettingsScreen = observer(function SettingsScreen({
         <UnitSettings />
         <AppearanceSetting />
       </Column>
+
+      <SectionHeader title="About" />
+      <LegalRows />
 
       <SectionHeader title="Account" />
       <SignOutRow />

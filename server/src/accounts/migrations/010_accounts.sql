@@ -5,6 +5,8 @@ CREATE TABLE users (
   phone text UNIQUE,
   password_hash text,
   created_at timestamptz NOT NULL,
+  terms_version text,
+  terms_accepted_at timestamptz,
   CHECK (email IS NOT NULL OR phone IS NOT NULL)
 );
 

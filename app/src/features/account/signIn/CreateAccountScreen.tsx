@@ -8,6 +8,8 @@ import { DiscardGuard } from '../../../ui/DiscardGuard';
 import { FormField } from '../../../ui/FormField';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
+import { LegalButtons } from '../../legal/legalLinks';
+import { TermsField } from '../../legal/TermsField';
 import { requestSignUpCode, signUp } from '../accountActions';
 import { CodeStep } from './CodeStep';
 import {
@@ -28,7 +30,7 @@ export function CreateAccountScreen() {
   const { runRequest, errorMessage } = useSignInRequest();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(detailsSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email: '', password: '', hasAcceptedTerms: false },
   });
   const sendCode = handleSubmit((values) =>
     runRequest(async () => {
@@ -49,10 +51,14 @@ export function CreateAccountScreen() {
       />
     );
   }
+  const footer = (
+    <>
+      <TermsField control={control} name="hasAcceptedTerms" />
+      <SubmitFooter label="Send code" errorMessage={errorMessage} onPress={sendCode} />
+    </>
+  );
   return (
-    <Screen
-      footer={<SubmitFooter label="Send code" errorMessage={errorMessage} onPress={sendCode} />}
-    >
+    <Screen footer={footer}>
       <Text color="textMuted">
         An account keeps your spots safe if your phone goes overboard. They stay private until you
         share them.
@@ -79,6 +85,7 @@ export function CreateAccountScreen() {
         onSubmitEditing={() => void sendCode()}
       />
       <DiscardGuard hasUnsavedChanges={formState.isDirty} />
+      <LegalButtons />
     </Screen>
   );
 }

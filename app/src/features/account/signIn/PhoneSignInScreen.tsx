@@ -8,6 +8,8 @@ import { useDeviceStores } from '../../../shell/storeContexts';
 import { FormField } from '../../../ui/FormField';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
+import { LegalButtons } from '../../legal/legalLinks';
+import { TermsField } from '../../legal/TermsField';
 import { requestPhoneCode, signIn } from '../accountActions';
 import { CodeStep } from './CodeStep';
 import { NAME_FIELD_PROPS } from './fields';
@@ -22,7 +24,7 @@ export function PhoneSignInScreen() {
   const { runRequest, errorMessage } = useSignInRequest();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(detailsSchema),
-    defaultValues: { phone: '', displayName: '' },
+    defaultValues: { phone: '', displayName: '', hasAcceptedTerms: false },
   });
   const sendCode = handleSubmit((values) =>
     runRequest(async () => {
@@ -43,10 +45,14 @@ export function PhoneSignInScreen() {
       />
     );
   }
+  const footer = (
+    <>
+      <TermsField control={control} name="hasAcceptedTerms" />
+      <SubmitFooter label="Send code" errorMessage={errorMessage} onPress={sendCode} />
+    </>
+  );
   return (
-    <Screen
-      footer={<SubmitFooter label="Send code" errorMessage={errorMessage} onPress={sendCode} />}
-    >
+    <Screen footer={footer}>
       <Text color="textMuted">
         We’ll text you a code. A mobile number has an account of its own, so if you signed up by
         e-mail, go back and use that.
@@ -68,6 +74,7 @@ export function PhoneSignInScreen() {
         enterKeyHint="send"
         onSubmitEditing={() => void sendCode()}
       />
+      <LegalButtons />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { createStyleHook } from '../../../ui/useTheme';
+import { LegalButtons } from '../../legal/legalLinks';
 import { signIn } from '../accountActions';
 import { EMAIL_FIELD_PROPS, NEXT_KEY_PROPS, usePasswordFieldProps } from './fields';
 import { Seascape } from './Seascape';
@@ -120,9 +121,12 @@ export const SignInScreen = observer(function SignInScreen() {
             variant="secondary"
             onPress={() => navigation.navigate('CreateAccount')}
           />
-          <Text variant="caption" color="textMuted" align="center">
-            No ads. No tracking. Your spots stay yours.
-          </Text>
+          <View>
+            <Text variant="caption" color="textMuted" align="center">
+              No ads. No tracking. Your spots stay yours.
+            </Text>
+            <LegalButtons />
+          </View>
         </Column>
       </ScrollView>
     </KeyboardAvoidingView>
