@@ -9,6 +9,9 @@ import { SettingsChartButton } from '../features/settings/SettingsButton';
 import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
 import { GoButton } from '../features/navigate/GoButton';
 import { NavigateOverlay } from '../features/navigate/NavigateOverlay';
+import { SetOverlay } from '../features/sets/SetOverlay';
+import { IncomingLinkOverlay } from '../features/sharing/IncomingLinkOverlay';
+import { ShareSpotButton } from '../features/sharing/shareButtons';
 import { SpotsOverlay } from '../features/spots/chart/SpotsOverlay';
 import { ClosedAreasOverlay } from '../features/closedAreas/ClosedAreasOverlay';
 import { DownloadsOverlay } from '../features/downloads/DownloadsOverlay';
@@ -24,12 +27,19 @@ export function ChartTab() {
       <ForecastOverlay />
       <NavigateOverlay />
       <SpotsOverlay
-        renderActions={(spot) => <GoButton spot={spot} />}
+        renderActions={(spot) => (
+          <>
+            <ShareSpotButton spotId={spot.id} />
+            <GoButton spot={spot} />
+          </>
+        )}
         renderSections={(spot) => <SpotConditions position={spot.position} />}
       />
       <IncomingDocumentOpener />
       <ClosedAreasOverlay />
+      <SetOverlay />
       <DownloadsOverlay />
+      <IncomingLinkOverlay />
     </ChartScreen>
   );
 }

@@ -16,6 +16,7 @@ import { importScreens } from '../features/import/importScreens';
 import { downloadScreens } from '../features/downloads/downloadScreens';
 import { messageScreens } from '../features/messages/messageScreens';
 import { navigateScreens } from '../features/navigate/navigateScreens';
+import { setScreens } from '../features/sets/setScreens';
 import { syncScreens } from '../features/sync/syncScreens';
 import { signInScreens, useNeedsSignIn } from '../features/account/signIn/signInScreens';
 import { fonts, textStyles, type Theme } from '../ui/theme';
@@ -47,6 +48,7 @@ const RootStack = createNativeStackNavigator({
     ...downloadScreens,
     ...messageScreens,
     ...navigateScreens,
+    ...setScreens,
     ...syncScreens,
     Settings,
   },

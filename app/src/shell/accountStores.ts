@@ -8,6 +8,8 @@ import { createMessageArchiveSource } from '../features/messages/messageArchive'
 import { MessageStore } from '../features/messages/MessageStore';
 import { RouteStore } from '../features/navigate/RouteStore';
 import { PreferencesStore } from '../features/preferences/PreferencesStore';
+import { createSetArchiveSource } from '../features/sets/setArchive';
+import { SetStore } from '../features/sets/SetStore';
 import { SpotListStore } from '../features/spots/list/SpotListStore';
 import { createSpotArchiveSource } from '../features/spots/spotArchive';
 import { SpotStore } from '../features/spots/SpotStore';
@@ -31,6 +33,7 @@ export async function openAccountStores(
   const sync = new SyncEngine(device, records, session.createApiClient(userId), session);
   const preferences = await PreferencesStore.open(records);
   const spots = await SpotStore.open(records);
+  const sets = await SetStore.open(records, spots);
   const keyValues = await KeyValueStore.open(database);
   const activeRoute = await RouteStore.open(device, keyValues, packs, position);
   const trips = await TripStore.open(records);
@@ -48,6 +51,7 @@ export async function openAccountStores(
     history: new HistoryStore(records),
     preferences,
     spots,
+    sets,
     activeRoute,
     trips,
     tripRecorder,
@@ -56,6 +60,7 @@ export async function openAccountStores(
     markImport: new ImportStore(device, spots, deviceStores.closedAreas),
     exporter: new Exporter(device, [
       createSpotArchiveSource(spots),
+      createSetArchiveSource(sets),
       createTripArchiveSource(trips),
       createMessageArchiveSource(messages),
     ]),

@@ -17,6 +17,8 @@ import { IncomingDocuments } from '../features/import/IncomingDocuments';
 import { PlaceStore } from '../features/places/PlaceStore';
 import { BackgroundLocation } from '../features/position/BackgroundLocation';
 import { PositionFeed } from '../features/position/PositionFeed';
+import { IncomingLinks } from '../features/sharing/IncomingLinks';
+import { LinkVerifier } from '../features/sharing/LinkVerifier';
 
 export type DeviceStores = Awaited<ReturnType<typeof openDeviceStores>>;
 
@@ -49,6 +51,8 @@ export async function openDeviceStores(device: Device, database: Database) {
     places: new PlaceStore(device, packs),
     closedAreas: new ClosedAreaStore(device, packs),
     incomingDocuments: new IncomingDocuments(device.links),
+    incomingLinks: await IncomingLinks.open(device, keyValues, session),
+    linkVerifier: new LinkVerifier(keyValues, session, device.crashReporter),
     conditions: await openConditions({
       api: session.publicApi,
       database,

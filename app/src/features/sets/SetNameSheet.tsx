@@ -1,0 +1,22 @@
+import { spotSetSchema } from '@fishing-chart/core/api/spotSet';
+import { EditValueSheet } from '../../ui/EditValueSheet';
+
+interface SetNameSheetProps {
+  /** Omitted for a new set. */
+  currentName?: string;
+  onSave: (name: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function SetNameSheet({ currentName, onSave, onClose }: SetNameSheetProps) {
+  return (
+    <EditValueSheet
+      title={currentName ? 'Rename set' : 'New set'}
+      fieldProps={{ label: 'Set name' }}
+      initialText={currentName ?? ''}
+      schema={spotSetSchema.shape.name}
+      onSave={onSave}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import type { Spot } from '@fishing-chart/core/api/spot';
+import { getEnclosingBounds } from '@fishing-chart/core/geo/enclosingBounds';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers';
+import MapIcon from 'lucide-react-native/icons/map';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
+import { Screen } from '../../ui/Screen';
+import { ShareSheet } from '../sharing/ShareSheet';
+import { SpotSymbol } from '../spots/spotIcons';
+import { formatSpotSummary } from '../spots/spotTypes';
+import { useShowSpot } from '../spots/useShowSpot';
+import { SetHeader } from './SetHeader';
+import { useSetQuery } from './setQueries';
+import type { SetWithSpots } from './SetStore';
+
+const MemberRow = observer(function MemberRow({ spot }: { spot: Spot }) {
+  const { depthUnit } = useAccountStores().preferences;
+  const showSpot = useShowSpot();
+  return (
+    <ListRow
+      title={spot.name}
+      subtitle={formatSpotSummary(spot, depthUnit)}
+      leading={<SpotSymbol type={spot.type} />}
+      onPress={() => showSpot(spot)}
+    />
+  );
+});
+
+function SetActions({ set }: { set: SetWithSpots }) {
+  const navigation = useNavigation();
+  const { chartCamera } = useDeviceStores();
+  const { sets } = useAccountStores();
+  const [isSharing, setIsSharing] = useState(false);
+
+  function showOnChart() {
+    sets.showSet(set.id);
+    chartCamera.fitBounds(getEnclosingBounds(set.spots.map((spot) => spot.position)));
+    navigation.navigate('Tabs', { screen: 'Chart' }, { pop: true });
+  }
+
+  return (
+    <Row gap="sm">
+      <Button
+        variant="secondary"
+        label="Show on chart"
+        icon={MapIcon}
+        style={styles.action}
+        onPress={showOnChart}
+      />
+      <Button
+        label="Share"
+        accessibilityLabel="Share set"
+        icon={Share2}
+        style={styles.action}
+        onPress={() => setIsSharing(true)}
+      />
+      {isSharing && (
+        <ShareSheet
+          spotIds={set.spots.map(({ id }) => id)}
+          setName={set.name}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export const SetScreen = observer(function SetScreen({
+  route,
+}: StaticScreenProps<{ setId: string }>) {
+  const query = useSetQuery(route.params.setId);
+  if (!query.result) return <QueryPlaceholder query={query} subject="this set" />;
+  const { set } = query.result;
+  if (!set) {
+    return (
+      <EmptyState
+        icon={Layers}
+        title="This set was deleted"
+        message="You can restore it in Settings for 30 days."
+      />
+    );
+  }
+  return (
+    <Screen layout="fixed" footer={set.spots.length > 0 && <SetActions set={set} />}>
+      <FlatList
+        data={set.spots}
+        renderItem={({ item }) => <MemberRow spot={item} />}
+        ListHeaderComponent={<SetHeader set={set} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Layers}
+            title="Nothing in this set yet"
+            message="Add some spots, then show them on the chart or share them."
+          />
+        }
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
