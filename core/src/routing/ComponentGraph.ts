@@ -173,12 +173,12 @@ export class ComponentGraph {
       const isNarrow = start > 0 && end < GRID_TILE_SIZE && end - start <= 2 * PORTAL_INSET;
       this.addPortal(first.component, second.component, Math.floor((start + end) / 2), isNarrow);
     } else {
-      this.addPortal(first.component, second.component, lowOffset);
-      this.addPortal(first.component, second.component, highOffset);
+      this.addPortal(first.component, second.component, lowOffset, false);
+      this.addPortal(first.component, second.component, highOffset, false);
     }
   }
 
-  private addPortal(first: Component, second: Component, offset: number, isNarrow = false): void {
+  private addPortal(first: Component, second: Component, offset: number, isNarrow: boolean): void {
     // The shared side starts at the north-west corner of the eastern or southern tile.
     const x = first.x === second.x ? first.x + offset + 0.5 : Math.max(first.x, second.x);
     const y = first.y === second.y ? first.y + offset + 0.5 : Math.max(first.y, second.y);

@@ -8,7 +8,7 @@ import type { Steps } from './steps';
 /** Like crossings this close are one: an area has two edges, and two regions may both hold it. */
 const SAME_CROSSING_DISTANCE = 8;
 
-/** Lists the bridges, cables and pipelines that the legs pass under, in order. */
+/** Lists the bridges and cables that the legs pass under, in order. */
 export function* findOverheadCrossings(
   grid: DepthGrid,
   waypoints: readonly Position[],

@@ -4,53 +4,55 @@ import { getCellCenter, getLength, type Point } from './point';
 import type { SafeWater } from './SafeWater';
 import type { Steps } from './steps';
 
-/** Longer sections leave the fine search more freedom to improve on the coarse path, more slowly. */
-const MIN_SECTION_LENGTH = 200;
-const MAX_SECTION_LENGTH = 500;
-/** On a short route a slightly wrong choice is a large share of the whole, and there is time. */
+/** A tile is a large share of a route this short, so the coarse path is no guide to it. */
+const MAX_SHORT_ROUTE_LENGTH = 450;
 const SHORT_ROUTE_HEURISTIC_WEIGHT = 1.02;
-const LONG_ROUTE_HEURISTIC_WEIGHT = 1.2;
-const MAX_SHORT_ROUTE_SECTIONS = 2;
+const SECTION_HEURISTIC_WEIGHT = 1.2;
+/** Smoothing can clear a segment that only grazes the margin. */
+const MAX_SEGMENT_PENALTY = 30;
+/** How many clear segments a section takes in on each side, as room to find another way round. */
+const SECTION_PADDING = 1;
 
-/** Turns a coarse path into a safe one, searching only the sections that are not open water. */
+/** Turns a coarse path into a safe one, by a fine search of each section that is not clear. */
 export function* refinePath(
   water: SafeWater,
   getLegCost: GetLegCost,
   coarsePath: readonly Point[],
 ): Steps<Point[]> {
-  const sectionEnds = listSectionEnds(coarsePath, getLegCost).map(getCellCenter);
-  const isShort = sectionEnds.length - 1 <= MAX_SHORT_ROUTE_SECTIONS;
-  const weight = isShort ? SHORT_ROUTE_HEURISTIC_WEIGHT : LONG_ROUTE_HEURISTIC_WEIGHT;
-  let path = [coarsePath[0]!, sectionEnds[0]!];
-  for (let index = 1; index < sectionEnds.length; index++) {
-    const from = sectionEnds[index - 1]!;
-    const to = sectionEnds[index]!;
-    const isOpenWater = getLegCost(from, to, getLength(from, to)) < Infinity;
-    path = path.concat(
-      isOpenWater ? to : (yield* searchFinePath(water, from, to, weight)).slice(1),
+  const start = coarsePath[0]!;
+  const end = coarsePath[coarsePath.length - 1]!;
+  const points = coarsePath.map(getCellCenter);
+  const lengths = points.slice(1).map((to, index) => getLength(points[index]!, to));
+  if (lengths.reduce((sum, length) => sum + length) <= MAX_SHORT_ROUTE_LENGTH) {
+    const weight = SHORT_ROUTE_HEURISTIC_WEIGHT;
+    return [
+      start,
+      ...(yield* searchFinePath(water, getCellCenter(start), getCellCenter(end), weight)),
+      end,
+    ];
+  }
+
+  const isClear: boolean[] = [];
+  for (const [index, length] of lengths.entries()) {
+    isClear.push(
+      getLegCost(points[index]!, points[index + 1]!, length + MAX_SEGMENT_PENALTY) < Infinity,
     );
     yield;
   }
-  return path.concat(coarsePath.slice(-1));
-}
 
-/**
- * The route must pass through each section's end, so sections end where the coarse path is known to
- * be good, and the fine search is free to choose another way wherever it is not.
- */
-function listSectionEnds(path: readonly Point[], getLegCost: GetLegCost): Point[] {
-  const isSegmentSafe = (index: number) =>
-    getLegCost(path[index]!, path[index + 1]!, Infinity) < Infinity;
-  const last = path[path.length - 1]!;
-  const sectionEnds = [path[0]!];
-  let length = 0;
-  for (let index = 1; index < path.length - 1; index++) {
-    length += getLength(path[index - 1]!, path[index]!);
-    if (length < MIN_SECTION_LENGTH || getLength(path[index]!, last) < MIN_SECTION_LENGTH) continue;
-    if (length < MAX_SECTION_LENGTH && !(isSegmentSafe(index - 1) && isSegmentSafe(index)))
-      continue;
-    sectionEnds.push(path[index]!);
-    length = 0;
+  const path = [start, points[0]!];
+  let sectionStart = 0;
+  for (let index = 1; index < points.length; index++) {
+    const nearbySegments = isClear.slice(
+      Math.max(0, index - SECTION_PADDING),
+      index + SECTION_PADDING,
+    );
+    if (nearbySegments.includes(false) && index < points.length - 1) continue;
+    const from = points[sectionStart]!;
+    const to = points[index]!;
+    if (index === sectionStart + 1 && isClear[sectionStart]) path.push(to);
+    else path.push(...(yield* searchFinePath(water, from, to, SECTION_HEURISTIC_WEIGHT)).slice(1));
+    sectionStart = index;
   }
-  return [...sectionEnds, last];
+  return [...path, end];
 }
