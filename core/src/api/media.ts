@@ -23,7 +23,6 @@ export const photoKeySchema = z.object({
 export type PhotoKey = z.infer<typeof photoKeySchema>;
 
 export const photoListSchema = z.object({ photoIds: z.array(z.string()) });
-export const photoLinkSchema = z.object({ url: z.string(), expiresAtMs: z.int() });
 
 const SIGNATURE_LENGTH = 12;
 const SIGNATURE_PATTERN = /^(?:\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/;
