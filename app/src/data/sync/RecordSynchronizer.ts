@@ -24,6 +24,7 @@ export class RecordSynchronizer {
   constructor(
     private readonly store: RecordStore,
     private readonly api: SyncApi,
+    private readonly onServerRestored?: () => void,
   ) {}
 
   /** Resolves once the outbox holds no sendable record. Rounds must not overlap. */
@@ -60,6 +61,7 @@ export class RecordSynchronizer {
         await this.commitAt({ cursor: null, reading: batch.reading }, (transaction) =>
           this.enqueueEverything(transaction),
         );
+        this.onServerRestored?.();
         return this.pullAll();
       }
       if (batch.hasMore) {

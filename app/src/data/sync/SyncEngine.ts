@@ -18,6 +18,7 @@ const POLL_INTERVAL_MS = MINUTE_MS;
 export class SyncEngine {
   private readonly recordLoop: RetryLoop;
   private readonly queues = new Map<string, { noun: Noun; loop: RetryLoop }>();
+  private readonly restoreListeners = new Set<() => void>();
   private subscriptions: Unsubscribe[] = [];
 
   constructor(
@@ -26,7 +27,9 @@ export class SyncEngine {
     api: ApiClient,
     private readonly session: { needsSignIn: boolean },
   ) {
-    const synchronizer = new RecordSynchronizer(store, new SyncApi(api, device.clock));
+    const synchronizer = new RecordSynchronizer(store, new SyncApi(api, device.clock), () =>
+      this.restoreListeners.forEach((listener) => listener()),
+    );
     this.recordLoop = new RetryLoop(device, () => synchronizer.runRound());
   }
 
@@ -52,6 +55,12 @@ export class SyncEngine {
     const loop = new RetryLoop(this.device, () => queue.sendAll());
     this.queues.set(handler.kind, { noun: handler.noun, loop });
     return queue;
+  }
+
+  /** Reports that the server has been restored from a backup, and may have lost queued sends. */
+  watchServerRestore(listener: () => void): Unsubscribe {
+    this.restoreListeners.add(listener);
+    return () => this.restoreListeners.delete(listener);
   }
 
   /** Call it once every collection and queue is open. */
