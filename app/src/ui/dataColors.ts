@@ -19,12 +19,16 @@ const dayDataColors = {
   tide: '#0B7D90',
   fallingTide: '#A8571B',
   bite: '#E08A00',
+  catches: '#1E7B45',
   nightShade: 'rgba(24, 52, 92, 0.07)',
   window: '#1FA45B',
   windowShade: 'rgba(46, 190, 104, 0.15)',
   moonLit: '#F7DD8B',
   moonDark: '#33495A',
 };
+
+/** Drawn over a photo, so they are the same in both palettes. */
+export const MARK_COLORS = { reference: '#FFFFFF', fish: '#FFD60A', outline: 'rgba(0, 0, 0, 0.6)' };
 
 export type DataColors = typeof dayDataColors;
 
@@ -39,6 +43,7 @@ export const DATA_COLORS: Record<PaletteName, DataColors> = {
     tide: '#3C96A5',
     fallingTide: '#B87C4B',
     bite: '#BD8A33',
+    catches: '#4E9C6E',
     nightShade: 'rgba(0, 0, 0, 0.5)',
     window: '#3F9A64',
     windowShade: 'rgba(72, 178, 112, 0.17)',
