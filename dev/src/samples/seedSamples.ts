@@ -3,6 +3,7 @@ import { insertUser, type UserRow } from '@fishing-chart/server/accounts/users';
 import type { ServerContext } from '@fishing-chart/server/context';
 import { SAMPLE_ACCOUNTS, SAMPLE_PASSWORD } from './sampleAccounts';
 import { SAMPLE_MEMBERSHIPS, SAMPLE_SET } from './sampleSets';
+import { seedSampleCatches } from './sampleCatches';
 import { SAMPLE_SPOTS } from './sampleSpots';
 import { createSampleTrips } from './sampleTrips';
 import { seedMessages } from './seedMessages';
@@ -32,6 +33,7 @@ export async function seedSamples(context: ServerContext): Promise<void> {
   await seedRecords(context, skipper.id, 'spot', SAMPLE_SPOTS);
   await seedRecords(context, skipper.id, 'spotSet', [SAMPLE_SET]);
   await seedRecords(context, skipper.id, 'setMembership', SAMPLE_MEMBERSHIPS);
+  await seedSampleCatches(context, skipper.id);
   const { trips, chunks } = createSampleTrips(context.now());
   await seedRecords(context, skipper.id, 'trip', trips);
   await seedRecords(context, skipper.id, 'trackChunk', chunks);
