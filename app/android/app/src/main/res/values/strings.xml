@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FishingChart</string>
+    <string name="app_name">Fishing Chart</string>
 </resources>
