@@ -1,6 +1,6 @@
 // The icon is a fishing mark on a chart. Its units are the dp of Android's adaptive icon: 108
 // across, of which a launcher shows the middle 72 and never crops a circle of 66.
-import { DAY_PALETTE } from '@fishing-chart/app/features/chart/style/palettes';
+import { DAY_PALETTE } from '@fishing-chart/app/features/chart/style/palette';
 import { themes } from '@fishing-chart/app/ui/theme';
 import type { Shape } from './drawing';
 
@@ -21,7 +21,7 @@ const EYE = 'M7.9,-6.8a1.4,1.4 0 1 0 2.8,0a1.4,1.4 0 1 0 -2.8,0Z';
 
 /** The area between the bottom left corner and a shoreline that is moved `offset` out to sea. */
 function createShore(offset: number): string {
-  const start = `M${-76 + offset},${4 - offset}`;
+  const start = `M-76,${4 - offset}h${offset}`;
   return `${start}c14,-4 22,6 34,7s15,2 18,10s10,6 15,12s0,16 12,24s8,30 8,40H-76Z`;
 }
 
