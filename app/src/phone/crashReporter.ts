@@ -20,11 +20,18 @@ interface CrashReportSettings {
   sentryDsn: string;
 }
 
-/** Sentry sends an error of its own pipeline without calling `beforeSend`. */
-const internalErrorFilter = {
-  name: 'InternalErrorFilter',
-  processEvent: (event: Sentry.Event, hint: { data?: { __sentry__?: boolean } }) =>
-    hint.data?.__sentry__ ? null : event,
+type SentryClient = NonNullable<ReturnType<typeof Sentry.getClient>>;
+
+/** An error in Sentry's own pipeline skips `beforeSend` and event processors, but not this hook. */
+const finalScrubIntegration = {
+  name: 'FinalScrub',
+  setup(client: SentryClient) {
+    client.on('beforeSendEvent', (event) => {
+      const scrubbedEvent = scrubCrashReport({ ...event, type: undefined });
+      for (const key of Object.keys(event)) Reflect.deleteProperty(event, key);
+      Object.assign(event, scrubbedEvent);
+    });
+  },
 };
 
 /** The options that decide what leaves the phone. Any Sentry JavaScript client accepts them. */
@@ -38,7 +45,7 @@ export function createSentryOptions(settings: CrashReportSettings) {
     enableNativeNagger: false,
     // The defaults record console output, request URLs and details of the device.
     defaultIntegrations: false as const,
-    integrations: [internalErrorFilter],
+    integrations: [finalScrubIntegration],
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     sendClientReports: false,
