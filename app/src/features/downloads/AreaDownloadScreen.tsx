@@ -85,6 +85,7 @@ const RegionBrowser = observer(function RegionBrowser() {
     <>
       <RegionMap selectedId={featuredId} onSelect={setSelectedId} />
       <SectionList
+        keyboardShouldPersistTaps="handled"
         // A new key scrolls back to the top, where the selected region is.
         key={selectedId}
         sections={sections.filter((section) => section.data.length > 0)}

@@ -19,6 +19,7 @@ export const RouteLegsScreen = observer(function RouteLegsScreen() {
   const insets = useSafeAreaInsets();
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={route ? listLegs(route) : []}
       renderItem={({ item, index }) => <LegRow leg={item} index={index} />}
       contentContainerStyle={{ paddingBottom: insets.bottom }}

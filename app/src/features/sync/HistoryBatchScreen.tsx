@@ -31,6 +31,7 @@ export function HistoryBatchScreen({ route: { params: batch } }: StaticScreenPro
   return (
     <Screen layout="fixed" footer={<Button label="Restore all" onPress={restoreAll} />}>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={items}
         keyExtractor={({ sequence }) => String(sequence)}
         renderItem={({ item }) => <VersionRow version={item} />}

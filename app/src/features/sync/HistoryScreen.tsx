@@ -65,6 +65,7 @@ export function HistoryScreen() {
         />
       </Column>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={items}
         keyExtractor={({ firstVersion }) => String(firstVersion.sequence)}
         renderItem={({ item }) => <BatchRow {...item} />}

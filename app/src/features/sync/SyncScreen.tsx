@@ -102,6 +102,7 @@ export const SyncScreen = observer(function SyncScreen() {
       }
     >
       <SectionList<TitledConflict | Rejection, { title: string }>
+        keyboardShouldPersistTaps="handled"
         sections={sections.filter(({ data }) => data.length > 0)}
         stickySectionHeadersEnabled={false}
         keyExtractor={(item) => item.kind + item.id + ('fieldName' in item ? item.fieldName : '')}

@@ -68,6 +68,7 @@ const TripList = observer(function TripList() {
   }
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={query.result.filter(({ id }) => id !== liveTrack?.tripId)}
       ListHeaderComponent={liveTrack ? <LiveTripRow track={liveTrack} /> : undefined}
       renderItem={({ item }) => <TripRow trip={item} />}

@@ -47,7 +47,11 @@ export const PanelHost = observer(function PanelHost({ maxHeight }: { maxHeight:
         </View>
         {onClose && <IconButton icon={X} label={closeLabel} color="textMuted" onPress={onClose} />}
       </View>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      >
         {panel.children}
       </ScrollView>
       {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}

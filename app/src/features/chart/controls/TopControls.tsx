@@ -17,7 +17,11 @@ const Banners = observer(function Banners() {
   const { banners } = useChartContext().registry;
   if (banners.size === 0) return null;
   return (
-    <ScrollView style={styles.bannerList} contentContainerStyle={styles.bannerContent}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.bannerList}
+      contentContainerStyle={styles.bannerContent}
+    >
       {[...banners].map(([key, banner]) => (
         <View key={key} style={styles.banner}>
           {banner.children}

@@ -59,7 +59,7 @@ export const ConditionsScreen = observer(function ConditionsScreen() {
         </Text>
         <ForecastStatus outlook={outlook} />
       </View>
-      <ScrollView ref={scrollRef}>
+      <ScrollView keyboardShouldPersistTaps="handled" ref={scrollRef}>
         <View style={styles.picture}>
           <TimeBar outlook={outlook} />
           <Timeline outlook={outlook} />
