@@ -7,6 +7,7 @@ import * as sqlite from '@op-engineering/op-sqlite';
 import netInfo from '@react-native-community/netinfo';
 import * as documentPicker from '@react-native-documents/picker';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
+import * as sentry from '@sentry/react-native';
 import { createElement } from 'react';
 import { AppRegistry, AppState, Linking, Platform, Share } from 'react-native';
 import compassHeading from 'react-native-compass-heading';
@@ -20,6 +21,7 @@ import type { Device } from './src/device/device';
 import { createChartView } from './src/phone/chartView';
 import { systemClock } from './src/phone/clock';
 import { createCompass, type CompassLibrary } from './src/phone/compass';
+import { createCrashReporter } from './src/phone/crashReporter';
 import { createDocuments } from './src/phone/documents';
 import { createDownloads } from './src/phone/downloads';
 import { createFiles, getFilesDirectory } from './src/phone/files';
@@ -36,6 +38,8 @@ import { createSql } from './src/phone/sql';
 import { App } from './src/shell/App';
 import { RootStore } from './src/shell/RootStore';
 
+// First, so that it reports a failure of the other adapters.
+const crashReporter = createCrashReporter(sentry, settings);
 const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 const serverUrl = __DEV__ ? settings.debugServerUrl : `https://${settings.serverHost}`;
 
@@ -43,7 +47,7 @@ const device: Device = {
   chartView: createChartView(mapLibre, getFilesDirectory(fileSystem)),
   clock: systemClock,
   compass: createCompass(compassHeading as CompassLibrary),
-  crashReporter: { reportError: (error) => console.error(error) },
+  crashReporter,
   documents: createDocuments(documentPicker, fileSystem),
   downloads: createDownloads(backgroundDownloader, fileSystem, getFilesDirectory(fileSystem)),
   files: createFiles(fileSystem, platform),
@@ -56,7 +60,7 @@ const device: Device = {
   permissions: createPermissions(permissions, platform),
   screen: createScreen(keepAwake),
   sharing: createSharing(Share, fileShare, fileSystem),
-  sql: createSql(sqlite),
+  sql: createSql(sqlite, fileSystem),
 };
 
 const root = RootStore.start(device);

@@ -1,3 +1,4 @@
+import type * as FileSystem from '@dr.pogodin/react-native-fs';
 import type * as Sqlite from '@op-engineering/op-sqlite';
 import type { Sql, SqlRow } from '../device/sql';
 
@@ -12,17 +13,30 @@ function convertBlobs(rows: Sqlite.QueryResult['rows']): SqlRow[] {
   return rows as SqlRow[];
 }
 
-export function createSql(sqlite: Pick<typeof Sqlite, 'openAsync'>): Sql {
+export function createSql(
+  sqlite: Pick<typeof Sqlite, 'openAsync'>,
+  fileSystem: Pick<typeof FileSystem, 'DocumentDirectoryPath' | 'mkdir'>,
+): Sql {
+  const location = `${fileSystem.DocumentDirectoryPath}/databases`;
+
+  async function openFile(name: string): Promise<Sqlite.DB> {
+    // iCloud would back up the default location, and restore it without the files that it lists.
+    await fileSystem.mkdir(location, { NSURLIsExcludedFromBackupKey: true });
+    return sqlite.openAsync({ name, location });
+  }
+
   return {
     async openDatabase(name) {
-      const database = await sqlite.openAsync({ name });
+      const database = await openFile(name);
+      // Android has none of SQLite's temporary directories, so a large sort or statement would fail.
+      await database.execute('PRAGMA temp_store = MEMORY');
       return {
         execute: async (sql, params) => convertBlobs((await database.execute(sql, params)).rows),
         close: () => database.closeAsync(),
       };
     },
     async deleteDatabase(name) {
-      (await sqlite.openAsync({ name })).delete();
+      (await openFile(name)).delete();
     },
   };
 }
