@@ -135,10 +135,11 @@ async function buildRegionPack(
   );
   if (chunks.length === 0) return null;
 
+  const spooledRegion = { bounds, chunks, layers: allSources.flatMap(({ layers }) => layers) };
   const [grid, ...tileGroups] = await Promise.all([
-    pool.runTask('renderGrid', { bounds, chunks, lattice }),
-    ...groupZooms({ bounds, chunks }).map((group) =>
-      pool.runTask('renderTiles', { bounds, chunks, ...group }),
+    pool.runTask('renderGrid', { ...spooledRegion, lattice }),
+    ...groupZooms(spooledRegion).map((group) =>
+      pool.runTask('renderTiles', { ...spooledRegion, ...group }),
     ),
   ]);
   const tiles = tileGroups.flat();

@@ -12,10 +12,11 @@ const MAINE_BOUNDS = [-71.2, 41.9, -65.9, 45];
 const referenceData = findReferenceData();
 
 async function buildGridFile(sourceDirectory) {
-  const { chunks } = await ingestPath(sourceDirectory, MAINE_BOUNDS);
+  const { chunks, layers } = await ingestPath(sourceDirectory, MAINE_BOUNDS);
   return renderGrid({
     bounds: MAINE_BOUNDS,
     chunks,
+    layers,
     lattice: createLattice(MAINE_BOUNDS[1], MAINE_BOUNDS[3]),
   });
 }

@@ -76,3 +76,5 @@ export type ObjectClass = keyof typeof OBJECT_CLASSES;
 export function isObjectClass(name: string): name is ObjectClass {
   return Object.hasOwn(OBJECT_CLASSES, name);
 }
+
+export const ALL_OBJECT_CLASSES = Object.keys(OBJECT_CLASSES).filter(isObjectClass);

@@ -2,6 +2,7 @@ import type { Lattice } from '@fishing-chart/core/chart/lattice';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@fishing-chart/core/chart/tileSchema';
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
 import { toCanonicalOrder, type ChartFeature } from '../features/chartFeature';
+import type { LayerIdentity } from '../features/createFeatures';
 import { mergeLightSectors } from '../features/lights';
 import type { Mask } from '../geometry/Mask';
 import { toWorldBox, wrapBox, wrapShape } from '../geometry/world';
@@ -16,6 +17,8 @@ import { readSpoolChunks, type SpoolChunk } from './spool';
 interface SpooledRegion {
   bounds: Bounds;
   chunks: SpoolChunk[];
+  /** The layers of all sources, empty ones included. */
+  layers: LayerIdentity[];
 }
 
 /** Zoom levels that rank the bands alike, and so share one quilt. */
@@ -41,8 +44,8 @@ export function renderTiles({
   ...region
 }: SpooledRegion & ZoomGroup): EncodedTile[] {
   const box = toWorldBox(region.bounds);
-  const quilt = quiltBands(rankedBands, box, (band, visibleArea) => {
-    const features = mergeLightSectors(loadBand(region, band, visibleArea));
+  const quilt = quiltBands(rankedBands, box, region.layers, (band, visibleAreas) => {
+    const features = mergeLightSectors(loadBand(region, band, visibleAreas));
     return features.concat(createOutlines(features));
   });
   return buildTiles(quilt, box, zooms);
@@ -55,8 +58,9 @@ export function renderGrid({
   const quilt = quiltBands(
     rankBands(listBands(region), MAX_TILE_ZOOM),
     toWorldBox(getSourceBounds(region.bounds)),
-    (band, visibleArea) =>
-      loadBand(region, band, visibleArea).filter(
+    region.layers,
+    (band, visibleAreas) =>
+      loadBand(region, band, visibleAreas).filter(
         (feature) => feature.layer === 'coverage' || affectsGrid(feature),
       ),
   );
@@ -70,12 +74,14 @@ function listBands({ chunks }: SpooledRegion): number[] {
 function loadBand(
   { bounds, chunks }: SpooledRegion,
   band: number,
-  visibleArea: Mask,
+  visibleAreas: Mask[],
 ): ChartFeature[] {
   const box = toWorldBox(bounds);
   const features = readSpoolChunks(
     chunks.filter(
-      (chunk) => chunk.band === band && visibleArea.mayOverlapBox(wrapBox(chunk.box, box)),
+      (chunk) =>
+        chunk.band === band &&
+        visibleAreas.some((area) => area.mayOverlapBox(wrapBox(chunk.box, box))),
     ),
   );
   for (const feature of features) feature.shape = wrapShape(feature.shape, box);

@@ -41,6 +41,7 @@ async function readLayers(
   layers: { name: string; description: string }[],
   readLayer: (name: string, layer: LayerIdentity) => Promise<void> | void,
 ): Promise<SourceMetadata> {
+  const usedLayers: LayerIdentity[] = [];
   const unusedLayerNames: string[] = [];
   for (const { name } of layers) {
     const layer =
@@ -51,13 +52,22 @@ async function readLayers(
         `"${name}" is not named like a LINZ layer, such as depth-area-polygon-hydro-14k-122k`,
       );
     }
-    if (layer === 'unused') unusedLayerNames.push(name);
-    else await readLayer(name, layer);
+    if (layer === 'unused') {
+      unusedLayerNames.push(name);
+    } else {
+      usedLayers.push(layer);
+      await readLayer(name, layer);
+    }
   }
   const notes = layers.map(({ description }) => description);
   const notesPath = filePath.replace(/\.\w+$/, '.txt');
   if (existsSync(notesPath)) notes.push(await readFile(notesPath, 'utf8'));
-  return { credit: LINZ_CREDIT, dataDate: findDataDate(notes.join('\n')), unusedLayerNames };
+  return {
+    credit: LINZ_CREDIT,
+    dataDate: findDataDate(notes.join('\n')),
+    layers: usedLayers,
+    unusedLayerNames,
+  };
 }
 
 /** Identifies a layer by its file's name or, in a WFS answer, by its first feature's id. */

@@ -1,5 +1,5 @@
 import type { LayerIdentity } from '../features/createFeatures';
-import { isObjectClass, OBJECT_CLASSES, type ObjectClass } from '../features/objectClasses';
+import { ALL_OBJECT_CLASSES, OBJECT_CLASSES, type ObjectClass } from '../features/objectClasses';
 
 export const LINZ_CREDIT =
   'Contains data sourced from the LINZ Data Service licensed for reuse under CC BY 4.0';
@@ -51,9 +51,9 @@ export function identifyLinzLayer(name: string): LayerIdentity | 'unused' | null
   const [, className = '', scale = ''] = HYDRO_LAYER_PATTERN.exec(toLayerSlug(name)) ?? [];
   const band = BAND_PREFIXES.findIndex((prefix) => scale.startsWith(prefix)) + 1;
   if (band === 0) return null;
-  const objectClass = Object.keys(OBJECT_CLASSES)
-    .filter(isObjectClass)
-    .find((candidate) => new RegExp(`^${OBJECT_CLASSES[candidate][0]}s?$`).test(className));
+  const objectClass = ALL_OBJECT_CLASSES.find((candidate) =>
+    new RegExp(`^${OBJECT_CLASSES[candidate][0]}s?$`).test(className),
+  );
   return objectClass ? { objectClass, band } : 'unused';
 }
 

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
-import { isObjectClass } from '../features/objectClasses';
+import { ALL_OBJECT_CLASSES, isObjectClass } from '../features/objectClasses';
 import { readGeoJsonFeatures, withDataset, type VectorDataset } from './gdal';
 import { getGeometryOptions, readRecords } from './readRecords';
 import type { RecordHandler, SourceMetadata, SourceReader } from './sourceReader';
@@ -42,6 +42,8 @@ async function readCell(
   return {
     credit: `Contains data from ${producer} electronic navigational charts`,
     dataDate: header.DSID_ISDT.replace(/(....)(..)(..)/, '$1-$2-$3'),
+    // A cell is a whole chart: a class that it lacks does not occur there.
+    layers: ALL_OBJECT_CLASSES.map((objectClass) => ({ objectClass, band: header.DSID_INTU })),
     unusedLayerNames: [],
   };
 }

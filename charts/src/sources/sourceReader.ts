@@ -4,6 +4,8 @@ import type { SourceFile } from './findSources';
 export interface SourceMetadata {
   credit: string;
   dataDate: string | null;
+  /** The layers that the file accounts for, even where it has no feature of them. */
+  layers: LayerIdentity[];
   /** LINZ layers in the file that the chart has no use for. */
   unusedLayerNames: string[];
 }

@@ -120,6 +120,7 @@ describe('scale bands', () => {
     const harborLayers = {
       'depth-area-polygon': [createRectangle(WEST_HALF, { drval1: 10 })],
       'coverage-polygon': coverage,
+      'underwater-awash-rock-points': [],
     };
     return renderTestGrid(
       { [COASTAL_SCALE]: COASTAL_LAYERS, [HARBOR_SCALE]: harborLayers },
@@ -141,6 +142,20 @@ describe('scale bands', () => {
   test('a "no coverage" polygon hides nothing', async () => {
     const grid = await renderQuiltedGrid([createRectangle(BOUNDS, { catcov: '2' })]);
     expect(grid.getCellAt(OUTSIDE_HARBOR)).toBe(toDepthCell(5));
+  });
+
+  test.each([
+    'underwater-awash-rock-points',
+    'wreck-points',
+    'obstruction-points',
+    'marine-farm-culture-points',
+  ])('a detailed band with no %s layer keeps those of the coarse band', async (layerName) => {
+    const coastalLayers = { ...SEA, [layerName]: [createSmallFeature(layerName, {})] };
+    const grid = await renderTestGrid(
+      { [COASTAL_SCALE]: coastalLayers, [HARBOR_SCALE]: SEA },
+      BOUNDS,
+    );
+    expect(grid.getCellAt(CENTER)).toBe(DANGER_CELL);
   });
 
   test('a band with no coverage layer covers its depth areas', async () => {

@@ -19,20 +19,21 @@ export async function ingestPath(sourcePath, bounds = undefined) {
     sources.push(await ingestSource({ source, regions: [{ id: 'test', bounds }], spoolDirectory }));
   }
   const chunks = sources.flatMap((source) => source.chunks);
-  return { sources, chunks, features: readSpoolChunks(chunks) };
+  const layers = sources.flatMap((source) => source.layers);
+  return { sources, chunks, layers, features: readSpoolChunks(chunks) };
 }
 
 export async function renderTestGrid(layersByScale, bounds) {
-  const { chunks } = await ingestPath(writeLayers(layersByScale), bounds);
+  const { chunks, layers } = await ingestPath(writeLayers(layersByScale), bounds);
   const lattice = createLattice(bounds[1], bounds[3]);
-  return new DepthGrid([readGridFile(renderGrid({ bounds, chunks, lattice }))]);
+  return new DepthGrid([readGridFile(renderGrid({ bounds, chunks, layers, lattice }))]);
 }
 
 /** Returns a function that lists one layer of one zoom level as GeoJSON features. */
 export async function renderTestTiles(layersByScale, bounds) {
-  const { chunks } = await ingestPath(writeLayers(layersByScale), bounds);
-  const tiles = groupZooms({ bounds, chunks }).flatMap((group) =>
-    renderTiles({ bounds, chunks, ...group }),
+  const { chunks, layers } = await ingestPath(writeLayers(layersByScale), bounds);
+  const tiles = groupZooms({ bounds, chunks, layers }).flatMap((group) =>
+    renderTiles({ bounds, chunks, layers, ...group }),
   );
   return (layerName, zoom) =>
     tiles
