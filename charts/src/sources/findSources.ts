@@ -70,7 +70,9 @@ export async function findSources(
 
   for (const sourcePath of sourcePaths) {
     if (!existsSync(sourcePath)) throw new Error(`${sourcePath} does not exist`);
-    await visitRoot(sourcePath, sourcePath, null);
+    // A shell pattern such as `region/*` lists a fetched directory's files one by one.
+    if (path.basename(sourcePath) === EXTENT_FILE_NAME) continue;
+    await visitRoot(sourcePath, sourcePath, await readExtent(path.dirname(sourcePath)));
   }
   return sources;
 }

@@ -124,18 +124,24 @@ test('the Chathams are fetched in both longitude conventions', async () => {
   expect(await readFetchedFeatures()).toHaveLength(2);
 });
 
-test('one fetched region builds alone, though its depth areas reach its neighbor', async () => {
-  services.layers.get(50671).features = [
-    createRectangle([175.5, -36.55, 175.7, -36.45], { drval1: 10 }),
-  ];
-  await fetchRegion();
-  const { regions } = await buildCharts({
-    sourcePaths: [outputDirectory],
-    outputDirectory: createTemporaryDirectory(),
-    regions: NEW_ZEALAND_REGIONS,
-  });
-  expect(regions).toMatchObject([{ id: 'hauraki-gulf', dataDate: '2023-04-13' }]);
-});
+test.each([
+  ['directory', (directory) => [directory]],
+  ['files', (directory) => readdirSync(directory).map((name) => path.join(directory, name))],
+])(
+  "a build of one fetched region's %s omits the neighbor that its depth areas reach",
+  async (_, listPaths) => {
+    services.layers.get(50671).features = [
+      createRectangle([175.5, -36.55, 175.7, -36.45], { drval1: 10 }),
+    ];
+    await fetchRegion();
+    const { regions } = await buildCharts({
+      sourcePaths: listPaths(path.join(outputDirectory, 'charts/hauraki-gulf')),
+      outputDirectory: createTemporaryDirectory(),
+      regions: NEW_ZEALAND_REGIONS,
+    });
+    expect(regions).toMatchObject([{ id: 'hauraki-gulf', dataDate: '2023-04-13' }]);
+  },
+);
 
 test('closed areas are paged and saved with their source and date', async () => {
   await fetchRegion();
