@@ -49,7 +49,7 @@ export const OBJECT_CLASSES = {
   PILPNT: ['pile', createStructureClassifier('pile')],
   PYLONS: ['pylon-bridge-support', createStructureClassifier('pile')],
   BRIDGE: ['bridge', createStructureClassifier('bridge')],
-  PIPOHD: ['pipeline-overhead', createStructureClassifier('bridge')],
+  PIPOHD: ['pipeline-overhead', createStructureClassifier('overheadPipe')],
   CBLOHD: ['cable-overhead', createStructureClassifier('overheadCable')],
   CBLSUB: ['cable-submarine', createStructureClassifier('submarineCable')],
   PIPSOL: ['pipeline-submarine.*', createStructureClassifier('pipeline')],

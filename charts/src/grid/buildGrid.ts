@@ -38,6 +38,7 @@ const AREA_TOLERANCE = 1e-6;
 const OVERHEAD_KINDS: Partial<Record<TileLayers['structures']['kind'], Overhead['kind']>> = {
   bridge: 'bridge',
   overheadCable: 'cable',
+  overheadPipe: 'pipeline',
 };
 
 export function affectsGrid(feature: ChartFeature): boolean {

@@ -4,6 +4,7 @@ import {
   NO_DATA_CELL,
   toDepthCell,
 } from '@fishing-chart/core/chart/gridCell';
+import { toLatticeX, toLatticeY } from '@fishing-chart/core/chart/lattice';
 import { getDestination } from '@fishing-chart/core/geo/greatCircle';
 import { describe, expect, test } from 'vitest';
 import {
@@ -79,6 +80,20 @@ test('a point danger blocks every cell within 25 m, and none a cell diagonal fur
     expect(grid.getCellAt(getDestination(CENTER, bearingDeg, 25))).toBe(DANGER_CELL);
     expect(grid.getCellAt(getDestination(CENTER, bearingDeg, 62))).toBe(SEA_CELL);
   }
+});
+
+test.each([
+  ['bridge-polyline', 'bridge'],
+  ['cable-overhead-polyline', 'cable'],
+  ['pipeline-overhead-polyline', 'pipeline'],
+])('%s is stored as an overhead %s', async (layerName, kind) => {
+  const grid = await renderHarborGrid({
+    [layerName]: [createSmallFeature(layerName, { verclr: 4 })],
+  });
+  const x = toLatticeX(grid.lattice, CENTER.lon);
+  const y = toLatticeY(grid.lattice, CENTER.lat);
+  const [overhead] = grid.findOverheads({ minX: x, minY: y, maxX: x, maxY: y });
+  expect(overhead.readOverhead()).toMatchObject({ kind, clearanceM: 4 });
 });
 
 describe('missing data', () => {

@@ -100,7 +100,8 @@ function describeLight({ character, colors, rhythm, group, periodS }: TileLayers
 function describeStructure({ kind, clearanceM }: TileLayers['structures'], unit: DepthUnit) {
   const name = STRUCTURE_NAMES[kind];
   if (clearanceM !== undefined) return `${name}, clearance ${formatDepth(clearanceM, unit).text}`;
-  return kind === 'bridge' || kind === 'overheadCable' ? `${name}, clearance unknown` : name;
+  const isOverhead = kind === 'bridge' || kind === 'overheadCable' || kind === 'overheadPipe';
+  return isOverhead ? `${name}, clearance unknown` : name;
 }
 
 function describeArea({ kind, restrictions }: TileLayers['areas']): string {

@@ -43,6 +43,7 @@ export const STRUCTURE_NAMES: Record<TileLayers['structures']['kind'], string> =
   pile: 'Pile',
   bridge: 'Bridge',
   overheadCable: 'Overhead cable',
+  overheadPipe: 'Overhead pipe',
   submarineCable: 'Submarine cable',
   pipeline: 'Pipeline',
 };

@@ -102,9 +102,10 @@ export interface TileLayers {
       | 'pile'
       | 'bridge'
       | 'overheadCable'
+      | 'overheadPipe'
       | 'submarineCable'
       | 'pipeline';
-    /** Vertical clearance of a bridge (closed, if it opens) or an overhead cable. */
+    /** Vertical clearance of a bridge (closed, if it opens) or an overhead cable or pipe. */
     clearanceM?: number;
     name?: string;
   };

@@ -68,10 +68,10 @@ export function createLineLayers({ palette }: StyleOptions): RegionLayer[] {
       },
     },
     {
-      id: 'overhead-cables',
+      id: 'overhead-lines',
       type: 'line',
       'source-layer': 'structures',
-      filter: ['all', IS_LINE, matchKind('overheadCable')],
+      filter: ['all', IS_LINE, matchKind('overheadCable', 'overheadPipe')],
       paint: {
         'line-color': palette.ink,
         'line-width': limitWidth,
