@@ -30,6 +30,7 @@ export const OBJECT_CLASSES = {
   WRECKS: ['wreck', createHazardClassifier('wreck')],
   HULKES: ['hulk', createHazardClassifier('wreck')],
   OBSTRN: ['obstruction', createHazardClassifier('obstruction')],
+  FSHFAC: ['fishing-facility', createHazardClassifier('obstruction')],
   OFSPLF: ['offshore-platform', createHazardClassifier('obstruction')],
 
   WEDKLP: ['weed-kelp', createAreaClassifier('kelp')],

@@ -57,6 +57,7 @@ test.each([
   ['wreck-points', { valsou: null }, DANGER_CELL],
   ['wreck-points', { valsou: 1.2, watlev: '4' }, DANGER_CELL],
   ['obstruction-polyline', {}, DANGER_CELL],
+  ['fishing-facility-polyline', {}, DANGER_CELL],
   ['wreck-points', { valsou: 6.5 }, toDepthCell(6.5)],
   ['obstruction-polygon', { valsou: 4 }, toDepthCell(4)],
   ['dredged-area-polygon', { drval1: 7 }, toDepthCell(7)],

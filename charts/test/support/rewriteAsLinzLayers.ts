@@ -15,6 +15,7 @@ const LAYER_NAMES = {
   WRECKS: 'wreck',
   HULKES: 'hulk',
   OBSTRN: 'obstruction',
+  FSHFAC: 'fishing-facility',
   OFSPLF: 'offshore-platform',
   MARCUL: 'marine-farm-culture',
   UNSARE: 'unsurveyed-area',
