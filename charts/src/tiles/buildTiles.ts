@@ -1,4 +1,4 @@
-import { MAX_TILE_ZOOM } from '@fishing-chart/core/chart/tileSchema';
+import { MAX_TILE_ZOOM, TILE_LAYER_MIN_ZOOM } from '@fishing-chart/core/chart/tileSchema';
 import { gzipSync } from 'fflate';
 import type { ChartFeature } from '../features/chartFeature';
 import { splitIntoTiles, type TileContent } from '../geometry/clip';
@@ -44,7 +44,9 @@ export function buildTiles(quilt: ChartFeature[], box: Box, zooms: number[]): En
     features = selectFeatures(features, zoom).map((feature) => {
       const shape = simplifyShape(feature.shape, { unit, tolerance }, junctions);
       // An islet or hazard that is too small to draw as an area becomes a point.
-      const isDanger = isDetail && (feature.layer === 'land' || feature.layer === 'hazards');
+      const isDanger =
+        zoom >= TILE_LAYER_MIN_ZOOM.hazards &&
+        (feature.layer === 'land' || feature.layer === 'hazards');
       return {
         ...feature,
         shape: isDanger && isCollapsed(shape, unit) ? findLabelPoint(feature.shape) : shape,

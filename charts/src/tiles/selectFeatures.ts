@@ -1,6 +1,6 @@
 import { MAX_TILE_ZOOM, TILE_LAYER_MIN_ZOOM } from '@fishing-chart/core/chart/tileSchema';
 import type { ChartFeature } from '../features/chartFeature';
-import { isClosed } from '../geometry/shape';
+import { findLabelPoint, isClosed, type Shape } from '../geometry/shape';
 import { WORLD_SIZE } from '../geometry/world';
 
 const TILE_SIZE_PX = 512;
@@ -27,11 +27,13 @@ export function selectFeatures(features: ChartFeature[], zoom: number): ChartFea
     return true;
   }
 
-  const visible = features.filter(
-    (feature) =>
-      zoom >= TILE_LAYER_MIN_ZOOM[feature.layer] &&
-      (zoom === MAX_TILE_ZOOM || !isTinyRing(feature, pixelSize)),
-  );
+  const visible = features
+    .filter((feature) => zoom >= TILE_LAYER_MIN_ZOOM[feature.layer])
+    .flatMap((feature) =>
+      zoom < MAX_TILE_ZOOM && isTinyRing(feature.shape, pixelSize)
+        ? generalizeTinyRing(feature)
+        : feature,
+    );
   const soundings = visible
     .filter((feature) => feature.layer === 'soundings')
     .sort((a, b) => a.properties.depthM - b.properties.depthM)
@@ -44,13 +46,21 @@ export function selectFeatures(features: ChartFeature[], zoom: number): ChartFea
   return others.concat(soundings);
 }
 
-/** A ring this small draws as a blot, and the area inside it still shows. Islets keep their coastline. */
-function isTinyRing({ layer, properties, shape }: ChartFeature, pixelSize: number): boolean {
-  const isOptional = layer === 'contours' || (layer === 'outlines' && properties.kind !== 'land');
-  const [minX, minY, maxX, maxY] = shape.box;
+function isTinyRing(
+  { type, paths, box: [minX, minY, maxX, maxY] }: Shape,
+  pixelSize: number,
+): boolean {
   return (
-    isOptional &&
+    type !== 'point' &&
     Math.max(maxX - minX, maxY - minY) < MIN_RING_SIZE_PX * pixelSize &&
-    shape.paths.every(isClosed)
+    paths.every(isClosed)
   );
+}
+
+/** A tiny ring draws as a blot, so a line is dropped and a hazard takes its point symbol. */
+function generalizeTinyRing(feature: ChartFeature): ChartFeature[] {
+  const { layer, properties, shape } = feature;
+  if (layer === 'hazards') return [{ ...feature, shape: findLabelPoint(shape) }];
+  const isOptional = layer === 'contours' || (layer === 'outlines' && properties.kind !== 'land');
+  return isOptional ? [] : [feature];
 }

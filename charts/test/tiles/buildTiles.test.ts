@@ -165,6 +165,24 @@ test('an islet too small to draw becomes a point', async () => {
   expect(readLayer('land', MAX_TILE_ZOOM)).toMatchObject([{ geometry: { type: 'Point' } }]);
 });
 
+test.each([9, 10, 11])('at zoom %i, an islet of 3 m is a point', async (zoom) => {
+  const readLayer = await renderHarborTiles({
+    'land-area-polygon': [createRectangle([175.01, -36.5, 175.01003, -36.49997])],
+  });
+  expect(readLayer('land', zoom)).toMatchObject([{ geometry: { type: 'Point' } }]);
+});
+
+test.each([
+  [9, 'Point'],
+  [11, 'Point'],
+  [MAX_TILE_ZOOM, 'Polygon'],
+])('at zoom %i, a wreck of 40 m is a %s', async (zoom, type) => {
+  const readLayer = await renderHarborTiles({
+    'wreck-polygon': [createRectangle([175.01, -36.5, 175.0104, -36.4999])],
+  });
+  expect(readLayer('hazards', zoom)).toMatchObject([{ geometry: { type } }]);
+});
+
 test.each([0, 5, MAX_TILE_ZOOM])('zoom %i draws both sides of the antimeridian', async (zoom) => {
   const bounds = [179.6, -44.3, 180.4, -43.7];
   const readLayer = await renderHarborTiles(
