@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { useCallback } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { useCallback, useEffect } from 'react';
+import { Appearance, StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AnchorWatchFrame } from '../features/anchorWatch/AnchorWatchFrame';
 import { LoadingState } from '../ui/LoadingState';
@@ -11,6 +11,8 @@ import { ErrorBoundary, FailureScreen } from './ErrorBoundary';
 import { Navigation, openAnchorWatchScreen } from './Navigation';
 import type { RootStore } from './RootStore';
 import { AccountStoresContext, DeviceStoresContext } from './storeContexts';
+
+const COLOR_SCHEMES = { system: 'auto', day: 'light', night: 'dark' } as const;
 
 const Content = observer(function Content({ root }: { root: RootStore }) {
   const { deviceStores, accountStores } = root;
@@ -42,6 +44,8 @@ export const App = observer(function App({ root }: { root: RootStore }) {
     (error: unknown) => root.device.crashReporter.reportError(error),
     [root],
   );
+  // Date pickers, share sheets and system bars would otherwise stay bright at night.
+  useEffect(() => Appearance.setColorScheme(COLOR_SCHEMES[setting]), [setting]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -24,21 +24,25 @@ import { useTheme } from '../ui/useTheme';
 import { Settings } from './Settings';
 import { Tabs } from './Tabs';
 
-const screenOptions: NativeStackNavigationOptions = {
-  headerBackButtonDisplayMode: 'minimal',
-  headerTitleStyle: {
-    fontFamily: fonts.strong,
-    fontSize: textStyles.heading.fontSize,
-    fontWeight: 'normal',
-  },
-};
+function getScreenOptions({ theme }: { theme: NavigationTheme }): NativeStackNavigationOptions {
+  return {
+    // On iOS a native stack controls the status bar, and ignores the StatusBar component.
+    statusBarStyle: theme.dark ? 'light' : 'dark',
+    headerBackButtonDisplayMode: 'minimal',
+    headerTitleStyle: {
+      fontFamily: fonts.strong,
+      fontSize: textStyles.heading.fontSize,
+      fontWeight: 'normal',
+    },
+  };
+}
 
 const SignedOutNavigation = createStaticNavigation(
-  createNativeStackNavigator({ screenOptions, screens: signInScreens }),
+  createNativeStackNavigator({ screenOptions: getScreenOptions, screens: signInScreens }),
 );
 
 const RootStack = createNativeStackNavigator({
-  screenOptions,
+  screenOptions: getScreenOptions,
   screens: {
     Tabs: { screen: Tabs, options: { headerShown: false } },
     ...anchorWatchScreens,

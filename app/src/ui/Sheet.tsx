@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -34,7 +42,8 @@ export function Sheet({ title, onClose, layout = 'form', footer, children }: She
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present or dismiss a modal while another one is animating.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
