@@ -4,6 +4,7 @@ import * as fileSystem from '@dr.pogodin/react-native-fs';
 import * as backgroundDownloader from '@kesha-antonov/react-native-background-downloader';
 import * as mapLibre from '@maplibre/maplibre-react-native';
 import * as sqlite from '@op-engineering/op-sqlite';
+import * as dateTimePicker from '@react-native-community/datetimepicker';
 import netInfo from '@react-native-community/netinfo';
 import * as documentPicker from '@react-native-documents/picker';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
@@ -12,16 +13,20 @@ import { createElement } from 'react';
 import { AppRegistry, AppState, Linking, Platform, Share } from 'react-native';
 import compassHeading from 'react-native-compass-heading';
 import geolocation from 'react-native-geolocation-service';
+import * as imagePicker from 'react-native-image-picker';
 import * as keychain from 'react-native-keychain';
 import * as notifyKit from 'react-native-notify-kit';
 import * as permissions from 'react-native-permissions';
 import fileShare from 'react-native-share';
+import * as visionCamera from 'react-native-vision-camera';
 import settings from './app.json';
 import type { Device } from './src/device/device';
+import { createCamera } from './src/phone/camera';
 import { createChartView } from './src/phone/chartView';
 import { systemClock } from './src/phone/clock';
 import { createCompass, type CompassLibrary } from './src/phone/compass';
 import { createCrashReporter } from './src/phone/crashReporter';
+import { createDateTimeInput } from './src/phone/dateTimeInput';
 import { createDocuments } from './src/phone/documents';
 import { createDownloads } from './src/phone/downloads';
 import { createFiles, getFilesDirectory } from './src/phone/files';
@@ -44,10 +49,12 @@ const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 const serverUrl = __DEV__ ? settings.debugServerUrl : `https://${settings.serverHost}`;
 
 const device: Device = {
+  camera: createCamera(visionCamera, imagePicker, fileSystem),
   chartView: createChartView(mapLibre, getFilesDirectory(fileSystem)),
   clock: systemClock,
   compass: createCompass(compassHeading as CompassLibrary),
   crashReporter,
+  dateTimeInput: createDateTimeInput(dateTimePicker, platform),
   documents: createDocuments(documentPicker, fileSystem),
   downloads: createDownloads(backgroundDownloader, fileSystem, getFilesDirectory(fileSystem)),
   files: createFiles(fileSystem, platform),

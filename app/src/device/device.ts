@@ -1,7 +1,9 @@
+import type { Camera } from './camera';
 import type { ChartView } from './chartView';
 import type { Clock } from './clock';
 import type { Compass } from './compass';
 import type { CrashReporter } from './crashReporter';
+import type { DateTimeInput } from './dateTimeInput';
 import type { Documents } from './documents';
 import type { Downloads } from './downloads';
 import type { Files } from './files';
@@ -18,10 +20,12 @@ import type { Sql } from './sql';
 
 /** Everything that the app needs from the platform. Each entry point passes in its own. */
 export interface Device {
+  camera: Camera;
   chartView: ChartView;
   clock: Clock;
   compass: Compass;
   crashReporter: CrashReporter;
+  dateTimeInput: DateTimeInput;
   documents: Documents;
   downloads: Downloads;
   files: Files;

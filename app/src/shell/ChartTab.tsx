@@ -1,5 +1,7 @@
 import { ChartSignInBanner } from '../features/account/SignInBanner';
 import { AnchorWatchOverlay } from '../features/anchorWatch/AnchorOverlays';
+import { CatchesOverlay } from '../features/catches/chart/CatchesOverlay';
+import { SpotCatches } from '../features/catches/chart/SpotCatches';
 import { ChartScreen } from '../features/chart/ChartScreen';
 import { ForecastOverlay } from '../features/conditions/chart/ForecastOverlay';
 import { SpotConditions } from '../features/conditions/SpotConditions';
@@ -26,6 +28,7 @@ export function ChartTab() {
       <SettingsChartButton />
       <ForecastOverlay />
       <NavigateOverlay />
+      <CatchesOverlay />
       <SpotsOverlay
         renderActions={(spot) => (
           <>
@@ -33,7 +36,12 @@ export function ChartTab() {
             <GoButton spot={spot} />
           </>
         )}
-        renderSections={(spot) => <SpotConditions position={spot.position} />}
+        renderSections={(spot) => (
+          <>
+            <SpotCatches spotId={spot.id} />
+            <SpotConditions position={spot.position} />
+          </>
+        )}
       />
       <IncomingDocumentOpener />
       <ClosedAreasOverlay />

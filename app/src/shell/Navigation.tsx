@@ -21,6 +21,7 @@ import { syncScreens } from '../features/sync/syncScreens';
 import { signInScreens, useNeedsSignIn } from '../features/account/signIn/signInScreens';
 import { fonts, textStyles, type Theme } from '../ui/theme';
 import { useTheme } from '../ui/useTheme';
+import { catchScreens } from './catchScreens';
 import { Settings } from './Settings';
 import { Tabs } from './Tabs';
 
@@ -48,6 +49,7 @@ const RootStack = createNativeStackNavigator({
     ...anchorWatchScreens,
     ...emergencyScreens,
     ...tripScreens,
+    ...catchScreens,
     ...importScreens,
     ...downloadScreens,
     ...messageScreens,

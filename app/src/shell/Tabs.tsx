@@ -2,6 +2,7 @@ import {
   createMaterialTopTabNavigator,
   type MaterialTopTabNavigationOptions,
 } from '@react-navigation/material-top-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -9,6 +10,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { ConditionsScreen } from '../features/conditions/screen/ConditionsScreen';
 import { MessagesScreen } from '../features/messages/MessagesScreen';
 import { MessagesTabBadge } from '../features/messages/UnreadBadge';
+import { StatsScreen } from '../features/stats/StatsScreen';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { ChartTab } from './ChartTab';
 import { SpotsTab } from './SpotsTab';
@@ -32,5 +34,6 @@ export const Tabs = createMaterialTopTabNavigator({
       screen: MessagesScreen,
       options: { ...createTabOptions(MessageSquare), tabBarBadge: () => <MessagesTabBadge /> },
     },
+    Stats: { screen: StatsScreen, options: createTabOptions(ChartColumn) },
   },
 });

@@ -2,6 +2,8 @@ import type { Database } from '../data/Database';
 import { KeyValueStore } from '../data/KeyValueStore';
 import { RecordStore } from '../data/records/RecordStore';
 import { SyncEngine } from '../data/sync/SyncEngine';
+import { createCatchArchiveSource } from '../features/catches/catchArchive';
+import { openCatchLog } from '../features/catches/openCatchLog';
 import { Exporter } from '../features/export/Exporter';
 import { ImportStore } from '../features/import/ImportStore';
 import { createMessageArchiveSource } from '../features/messages/messageArchive';
@@ -13,6 +15,7 @@ import { SetStore } from '../features/sets/SetStore';
 import { SpotListStore } from '../features/spots/list/SpotListStore';
 import { createSpotArchiveSource } from '../features/spots/spotArchive';
 import { SpotStore } from '../features/spots/SpotStore';
+import { ConditionStats } from '../features/stats/ConditionStats';
 import { HistoryStore } from '../features/sync/HistoryStore';
 import { SyncStatusStore } from '../features/sync/SyncStatusStore';
 import { createTripArchiveSource } from '../features/trips/tripExport';
@@ -30,7 +33,8 @@ export async function openAccountStores(
 ) {
   const { device, packs, position, session } = deviceStores;
   const records = await RecordStore.open(database, device.clock);
-  const sync = new SyncEngine(device, records, session.createApiClient(userId), session);
+  const api = session.createApiClient(userId);
+  const sync = new SyncEngine(device, records, api, session);
   const preferences = await PreferencesStore.open(records);
   const spots = await SpotStore.open(records);
   const sets = await SetStore.open(records, spots);
@@ -39,6 +43,8 @@ export async function openAccountStores(
   const trips = await TripStore.open(records);
   const tripRecorder = await TripRecorder.open({ ...deviceStores, records, trips });
   const messages = await MessageStore.open({ device, session, records, sync, userId });
+  const { tides } = deviceStores.conditions;
+  const catchLog = await openCatchLog({ api, device, packs, records, sync, tides, userId });
 
   // Last, because only the collections and queues that are open by now take part.
   sync.start();
@@ -55,6 +61,8 @@ export async function openAccountStores(
     activeRoute,
     trips,
     tripRecorder,
+    catchLog,
+    conditionStats: new ConditionStats(catchLog.catches, trips, tides, device.clock),
     messages,
     spotList: new SpotListStore(spots, deviceStores.closedAreas, device.crashReporter),
     markImport: new ImportStore(device, spots, deviceStores.closedAreas),
@@ -62,6 +70,7 @@ export async function openAccountStores(
       createSpotArchiveSource(spots),
       createSetArchiveSource(sets),
       createTripArchiveSource(trips),
+      createCatchArchiveSource(catchLog.catches, spots, catchLog.photoLibrary),
       createMessageArchiveSource(messages),
     ]),
 
@@ -69,6 +78,7 @@ export async function openAccountStores(
       sync.stop();
       messages.close();
       activeRoute.close();
+      catchLog.close();
       await tripRecorder.close();
       await database.close();
     },

@@ -2,6 +2,7 @@ import type { Device } from '@fishing-chart/app/device/device';
 import { systemClock } from '@fishing-chart/app/phone/clock';
 import type { PhoneStorage } from '../PhoneStorage';
 import type { Simulator } from '../Simulator';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { BrowserDocuments } from './BrowserDocuments';
 import { BrowserFiles } from './BrowserFiles';
 import { createBrowserChartView } from './chartView';
@@ -12,6 +13,7 @@ import { createBrowserNetwork } from './network';
 import { createSimulatedPermissions } from './permissions';
 import { createSimulatedCompass, createSimulatedLocation } from './sensors';
 import { createBrowserSharing } from './sharing';
+import { SimulatedCamera } from './SimulatedCamera';
 import { SimulatedLinks } from './SimulatedLinks';
 import { SimulatedNotifier } from './SimulatedNotifier';
 import { createBrowserSql } from './sql';
@@ -19,15 +21,18 @@ import { createBrowserSql } from './sql';
 export type BrowserDevice = ReturnType<typeof createBrowserDevice>;
 
 export function createBrowserDevice(storage: PhoneStorage, simulator: Simulator) {
+  const documents = new BrowserDocuments();
   const files = new BrowserFiles(storage, simulator);
   const network = createBrowserNetwork(simulator);
 
   return {
+    camera: new SimulatedCamera(documents),
     chartView: createBrowserChartView(files),
     clock: systemClock,
     compass: createSimulatedCompass(simulator),
     crashReporter: { reportError: (error) => reportError(error) },
-    documents: new BrowserDocuments(),
+    dateTimeInput: BrowserDateTimeInput,
+    documents,
     downloads: createBrowserDownloads(files, network),
     files,
     keychain: createBrowserKeychain(storage),

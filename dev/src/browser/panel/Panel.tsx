@@ -2,6 +2,7 @@ import type { SimulatedPhone } from '../simulatedPhone';
 import { AccountsSection } from './AccountsSection';
 import { BoatSection } from './BoatSection';
 import { InboxSection } from './InboxSection';
+import { CameraSection } from './CameraSection';
 import { DocumentsSection } from './DocumentsSection';
 import { LinksSection } from './LinksSection';
 import { NotificationsSection } from './NotificationsSection';
@@ -17,6 +18,7 @@ export function Panel({ phone }: { phone: SimulatedPhone }) {
       <PhoneSection phone={phone} />
       <NotificationsSection phone={phone} />
       <PermissionsSection phone={phone} />
+      <CameraSection phone={phone} />
       <LinksSection phone={phone} />
       <DocumentsSection phone={phone} />
     </>

@@ -1,0 +1,80 @@
+import type { Position } from '@fishing-chart/core/geo/position';
+import Locate from 'lucide-react-native/icons/locate';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState } from 'react';
+import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
+import { ListRow } from '../../../ui/ListRow';
+import { SearchField } from '../../../ui/SearchField';
+import { Sheet } from '../../../ui/Sheet';
+import { SpotListStore } from '../../spots/list/SpotListStore';
+import { SpotSymbol } from '../../spots/spotIcons';
+import type { PlaceChoice } from './catchFormSchema';
+import { findPlaceAt, getSpotPlace } from './catchPlace';
+
+interface PlaceSheetProps {
+  /** The place of the catch being edited. */
+  savedPlace: PlaceChoice['place'];
+  caughtAtMs: number;
+  onChoose: (choice: PlaceChoice) => unknown;
+  onClose: () => void;
+}
+
+export const PlaceSheet = observer(function PlaceSheet({
+  savedPlace,
+  caughtAtMs,
+  onChoose,
+  onClose,
+}: PlaceSheetProps) {
+  const { closedAreas, device, position } = useDeviceStores();
+  const { spots } = useAccountStores();
+  const { currentFix } = position;
+  const [spotList] = useState(() => {
+    const list = new SpotListStore(spots, closedAreas, device.crashReporter);
+    list.setOrigin(position.lastFix);
+    list.setOrder('distance');
+    return list;
+  });
+  useEffect(() => spotList.page.start(), [spotList]);
+
+  async function choosePosition(fix: Position) {
+    await onChoose({ place: await findPlaceAt(fix, spots), fixTimeMs: caughtAtMs });
+  }
+
+  const searchField = (
+    <SearchField
+      label="Search your spots"
+      value={spotList.filter.searchText}
+      onChangeText={(searchText) => spotList.setFilter({ searchText })}
+    />
+  );
+  return (
+    <Sheet title="Where did you catch it?" layout="rows" footer={searchField} onClose={onClose}>
+      <ListRow
+        icon={MapPinOff}
+        title="No place"
+        subtitle="Off the chart, with no tide or bite rating"
+        onPress={() => onChoose({ place: null, fixTimeMs: null })}
+      />
+      {savedPlace && (
+        <ListRow
+          icon={MapPin}
+          title="The place already saved"
+          onPress={() => onChoose({ place: savedPlace, fixTimeMs: caughtAtMs })}
+        />
+      )}
+      {currentFix && (
+        <ListRow icon={Locate} title="Where I am now" onPress={() => choosePosition(currentFix)} />
+      )}
+      {spotList.page.result?.spots.map((spot) => (
+        <ListRow
+          key={spot.id}
+          leading={<SpotSymbol type={spot.type} />}
+          title={spot.name}
+          onPress={() => onChoose({ place: getSpotPlace(spot), fixTimeMs: null })}
+        />
+      ))}
+    </Sheet>
+  );
+});

@@ -1,0 +1,74 @@
+import type { Catch } from '@fishing-chart/core/api/catch';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Fish from 'lucide-react-native/icons/fish';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useState } from 'react';
+import { FlatList } from 'react-native';
+import { useAccountStores } from '../../../shell/storeContexts';
+import { useLiveQuery } from '../../../shell/useLiveQuery';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Column } from '../../../ui/layout';
+import { Screen } from '../../../ui/Screen';
+import { SearchField } from '../../../ui/SearchField';
+import { CatchesFallback } from '../CatchesFallback';
+import { CatchRow } from './CatchRow';
+import { findCatchPage, type CatchFilter } from './findCatchPage';
+import { LogCatchButton } from './LogCatchButton';
+
+const PAGE_SIZE = 30;
+/** In screen heights. */
+const RENDER_WINDOW_SIZE = 5;
+
+function renderRow({ item }: { item: Catch }) {
+  return <CatchRow fish={item} />;
+}
+
+export const CatchLogScreen = observer(function CatchLogScreen({
+  route: { params },
+}: StaticScreenProps<Omit<CatchFilter, 'searchText'>>) {
+  const { catches } = useAccountStores().catchLog;
+  const [{ searchText, rowLimit }, setRequest] = useState({ searchText: '', rowLimit: PAGE_SIZE });
+  const query = useLiveQuery(
+    useCallback(
+      () => findCatchPage(catches, { ...params, searchText }, rowLimit),
+      [catches, params, searchText, rowLimit],
+    ),
+  );
+  if (!query.result || query.hasFailed) return <CatchesFallback query={query} />;
+
+  // Doubling keeps the cost of scrolling linear, although each load starts from the first row.
+  function loadMore() {
+    if (query.result?.length === rowLimit) setRequest({ searchText, rowLimit: 2 * rowLimit });
+  }
+
+  const emptyState = searchText ? (
+    <EmptyState
+      icon={SearchX}
+      title="No catches match"
+      message="Try a species, a bait or a word from a note."
+    />
+  ) : (
+    <EmptyState icon={Fish} title="No catches yet" message="Log one, and it will be listed here." />
+  );
+  return (
+    <Screen layout="fixed" footer={<LogCatchButton spotId={params.spotId} />}>
+      <Column padding="md">
+        <SearchField
+          label="Search catches"
+          value={searchText}
+          onChangeText={(text) => setRequest({ searchText: text, rowLimit: PAGE_SIZE })}
+        />
+      </Column>
+      <FlatList
+        data={query.result}
+        renderItem={renderRow}
+        windowSize={RENDER_WINDOW_SIZE}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={emptyState}
+        onEndReached={loadMore}
+      />
+    </Screen>
+  );
+});

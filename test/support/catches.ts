@@ -1,0 +1,56 @@
+import type { CatchFields } from '@fishing-chart/core/api/catch';
+import { createCatchFields } from '@fishing-chart/core/test-support/catchFields';
+import { expect } from '@playwright/test';
+import type { Phone } from './Phone';
+
+/** Saves catches without the screens and returns their ids. */
+export function createCatches(phone: Phone, catches: Partial<CatchFields>[]) {
+  return phone.page.evaluate(
+    (records) => window.phone.root.accountStores.catchLog.catches.collection.createMany(records),
+    catches.map((fields) => createCatchFields(fields)),
+  );
+}
+
+export function getSavedCatches(phone: Phone) {
+  return phone.page.evaluate(() =>
+    window.phone.root.accountStores.catchLog.catches.findCatches(''),
+  );
+}
+
+export async function chooseChip(phone: Phone, name: string) {
+  await phone.page.getByRole('checkbox', { name, exact: true }).click();
+}
+
+export async function saveCatch(phone: Phone) {
+  await phone.pressButton('Save');
+  await expect(phone.getButton('Save')).toHaveCount(0);
+}
+
+export async function pickFromGallery(phone: Phone, buffer: Buffer) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.pressButton('Gallery');
+  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** `marks` are fractions of the frozen frame. Each tap misses by the matching `errorsPx`. */
+export async function tapMarks(phone: Phone, marks: { x: number; y: number }[], errorsPx = []) {
+  const frame = phone.page.getByRole('img', { name: 'Frozen frame' });
+  for (const [index, { x, y }] of marks.entries()) {
+    const { width, height } = await frame.boundingBox();
+    const [errorX, errorY] = errorsPx[index] ?? [0, 0];
+    await frame.click({ position: { x: x * width + errorX, y: y * height + errorY } });
+  }
+}
+
+/** Stats mounts its sections as they near the screen. */
+export async function scrollToSection({ page }: Phone, name: string) {
+  const section = page.getByRole('region', { name, exact: true });
+  await page.getByRole('button', { name: /^Dates:/ }).waitFor();
+  await page.mouse.move(150, 300);
+  await expect(async () => {
+    if (!(await section.isVisible())) await page.mouse.wheel(0, 300);
+    expect(await section.isVisible()).toBe(true);
+  }).toPass({ intervals: [200] });
+  await section.scrollIntoViewIfNeeded();
+  return section;
+}
