@@ -1,9 +1,9 @@
+import { sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import { HttpError } from '../http/HttpError';
 import { MAX_CREW_MEMBERS, MAX_CREWS_PER_USER } from '../messages/limits';
 import {
   addDirectConversations,
-  allocateEventTime,
   createNotMemberError,
   listMemberIds,
   lockConversation,
@@ -61,7 +61,7 @@ export async function addCrewMember(
     throw new HttpError(409, 'too_many_crews', message);
   }
 
-  const joinedAtMs = await allocateEventTime(transaction, crewId, nowMs);
+  const joinedAtMs = sql<number>`allocate_event_time(${crewId}, ${nowMs})`;
   await transaction
     .insertInto('members')
     .values({ conversation_id: crewId, user_id: userId, joined_at_ms: joinedAtMs })

@@ -32,36 +32,17 @@ export async function requireMember(
   return memberIds;
 }
 
-/** Serializes a conversation's messages and membership changes. Returns its `last_event_ms`. */
+/** Serializes membership changes with each other and with `append_message`. */
 export async function lockConversation(
   transaction: MessageDatabase,
   conversationId: string,
-): Promise<number> {
-  const conversation = await transaction
+): Promise<void> {
+  await transaction
     .selectFrom('conversations')
-    .select('last_event_ms')
+    .select('id')
     .where('id', '=', conversationId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotMemberError);
-  return Number(conversation.last_event_ms);
-}
-
-/**
- * Returns a time later than all of a locked conversation's events. Unlike a counter, it is also
- * later than any event that a restored backup lost, so clients' cursors stay valid.
- */
-export async function allocateEventTime(
-  transaction: MessageDatabase,
-  conversationId: string,
-  nowMs: number,
-): Promise<number> {
-  const conversation = await transaction
-    .updateTable('conversations')
-    .set({ last_event_ms: sql`greatest(last_event_ms + 1, ${nowMs})` })
-    .where('id', '=', conversationId)
-    .returning('last_event_ms')
-    .executeTakeFirstOrThrow();
-  return Number(conversation.last_event_ms);
+    .execute();
 }
 
 /**

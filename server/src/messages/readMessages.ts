@@ -12,20 +12,20 @@ import type { MessageDatabase } from './tables';
 /** A page ends with the message that takes it past this, so that it suits a weak signal. */
 const TARGET_PAGE_BYTES = 128 * 1024;
 
-const MESSAGE_COLUMNS = sql`
-  id, conversation_id AS "conversationId", sender_id AS "senderId", sender_name AS "senderName",
-  sent_at_ms::float8 AS "sentAtMs", content`;
-
+/** Undefined unless at least one of `viewerIds` may see it. */
 export async function findVisibleMessage(
   database: MessageDatabase,
-  viewerId: string,
+  viewerIds: string[],
   messageId: string,
 ): Promise<Message | undefined> {
-  const { rows } = await sql<Message>`
-    SELECT ${MESSAGE_COLUMNS} FROM visible_messages
-    WHERE id = ${messageId} AND viewer_id = ${viewerId}
-  `.execute(database);
-  return rows[0];
+  const row = await database
+    .selectFrom('visible_messages')
+    .select('message_json')
+    .where('id', '=', messageId)
+    .where('viewer_id', 'in', viewerIds)
+    .limit(1)
+    .executeTakeFirst();
+  return row?.message_json;
 }
 
 export async function readMessagePage(
@@ -36,9 +36,9 @@ export async function readMessagePage(
 ): Promise<MessagePage> {
   await requireMember(database, conversationId, viewerId);
   const order = afterMs === undefined ? sql`sent_at_ms DESC` : sql`sent_at_ms`;
-  const { rows } = await sql<Message & { hasNext: boolean }>`
+  const { rows } = await sql<{ message: Message; hasNext: boolean }>`
     WITH candidates AS (
-      SELECT *,
+      SELECT sent_at_ms, message_json,
         lead(id) OVER page IS NOT NULL AS has_next,
         sum(content_bytes) OVER page - content_bytes AS preceding_bytes
       FROM visible_messages
@@ -47,26 +47,10 @@ export async function readMessagePage(
       WINDOW page AS (ORDER BY ${order})
       ORDER BY ${order} LIMIT ${MESSAGE_PAGE_SIZE}
     )
-    SELECT ${MESSAGE_COLUMNS}, has_next AS "hasNext" FROM candidates
+    SELECT message_json AS message, has_next AS "hasNext" FROM candidates
     WHERE preceding_bytes < ${TARGET_PAGE_BYTES} ORDER BY ${order}
   `.execute(database);
-
-  const page: MessagePage = { messages: [], hasMore: false };
-  for (const { hasNext, ...message } of rows) {
-    page.messages.push(message);
-    page.hasMore = hasNext;
-  }
-  return page;
-}
-
-/** By message id, each message with the users who may see it now. */
-export async function findDeliveries(database: MessageDatabase, messageIds: string[]) {
-  const { rows } = await sql<Message & { viewerIds: string[] }>`
-    SELECT DISTINCT ON (id) ${MESSAGE_COLUMNS},
-      array_agg(viewer_id) OVER (PARTITION BY id) AS "viewerIds"
-    FROM visible_messages WHERE id = ANY (${messageIds}::uuid[])
-  `.execute(database);
-  return new Map(rows.map(({ viewerIds, ...message }) => [message.id, { message, viewerIds }]));
+  return { messages: rows.map(({ message }) => message), hasMore: rows.at(-1)?.hasNext ?? false };
 }
 
 /** Whether `viewerId` can see a card in which `ownerId` sent that catch with its photo. */

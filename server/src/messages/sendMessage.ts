@@ -1,9 +1,8 @@
 import type { Message, NewMessage } from '@fishing-chart/core/api/messages';
+import { sql } from 'kysely';
 import { HttpError } from '../http/HttpError';
-import { refuseSuspendedUser } from '../moderation/suspensions';
-import { allocateEventTime, lockConversation, requireMember } from './membership';
-import { publishEvents } from './push/events';
-import { findVisibleMessage } from './readMessages';
+import { createSuspendedError } from '../moderation/suspensions';
+import { createNotMemberError } from './membership';
 import type { MessageDatabase } from './tables';
 
 interface OutgoingMessage extends NewMessage {
@@ -11,64 +10,31 @@ interface OutgoingMessage extends NewMessage {
   senderId: string;
 }
 
-/** The refusal does not say which of the reasons applies, so it does not reveal a block. */
-async function refuseClosedConversation(
-  database: MessageDatabase,
-  { conversationId, senderId }: OutgoingMessage,
-): Promise<void> {
-  const peer = await database
-    .selectFrom('peers')
-    .selectAll()
-    .where('conversation_id', '=', conversationId)
-    .where('user_id', '=', senderId)
-    .executeTakeFirst();
-  if (peer && (!peer.is_contact || peer.has_blocked_peer || peer.is_blocked_by_peer)) {
-    throw new HttpError(403, 'not_contact', 'You can’t message this person.');
-  }
-}
+const REFUSAL_ERRORS = {
+  not_member: createNotMemberError,
+  suspended: createSuspendedError,
+  // The same for a block as for a former contact.
+  not_contact: () => new HttpError(403, 'not_contact', 'You can’t message this person.'),
+  id_in_use: () => new HttpError(409, 'id_in_use', 'Another message has this id.'),
+};
+
+type AppendResult = { refusal: keyof typeof REFUSAL_ERRORS } | { refusal: null; message: Message };
 
 /** Stores and publishes a message. Repeating it returns the stored one and publishes nothing. */
-export function sendMessage(
+export async function sendMessage(
   database: MessageDatabase,
-  outgoing: OutgoingMessage,
+  { id, conversationId, senderId, content }: OutgoingMessage,
   nowMs: number,
 ): Promise<Message> {
-  const { id, conversationId, senderId, content } = outgoing;
-  const contentJson = JSON.stringify(content);
-  const fish = content.kind === 'catch' ? content.catch : null;
-
-  return database.transaction().execute(async (transaction) => {
-    const previousEventMs = await lockConversation(transaction, conversationId);
-    const memberIds = await requireMember(transaction, conversationId, senderId);
-    const inserted = await transaction
-      .insertInto('messages')
-      .values({
-        id,
-        conversation_id: conversationId,
-        sender_id: senderId,
-        sent_at_ms: await allocateEventTime(transaction, conversationId, nowMs),
-        content: contentJson,
-        content_bytes: Buffer.byteLength(contentJson),
-        catch_id: fish?.id,
-        photo_id: fish?.photoId,
-      })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returning('id')
-      .executeTakeFirst();
-
-    // A refusal rolls the insert back. A repeat is not refused, since it was already delivered.
-    if (inserted) {
-      await refuseSuspendedUser(transaction, senderId);
-      await refuseClosedConversation(transaction, outgoing);
-      await publishEvents(transaction, [
-        { type: 'message', messageId: inserted.id, previousEventMs, memberIds },
-      ]);
-    }
-
-    const message = await findVisibleMessage(transaction, senderId, id);
-    if (message?.senderId !== senderId || message.conversationId !== conversationId) {
-      throw new HttpError(409, 'id_in_use', 'Another message has this id.');
-    }
-    return message;
-  });
+  const json = JSON.stringify(content);
+  const fish = content.kind === 'catch' ? content.catch : { id: null, photoId: null };
+  const { rows } = await sql<AppendResult>`
+    SELECT * FROM append_message(ROW(
+      ${id}, ${conversationId}, ${senderId}, ${nowMs},
+      ${json}, ${Buffer.byteLength(json)}, ${fish.id}, ${fish.photoId}
+    )::messages)
+  `.execute(database);
+  const result = rows[0]!;
+  if (result.refusal) throw REFUSAL_ERRORS[result.refusal]();
+  return result.message;
 }

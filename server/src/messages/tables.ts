@@ -1,4 +1,4 @@
-import type { MessageContent, Report } from '@fishing-chart/core/api/messages';
+import type { Message, MessageContent, Report } from '@fishing-chart/core/api/messages';
 import type { ColumnType, Generated } from 'kysely';
 import type { Database } from '../database/database';
 
@@ -45,7 +45,7 @@ type MessageTables = {
     created_at: Date;
   };
   suspensions: { user_id: string };
-  visible_messages: MessageColumns & { viewer_id: string; sender_name: string };
+  visible_messages: MessageColumns & { viewer_id: string; message_json: Message };
   peers: {
     conversation_id: string;
     user_id: string;

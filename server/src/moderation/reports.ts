@@ -16,7 +16,7 @@ export async function addReport(
   { messageId, reason }: Report,
   nowMs: number,
 ): Promise<void> {
-  const message = await findVisibleMessage(database, reporterId, messageId);
+  const message = await findVisibleMessage(database, [reporterId], messageId);
   if (!message) throw new HttpError(404, 'not_found', 'This message is no longer there.');
   await database
     .insertInto('reports')

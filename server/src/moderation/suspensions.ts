@@ -1,6 +1,10 @@
 import { HttpError } from '../http/HttpError';
 import type { MessageDatabase } from '../messages/tables';
 
+export function createSuspendedError(): HttpError {
+  return new HttpError(403, 'suspended', 'Your messaging is turned off, after a report.');
+}
+
 /** A suspension stops messages and invites only: the user may be relying on the chart at sea. */
 export async function refuseSuspendedUser(
   database: MessageDatabase,
@@ -11,13 +15,7 @@ export async function refuseSuspendedUser(
     .select('user_id')
     .where('user_id', '=', userId)
     .executeTakeFirst();
-  if (suspension) {
-    throw new HttpError(
-      403,
-      'suspended',
-      'Messaging is turned off for this account, after a report.',
-    );
-  }
+  if (suspension) throw createSuspendedError();
 }
 
 export async function suspendUser(database: MessageDatabase, userId: string): Promise<void> {

@@ -75,7 +75,14 @@ describe('joining a crew', () => {
     expect(replies.filter(({ status }) => status !== 200)).toMatchObject([
       { body: { code: 'crew_full' } },
     ]);
-    expect((await postMessage(server, owner, crewId, 'Full')).status).toBe(200);
+  });
+
+  test("the largest inline message fits a full crew's notification", async () => {
+    const sessions = await Promise.all(
+      Array.from({ length: MAX_CREW_MEMBERS }, () => server.createUser('魚'.repeat(40))),
+    );
+    const crewId = await createCrew(server, ...sessions);
+    expect((await postMessage(server, sessions[0], crewId, '魚'.repeat(1325))).status).toBe(200);
   });
 
   test('a user cannot exceed the crew limit', async () => {

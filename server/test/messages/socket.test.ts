@@ -29,6 +29,16 @@ describe('delivery', () => {
     );
   });
 
+  test('a message too large for a notification arrives, in order', async () => {
+    const { owner, member, crewId } = await createCrewOfTwo(server);
+    const socket = await TestSocket.subscribe(server.url, member);
+    const texts = ['魚'.repeat(2000), 'Small', '魚'.repeat(2000), 'Small'];
+    await Promise.all(texts.map((text) => postMessage(server, owner, crewId, text)));
+    expect(await socket.waitForMessages(texts.length)).toEqual(
+      (await getMessagePage(server, member, crewId)).body.messages,
+    );
+  });
+
   test('conversation_id limits the socket to that conversation', async () => {
     const { owner, member, crewId } = await createCrewOfTwo(server);
     const otherCrewId = await createCrew(server, owner, member);

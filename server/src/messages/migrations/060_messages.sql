@@ -74,7 +74,13 @@ CREATE TABLE suspensions (user_id uuid PRIMARY KEY REFERENCES users ON DELETE CA
 
 -- The one rule for who may read a message. History, pushes, photos and reports all use it.
 CREATE VIEW visible_messages AS
-SELECT messages.*, members.user_id AS viewer_id, users.display_name AS sender_name
+SELECT
+  messages.*,
+  members.user_id AS viewer_id,
+  json_build_object(
+    'id', messages.id, 'conversationId', conversation_id, 'senderId', sender_id,
+    'senderName', users.display_name, 'sentAtMs', sent_at_ms, 'content', content
+  ) AS message_json
 FROM messages
 JOIN members USING (conversation_id)
 JOIN users ON users.id = messages.sender_id

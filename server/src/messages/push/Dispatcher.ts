@@ -1,5 +1,5 @@
 import type { WebSocket } from '@fastify/websocket';
-import { findDeliveries } from '../readMessages';
+import { findVisibleMessage } from '../readMessages';
 import type { MessageDatabase } from '../tables';
 import type { MessageEvent, PushEvent, UserEvent } from './events';
 import { CLOSE_CODES, closeSockets, sendFrame } from './frames';
@@ -15,8 +15,8 @@ interface Subscriber {
 /** Routes events to the sockets that this process holds. */
 export class Dispatcher {
   private readonly subscribersByUserId = new Map<string, Subscriber[]>();
-  private readonly pendingMessages: MessageEvent[] = [];
-  private isDelivering = false;
+  /** Chained, so that a message that must first be read is not overtaken. */
+  private lastDelivery = Promise.resolve();
 
   constructor(
     private readonly database: MessageDatabase,
@@ -40,9 +40,10 @@ export class Dispatcher {
 
   dispatchEvent(event: PushEvent): void {
     if (event.type !== 'message') return this.dispatchUserEvent(event);
-    if (!event.memberIds.some((userId) => this.subscribersByUserId.has(userId))) return;
-    this.pendingMessages.push(event);
-    if (!this.isDelivering) void this.deliverPendingMessages();
+    if (!event.viewerIds.some((userId) => this.subscribersByUserId.has(userId))) return;
+    this.lastDelivery = this.lastDelivery
+      .then(() => this.deliverMessage(event))
+      .catch(this.onDeliveryFailure);
   }
 
   private dispatchUserEvent({ userId, ...event }: UserEvent): void {
@@ -62,25 +63,13 @@ export class Dispatcher {
     }
   }
 
-  /** One query at a time keeps messages in order, and batches them under load. */
-  private async deliverPendingMessages(): Promise<void> {
-    this.isDelivering = true;
-    while (this.pendingMessages.length > 0) {
-      await this.deliverMessages(this.pendingMessages.splice(0)).catch(this.onDeliveryFailure);
-    }
-    this.isDelivering = false;
-  }
-
-  private async deliverMessages(events: MessageEvent[]): Promise<void> {
-    const messageIds = events.map(({ messageId }) => messageId);
-    const deliveriesById = await findDeliveries(this.database, messageIds);
-    for (const { messageId, previousEventMs } of events) {
-      const delivery = deliveriesById.get(messageId);
-      if (!delivery) continue;
-      const { message, viewerIds } = delivery;
-      const sockets = viewerIds.flatMap((id) => this.findSockets(id, message.conversationId));
-      sendFrame(sockets, { type: 'message', message, previousEventMs });
-    }
+  private async deliverMessage(event: MessageEvent): Promise<void> {
+    const { messageId, viewerIds, previousEventMs } = event;
+    const message =
+      event.message ?? (await findVisibleMessage(this.database, viewerIds, messageId));
+    if (!message) return;
+    const sockets = viewerIds.flatMap((id) => this.findSockets(id, message.conversationId));
+    sendFrame(sockets, { type: 'message', message, previousEventMs });
   }
 
   private findSockets(userId: string, conversationId: string): WebSocket[] {

@@ -1,15 +1,17 @@
+import type { Message } from '@fishing-chart/core/api/messages';
 import { sql } from 'kysely';
 import type { MessageDatabase } from '../tables';
 
 /** The `publish_session_end` trigger names it too. */
 export const EVENT_CHANNEL = 'message_events';
 
-/** Carries no content: each process reads the message, and who may see it, when it delivers. */
 export interface MessageEvent {
   type: 'message';
   messageId: string;
+  /** Null if it is too large for a notification. */
+  message: Message | null;
   previousEventMs: number;
-  memberIds: string[];
+  viewerIds: string[];
 }
 
 export type UserEvent = { userId: string } & (
