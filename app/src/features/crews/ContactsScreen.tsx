@@ -80,6 +80,7 @@ export const ContactsScreen = observer(function ContactsScreen() {
   return (
     <Screen layout="fixed">
       <SectionList<Conversation | Person, { title: string }>
+        keyboardShouldPersistTaps="handled"
         sections={sections.filter(({ data }) => data.length > 0)}
         stickySectionHeadersEnabled={false}
         keyExtractor={({ id }) => id}

@@ -59,6 +59,7 @@ export const MessagesScreen = observer(function MessagesScreen() {
     <TabScreen title="Messages" actions={actions}>
       <ConnectionNotice />
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={omitIdleCrewMates(conversations.result ?? [])}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}

@@ -127,6 +127,7 @@ export function CardScreen({ route }: StaticScreenProps<{ message: CardMessage }
       footer={snapshots.length > 0 && <SaveSpotsButton variant="primary" snapshots={snapshots} />}
     >
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={snapshots}
         keyExtractor={(_, index) => String(index)}
         ListHeaderComponent={<CardOverview message={message} snapshots={snapshots} />}
