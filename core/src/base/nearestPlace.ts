@@ -1,3 +1,4 @@
+import { findLowerBound } from '../findLowerBound';
 import { getDistanceM } from '../geo/greatCircle';
 import type { Position } from '../geo/position';
 import { METERS_PER_DEGREE_LAT } from '../geo/units';
@@ -34,15 +35,4 @@ export function findNearestPlace(
   scanPlaces(northIndex, 1);
   scanPlaces(northIndex - 1, -1);
   return nearest;
-}
-
-function findLowerBound(sortedValues: number[], value: number): number {
-  let low = 0;
-  let high = sortedValues.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (sortedValues[middle]! < value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }

@@ -2,16 +2,10 @@ import { strFromU8 } from 'fflate';
 import type { Position } from '../geo/position';
 import { NO_DATA_CELL } from './gridCell';
 import { getTilePattern, NO_DATA_PATTERN, type GridFile } from './gridFile';
+import { mergeTiles, readTile, type GridTile } from './gridTile';
 import { GRID_TILE_SIZE, toLatticeX, toLatticeY, type Lattice } from './lattice';
 import type { Overhead } from './overhead';
-import type { QuadtreePage } from './quadtree';
-
-interface GridTile {
-  file: GridFile;
-  pattern: number;
-  page: QuadtreePage;
-  root: number;
-}
+import { getLeafCell } from './quadtree';
 
 export interface LatticeBox {
   minX: number;
@@ -28,8 +22,8 @@ interface StoredOverhead {
 /** The grids of any number of regions as one surface. Columns wrap around the world. */
 export class DepthGrid {
   readonly lattice: Lattice;
+  private readonly mergedTiles = new Map<string, GridTile>();
 
-  /** Where regions overlap, a tile comes from the first of `files` that has data for it. */
   constructor(private readonly files: readonly GridFile[]) {
     const [first] = files;
     if (!first || files.some((file) => file.worldSize !== first.worldSize)) {
@@ -38,13 +32,20 @@ export class DepthGrid {
     this.lattice = { worldSize: first.worldSize };
   }
 
+  /** Regions built at different times can disagree on a tile; the dangers of each then count. */
   getTile(tileColumn: number, tileRow: number): GridTile {
+    const tiles: GridTile[] = [];
     for (let index = 0; index < this.files.length; index++) {
       const file = this.files[index]!;
       const pattern = getTilePattern(file, tileColumn, tileRow);
-      if (pattern !== NO_DATA_PATTERN) return readTile(file, pattern);
+      if (pattern !== NO_DATA_PATTERN) tiles.push(readTile(file, pattern));
     }
-    return readTile(this.files[0]!, NO_DATA_PATTERN);
+    if (tiles.length < 2) return tiles[0] ?? readTile(this.files[0]!, NO_DATA_PATTERN);
+
+    const key = `${tileColumn},${tileRow}`;
+    const mergedTile = this.mergedTiles.get(key) ?? tiles.reduce(mergeTiles);
+    this.mergedTiles.set(key, mergedTile);
+    return mergedTile;
   }
 
   getCell(column: number, row: number): number {
@@ -56,7 +57,7 @@ export class DepthGrid {
     for (let size = GRID_TILE_SIZE / 2; size >= 1; size /= 2) {
       node = tile.page.children[4 * node + (row & size ? 2 : 0) + (column & size ? 1 : 0)]!;
     }
-    return tile.page.leafNodes.indexOf(node);
+    return getLeafCell(tile.page, node);
   }
 
   getCellAt({ lat, lon }: Position): number {
@@ -92,11 +93,6 @@ export class DepthGrid {
 export function openGridAt(files: readonly GridFile[], position: Position): DepthGrid | null {
   const home = files.find((file) => new DepthGrid([file]).getCellAt(position) !== NO_DATA_CELL);
   return home ? new DepthGrid(files.filter((file) => file.worldSize === home.worldSize)) : null;
-}
-
-function readTile(file: GridFile, pattern: number): GridTile {
-  const page = file.pages[file.patternPages[pattern]!]!;
-  return { file, pattern, page, root: file.patternRoots[pattern]! };
 }
 
 function readOverhead({ overheadJson, overheadOffsets }: GridFile, index: number): Overhead {

@@ -1,3 +1,4 @@
+import { findLowerBound } from '../findLowerBound';
 import { DEEPEST_CELL } from './gridCell';
 import { GRID_TILE_SIZE } from './lattice';
 
@@ -18,6 +19,10 @@ export interface QuadtreePage {
 const MAX_PAGE_NODE_COUNT = 2 ** 16;
 const MAX_TILE_BRANCH_COUNT = (GRID_TILE_SIZE ** 2 - 1) / 3;
 const BRANCH_MARKER = 0xffff;
+
+export function getLeafCell({ leafNodes }: QuadtreePage, leaf: number): number {
+  return findLowerBound(leafNodes, leaf);
+}
 
 /** Lists a tile's quadtree in preorder: a leaf as its cell value, a branch as `BRANCH_MARKER`. */
 export function serializeQuadtree(cells: Uint16Array): Uint16Array {

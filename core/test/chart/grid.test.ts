@@ -12,7 +12,7 @@ import {
 } from '../../src/chart/gridCell';
 import { readGridFile } from '../../src/chart/gridFile';
 import { createLattice, getCellSizeM, GRID_TILE_SIZE } from '../../src/chart/lattice';
-import { TestLattice } from '../support/testGrid';
+import { TestLattice, type GetCell } from '../support/testGrid';
 
 describe('lattice', () => {
   it('has no cell larger than 25 m between its latitudes', () => {
@@ -111,5 +111,37 @@ describe('grid file', () => {
     ['format version 99', Uint8Array.from(bytes).fill(99, 4, 5)],
   ])('is rejected with "%s"', (message, damagedBytes) => {
     expect(() => readGridFile(damagedBytes)).toThrow(message);
+  });
+});
+
+describe('regions that share a tile', () => {
+  const chart = new TestLattice();
+
+  function createGrid(getCells: GetCell[]) {
+    return new DepthGrid(
+      getCells.map((getCell) => chart.createFile({ width: 64, height: 64, getCell })),
+    );
+  }
+
+  it('give each cell the lesser depth', () => {
+    const grid = createGrid([
+      (column) => toDepthCell(column / 4),
+      (_, row) => toDepthCell(row / 3),
+    ]);
+    const cells = Array.from({ length: 64 * 64 }, (_, index) => [index % 64, index >> 6]);
+    expect(
+      cells.map(([column, row]) => grid.getCellAt(chart.toPosition(column + 0.5, row + 0.5))),
+    ).toEqual(cells.map(([column, row]) => toDepthCell(Math.min(column / 4, row / 3))));
+  });
+
+  it("fill each other's cells that have no data", () => {
+    const grid = createGrid([
+      (column) => (column < 30 ? DEEPEST_CELL : NO_DATA_CELL),
+      (column) => (column < 30 ? NO_DATA_CELL : DANGER_CELL),
+    ]);
+    expect([10, 50].map((column) => grid.getCellAt(chart.toPosition(column, 10)))).toEqual([
+      DEEPEST_CELL,
+      DANGER_CELL,
+    ]);
   });
 });

@@ -111,6 +111,18 @@ describe('the route', () => {
     expect(searchGrid(createWall(5, NO_DATA_CELL), [20, 10], [170, 10]).status).toBe('no_passage');
   });
 
+  it('is blocked by a wall of which each of two overlapping regions charts half', () => {
+    const files = [0, 1].map((parity) =>
+      chart.createFile({
+        width: 192,
+        height: 128,
+        getCell: (column, row) =>
+          column === 96 && (row >> 4) % 2 === parity ? DANGER_CELL : toDepthCell(10),
+      }),
+    );
+    expect(searchFiles(files, [20, 10], [170, 10]).status).toBe('no_passage');
+  });
+
   it('crosses the seam between two regions', () => {
     const getCell = createWall(5);
     const files = [

@@ -13,6 +13,7 @@ const INPUT_PATHS = [
   'core/src/api/catalogue.ts',
   'core/src/base',
   'core/src/chart',
+  'core/src/findLowerBound.ts',
   'core/src/format/searchText.ts',
   'core/src/geo',
   'core/src/tides',

@@ -26,8 +26,7 @@ export class GridLoader {
       filesByPath.set(paths.grid, file);
     }
     this.filesByPath = filesByPath;
-    // Regions are listed in order of installation, and the newer should win the tiles on a seam.
-    return [...filesByPath.values()].reverse();
+    return [...filesByPath.values()];
   }
 }
 
