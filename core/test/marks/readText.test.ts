@@ -103,6 +103,7 @@ describe('pasted lines', () => {
     ['36 42.350S 175 01.800E Ōtata west', 'Ōtata west'],
     ['-36.70583, 175.03 West reef', 'West reef'],
     ['S36 42.350 E175 01.800 3 Mile Reef', '3 Mile Reef'],
+    ['-36.70583,175.03,Long Bay', 'Long Bay'],
     ['007,-36.70583,175.03', '007'],
     ['"Reef","-36.70583","175.03"', 'Reef'],
     ['Reef 2;-36,70583;175,03', 'Reef 2'],

@@ -1,3 +1,5 @@
+import { normalizeNotation } from './notation';
+
 export type Hemisphere = 'N' | 'S' | 'E' | 'W';
 
 interface Span {
@@ -28,8 +30,6 @@ const LETTER = 'a-z\\u00c0-\\u024f\\u0370-\\u1fff';
 const MINUS = '\\-\\u2010-\\u2015\\u2212';
 const NUMBER_PATTERN =
   `([+${MINUS}])?(\\d+|(?<=[\\s°])(?=\\.\\d))(?:\\.(\\d+))?(?:\\.(\\d+))?` +
-  // Admiralty style puts the minute mark before the decimal point: 42'.35
-  `(?:['′’]\\.(\\d+))?` +
   `(?:\\s*(?:([°º˚⁰*^]|(?:deg(?:rees?)?|d|o)(?![${LETTER}]))` +
   `|(["″”“]|['′’‘´\`]{2}|sec(?:onds?|s)?(?![${LETTER}]))` +
   `|(['′’‘´\`]|min(?:utes?|s)?(?![${LETTER}]))))?`;
@@ -37,24 +37,11 @@ const TOKEN_PATTERN = new RegExp(
   `${NUMBER_PATTERN}|([${LETTER}]+(?:['’][${LETTER}]+)*)|[,;/|&\\t\\n]`,
   'gi',
 );
-const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
 const SIGN_PREFIX_PATTERN = /[\s,;/|:=([{@"“]/;
 const HEMISPHERE_PATTERN = /^(?:[nsew]|north|south|east|west|nth|sth)$/i;
 
-/** Rewrites full-width forms, `36d 42m 21s` and decimal commas, keeping the length of `text`. */
-function normalizeNotation(text: string): string {
-  const withUnits = text
-    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
-    .replace(
-      /(\dd\s*[\d.,]+)m(?:(\s*[\d.,]+)s)?/g,
-      (_match, head: string, seconds?: string) => `${head}'${seconds ? `${seconds}"` : ''}`,
-    );
-  if (/\d\.\d/.test(withUnits) || (withUnits.match(/\d,\d/g) ?? []).length < 2) return withUnits;
-  return withUnits.replace(/(\d+),(\d+)/g, '$1.$2');
-}
-
 function createNumberTokens(match: RegExpExecArray, text: string): NumberToken[] {
-  const [, signText, wholeDigits = '', secondDigits = '', thirdDigits, admiraltyDigits] = match;
+  const [, signText, wholeDigits = '', secondDigits = '', thirdDigits] = match;
   const previousCharacter = text[match.index - 1] ?? ' ';
   // A dash that follows a digit or a letter is a separator, as in 36-42.35 or S-36.
   const hasSign = signText !== undefined && SIGN_PREFIX_PATTERN.test(previousCharacter);
@@ -63,14 +50,14 @@ function createNumberTokens(match: RegExpExecArray, text: string): NumberToken[]
     startIndex: match.index,
     endIndex: match.index + match[0].length,
     wholeDigits,
-    fractionDigits: admiraltyDigits ?? secondDigits,
+    fractionDigits: secondDigits,
     sign: null,
     unit: null,
   };
   if (hasSign) token.sign = signText === '+' ? '+' : '-';
-  if (match[6]) token.unit = 'degrees';
-  else if (match[7]) token.unit = 'seconds';
-  else if (match[8] ?? admiraltyDigits) token.unit = 'minutes';
+  if (match[5]) token.unit = 'degrees';
+  else if (match[6]) token.unit = 'seconds';
+  else if (match[7]) token.unit = 'minutes';
   if (thirdDigits === undefined) return [token];
 
   // 36.42.350 is degrees, then decimal minutes.
@@ -80,11 +67,15 @@ function createNumberTokens(match: RegExpExecArray, text: string): NumberToken[]
   ];
 }
 
-function createWordToken(word: string, startIndex: number): Token {
+function createWordToken(word: string, startIndex: number, text: string): Token {
   const endIndex = startIndex + word.length;
   if (HEMISPHERE_PATTERN.test(word)) {
     const hemisphere = word.charAt(0).toUpperCase() as Hemisphere;
     return { kind: 'hemisphere', hemisphere, startIndex, endIndex };
+  }
+  // Long Bay is a name, but Long E175 is a longitude.
+  if (/^long$/i.test(word) && /^ (?!east|west)[a-z]{2}/i.test(text.slice(endIndex))) {
+    return { kind: 'word', startIndex, endIndex };
   }
   if (/^lat(?:itude)?$/i.test(word)) return { kind: 'latLabel', startIndex, endIndex };
   if (/^(?:lng|lon|long|longitude)$/i.test(word)) return { kind: 'lonLabel', startIndex, endIndex };
@@ -99,7 +90,7 @@ export function tokenizePosition(text: string): Token[] {
   let match: RegExpExecArray | null;
   while ((match = TOKEN_PATTERN.exec(normalizedText))) {
     if (match[2] !== undefined) tokens.push(...createNumberTokens(match, normalizedText));
-    else if (match[9]) tokens.push(createWordToken(match[9], match.index));
+    else if (match[8]) tokens.push(createWordToken(match[8], match.index, normalizedText));
     else tokens.push({ kind: 'separator', startIndex: match.index, endIndex: match.index + 1 });
   }
   return tokens;
