@@ -120,6 +120,13 @@ describe('a doubtful position', () => {
     });
   });
 
+  test.each(['S36 42.350 E157 01.800', 'S63 42.350 E175 01.800', '-36.70583, 17.503'])(
+    'asks about %j, of which only one angle fits New Zealand',
+    (text) => {
+      expect(parsePosition(text).doubt).toBe('This is far from New Zealand.');
+    },
+  );
+
   test('offers the Chatham Islands when east or west is left out', () => {
     expect(parsePosition('43 56.5 176 33.0').alternative).toEqual(closeTo(-43.941667, -176.55));
   });

@@ -11,14 +11,25 @@ export interface PositionReading {
   alternative: Position | null;
 }
 
+const MAINLAND_WATERS: Bounds = [165, -53, 180, -33];
 const NEW_ZEALAND_WATERS: Bounds[] = [
-  [165, -53, 180, -33],
+  MAINLAND_WATERS,
   [-178, -45, -175, -43], // Chatham Islands
   [-180, -32, -177, -29], // Kermadec Islands
 ];
 
+const FAR_AWAY_DOUBT = 'This is far from New Zealand.';
+
 export function isInNewZealandWaters(position: Position): boolean {
   return NEW_ZEALAND_WATERS.some((bounds) => containsPosition(bounds, position));
+}
+
+/** One angle fits New Zealand and the other does not, as when 175 is typed as 157. */
+function hasLikelyTypo(position: Position): boolean {
+  const [west, south, east, north] = MAINLAND_WATERS;
+  const { lat, lon } = position;
+  const hasLocalAngle = (lat >= south && lat <= north) || (lon >= west && lon <= east);
+  return hasLocalAngle && !isInNewZealandWaters(position);
 }
 
 function applySign({ sign, hemisphere }: Angle, magnitudeDeg: number): number {
@@ -74,7 +85,7 @@ function findDirectionDoubt(position: Position, lat: Angle, lon: Angle): Positio
   }
   if (!isInNewZealandWaters(position)) {
     const alternative = [acrossEquator, acrossMeridian].find(isInNewZealandWaters);
-    if (alternative) return createDoubt(position, 'This is far from New Zealand.', alternative);
+    if (alternative) return createDoubt(position, FAR_AWAY_DOUBT, alternative);
   }
   const isSouthAssumed = !hasDirection(lat) && position.lat < 0;
   const omitsLetter = !hasDirection(lon) && (isSouthAssumed || lat.hemisphere !== null);
@@ -85,7 +96,7 @@ function findDirectionDoubt(position: Position, lat: Angle, lon: Angle): Positio
   if (!hasDirection(lat) && !hasDirection(lon) && lat.partCount > 1) {
     return createDoubt(position, 'This does not say north or south.', acrossEquator);
   }
-  return null;
+  return hasLikelyTypo(position) ? createDoubt(position, FAR_AWAY_DOUBT) : null;
 }
 
 /** Combines two angles, in the order typed, into a position and any doubt about it. */
