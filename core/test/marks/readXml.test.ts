@@ -59,6 +59,12 @@ describe('GPX', () => {
     expect(readMarkText(gpx).marks[0].depthM).toBe(30.48);
   });
 
+  test('reads a waypoint written for a Furuno GP-39', () => {
+    const gpx = createGpx(`<wpt lat = "-36.7" lon = "175.03"><name>A1</name>
+      <extensions><GP39Symbol>3</GP39Symbol><GP39Comment>DUSK</GP39Comment></extensions></wpt>`);
+    expect(readMarkText(gpx).marks).toMatchObject([{ position: POSITION, note: 'DUSK' }]);
+  });
+
   test('accepts an ampersand that is not escaped', () => {
     expect(readWaypoint('<name>Hen & Chickens</name>').marks[0].name).toBe('Hen & Chickens');
   });

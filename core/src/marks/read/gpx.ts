@@ -2,11 +2,9 @@ import { formatCount } from '../../format/quantities';
 import { findDepthUnitM } from './depth';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
-import { findElementLines, readDecimalPosition, visitXml } from './xml';
+import { findStartTags, readDecimalPosition, visitXml, type StartTag } from './xml';
 
 const EMPTY_WAYPOINT = {
-  lat: '',
-  lon: '',
   name: '',
   desc: '',
   cmt: '',
@@ -16,14 +14,13 @@ const EMPTY_WAYPOINT = {
   time: '',
 };
 
-/** The text of a waypoint's attributes and elements. */
+/** The text of a waypoint's elements. */
 type Waypoint = typeof EMPTY_WAYPOINT;
 
 const HUMMINBIRD_DEPTH_UNIT_M = 0.01;
-
-function createWaypoint({ lat = '', lon = '' }: Record<string, string>): Waypoint {
-  return { ...EMPTY_WAYPOINT, lat, lon };
-}
+// saxen drops an attribute with white space around its `=`, which XML allows.
+const LAT_ATTRIBUTE_PATTERN = /\slat\s*=\s*["']([^"']*)/i;
+const LON_ATTRIBUTE_PATTERN = /\slon\s*=\s*["']([^"']*)/i;
 
 function listNotes({ name, desc, cmt }: Waypoint): string[] {
   // GPSBabel fills an empty comment and description with the name.
@@ -32,10 +29,13 @@ function listNotes({ name, desc, cmt }: Waypoint): string[] {
   return desc.includes(cmt.trim()) ? [desc] : [desc, cmt];
 }
 
-function createEntry(waypoint: Waypoint, line: number, depthUnitM: number): MarkEntry {
+function createEntry(waypoint: Waypoint, { line, text }: StartTag, depthUnitM: number): MarkEntry {
   return {
     line,
-    reading: readDecimalPosition(waypoint.lat, waypoint.lon),
+    reading: readDecimalPosition(
+      LAT_ATTRIBUTE_PATTERN.exec(text)?.[1],
+      LON_ATTRIBUTE_PATTERN.exec(text)?.[1],
+    ),
     name: waypoint.name,
     notes: listNotes(waypoint),
     symbols: [waypoint.type, waypoint.sym],
@@ -54,8 +54,8 @@ function describeMissingMarks(routeCount: number, trackCount: number): string {
 }
 
 export function readGpx(xml: string): MarkFile {
-  const waypointLines = findElementLines(xml, 'wpt');
-  checkMarkCount(waypointLines.length);
+  const waypointTags = findStartTags(xml, 'wpt');
+  checkMarkCount(waypointTags.length);
 
   const collector = new MarkCollector();
   let depthUnitM = xml.includes('<h:depth>') ? HUMMINBIRD_DEPTH_UNIT_M : 1;
@@ -64,8 +64,8 @@ export function readGpx(xml: string): MarkFile {
   let routeCount = 0;
   let trackCount = 0;
   visitXml(xml, {
-    onOpen(name, getAttributes) {
-      if (name === 'wpt') waypoint = createWaypoint(getAttributes());
+    onOpen(name) {
+      if (name === 'wpt') waypoint = { ...EMPTY_WAYPOINT };
       else if (name === 'rte') routeCount++;
       else if (name === 'trk') trackCount++;
     },
@@ -74,9 +74,10 @@ export function readGpx(xml: string): MarkFile {
         // Lowrance, Simrad and B&G name the unit in the file's metadata.
         if (name === 'depthunits') depthUnitM = findDepthUnitM(text.trim()) ?? 1;
       } else if (name === 'wpt') {
-        collector.addEntry(createEntry(waypoint, waypointLines[waypointCount++]!, depthUnitM));
+        collector.addEntry(createEntry(waypoint, waypointTags[waypointCount++]!, depthUnitM));
         waypoint = null;
       } else if (name === 'depth' || name === 'waterdepth') waypoint.depth = text;
+      else if (name === 'gp39comment') waypoint.cmt ||= text;
       else if (parentName === 'wpt' && name in waypoint) waypoint[name as keyof Waypoint] = text;
     },
   });

@@ -2,7 +2,7 @@ import { decodeHTMLStrict } from 'entities';
 import { identifyColumn } from './columns';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
-import { findElementLines, readDecimalPosition, visitXml } from './xml';
+import { findStartTags, readDecimalPosition, visitXml } from './xml';
 
 interface Placemark extends Omit<MarkEntry, 'reading'> {
   pointCoordinates: string[];
@@ -52,8 +52,8 @@ function readCoordinates(text: string): MarkEntry['reading'] {
 }
 
 export function readKml(xml: string): MarkFile {
-  const placemarkLines = findElementLines(xml, 'placemark');
-  checkMarkCount(placemarkLines.length);
+  const placemarkTags = findStartTags(xml, 'placemark');
+  checkMarkCount(placemarkTags.length);
 
   const collector = new MarkCollector();
   let placemark: Placemark | null = null;
@@ -65,7 +65,7 @@ export function readKml(xml: string): MarkFile {
     onOpen(name, getAttributes) {
       if (name === 'placemark') {
         placemark = {
-          line: placemarkLines[placemarkCount++]!,
+          line: placemarkTags[placemarkCount++]!.line,
           pointCoordinates: [],
           name: '',
           notes: [],

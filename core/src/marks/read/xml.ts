@@ -13,6 +13,11 @@ interface XmlVisitor {
   onClose(name: string, text: string, parentName: string | undefined): void;
 }
 
+export interface StartTag {
+  line: number;
+  text: string;
+}
+
 /** Their content may be HTML that is not escaped. */
 const MIXED_CONTENT_ELEMENTS = new Set(['desc', 'description']);
 
@@ -63,10 +68,13 @@ export function visitXml(xml: string, visitor: XmlVisitor): void {
     .parse(xml);
 }
 
-/** The line of each `name` start tag, in order. saxen counts from the top for every request. */
-export function findElementLines(xml: string, name: string): number[] {
-  const pattern = new RegExp(`<(?:(!--)|(!\\[CDATA\\[)|(?:\\w+:)?${name}[\\s/>])`, 'gi');
-  const lines: number[] = [];
+/** Each `name` start tag, in order. saxen counts lines from the top for every request. */
+export function findStartTags(xml: string, name: string): StartTag[] {
+  const pattern = new RegExp(
+    `<(?:(!--)|(!\\[CDATA\\[)|(?:[^\\s<>/:]*:)?${name}(?=[\\s/>])[^<>]*)`,
+    'gi',
+  );
+  const tags: StartTag[] = [];
   let line = 1;
   let newlineIndex = xml.indexOf('\n');
   for (let match = pattern.exec(xml); match; match = pattern.exec(xml)) {
@@ -79,9 +87,9 @@ export function findElementLines(xml: string, name: string): number[] {
     for (; newlineIndex !== -1 && newlineIndex < match.index; line++) {
       newlineIndex = xml.indexOf('\n', newlineIndex + 1);
     }
-    lines.push(line);
+    tags.push({ line, text: match[0] });
   }
-  return lines;
+  return tags;
 }
 
 function parseDegrees(text: string | undefined): number {
