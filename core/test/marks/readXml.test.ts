@@ -35,6 +35,9 @@ describe('GPX', () => {
     ['Boat Ramp', 'ramp'],
     ['anchor,blue', 'anchorage'],
     ['Anchor Prohibited', 'fishing'],
+    ['NoAnchor', 'fishing'],
+    ['no_anchoring', 'fishing'],
+    ['Tramping', 'fishing'],
     ['Flag, Blue', 'fishing'],
   ])('maps the symbol %j to %s', (symbol, type) => {
     expect(readWaypoint(`<sym>${symbol}</sym>`).marks[0].type).toBe(type);

@@ -24,9 +24,9 @@ export interface MarkEntry {
 }
 
 const TYPE_PATTERNS: [SpotType, RegExp][] = [
-  ['ramp', /ramp|launch|slipway/i],
+  ['ramp', /ramp(?!ing|er)|launch|slipway/i],
   ['diving', /div(?:e|ing)|scuba|snorkel/i],
-  ['anchorage', /^(?!.*(?:prohibited|\bno\b)).*(?:anchor|mooring|marina)/i],
+  ['anchorage', /^(?!.*(?:prohibited|\bno[\s_-]?(?:anchor|moor))).*(?:anchor|mooring|marina)/i],
   ['fishing', /fish/i],
 ];
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
