@@ -34,6 +34,15 @@ describe('a table', () => {
       'Name,Lat,Min,Sec,Long,Min,Sec,Depth\nReef,-36,42,21,175,1,48,18.5',
     ],
     ['spreadsheet number formats', 'Name,Lat,Lon,Depth\nReef,(36.70583),1.7503E+02,1.85E+01'],
+    ['a position under Location', 'Fishing spot,Location,Depth\nReef,S36 42.350 E175 01.800,18.5'],
+    ['a name under Location', 'Location,GPS,Depth\nReef,S36 42.350 E175 01.800,18.5'],
+    ['an id for a name', 'ID,POINT_X,POINT_Y,Depth\nReef,175.03,-36.70583,18.5'],
+    ['well-known text', 'WKT,name,depth\n"POINT (175.03 -36.70583)",Reef,18.5'],
+    ['hemispheres as headings', 'Name,South,East,Depth\nReef,36 42.35,175 01.8,18.5'],
+    [
+      'minutes after the point',
+      'Name,Lat DD.MMmmm,Lon DDD.MMmmm,Depth\nReef,-36.4235,175.018,18.5',
+    ],
     ['a description for a name', 'Description,Lat,Lon,Depth\nReef,-36.70583,175.03,18.5'],
   ])('with %s gives the same mark', (_description, text) => {
     expect(readMarkText(text)).toMatchObject({
@@ -59,6 +68,46 @@ describe('a table', () => {
       marks: [{ depthM: null, note: `Depth: ${depth}` }],
       warnings: [{ line: 2 }],
     });
+  });
+
+  test('takes the hemisphere from the heading', () => {
+    expect(readMarkText('Lat (S),Long (W)\n43 30.0,176 30.0').marks).toMatchObject([
+      { position: { lat: -43.5, lon: -176.5 } },
+    ]);
+  });
+
+  test('prefers a latitude and longitude to map grid columns', () => {
+    const text = 'Easting,Northing,Latitude,Longitude\n1781300,5935600,-36.70583,175.03';
+    expect(readMarkText(text).marks).toMatchObject([{ position: POSITION }]);
+  });
+
+  test("prefers the mark's name to its area's", () => {
+    const text = 'Area name,Mark name,Lat,Lon\nGulf,Reef,-36.7,175.03';
+    expect(readMarkText(text).marks).toMatchObject([{ name: 'Reef' }]);
+  });
+
+  test('reads each of two tables by its own header', () => {
+    const text = 'Name,Lat,Lon\nA,-36.70583,175.03\n\nDepth,Lon,Lat,Name\n18,175.03,-36.70583,B';
+    expect(readMarkText(text).marks).toMatchObject([
+      { name: 'A', position: POSITION },
+      { name: 'B', position: POSITION, depthM: 18 },
+    ]);
+  });
+
+  test("reads only the waypoints of BaseCamp's tables", () => {
+    const text = [
+      'wpt\nID,lat,lon,name,\n1,-36.70583,175.03,Reef,',
+      'Address\nID,wptID,City,\n1,1,,',
+      'trkpt\nID,trksegID,lat,lon,\n1,1,-36.8,175.1,',
+    ].join('\n\n');
+    expect(readMarkText(text)).toMatchObject({ marks: [{ name: 'Reef' }], unreadable: [] });
+  });
+
+  test('reports a line in well-known text', () => {
+    const text = 'WKT,name\nPOINT (175 -36),A\n"LINESTRING (175.0 -36.7, 175.1 -36.8)",B';
+    expect(readMarkText(text).unreadable).toEqual([
+      { line: 3, message: 'This is not a single point.' },
+    ]);
   });
 
   test('names the columns that it leaves out', () => {

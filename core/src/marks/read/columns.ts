@@ -6,16 +6,22 @@ const ROLE_PATTERNS = [
   ['position', /\blat(?:itude)? ?(?:and )?(?:lng|lon|long|longitude)\b/],
   ['latHemisphere', /^n ?s$|^lat(?:itude)? (?:hem\w*|dir\w*|ref|ns)$/],
   ['lonHemisphere', /^e ?w$|^(?:lng|lon|long|longitude) (?:hem\w*|dir\w*|ref|ew)$/],
-  ['lat', /\blat(?:t?itude)?\b|^(?:y|south|northing)$/],
-  ['lon', /\b(?:lng|lon|long|longt?itude)\b|^(?:x|east|easting)$/],
+  ['lat', /\blat(?:t?itude)?\b|^south$/],
+  ['lon', /\b(?:lng|lon|long|longt?itude)\b|^(?:east|west)$/],
+  ['y', /^(?:point )?y(?: coord\w*)?$|^northing$/],
+  ['x', /^(?:point )?x(?: coord\w*)?$|^easting$/],
   ['depth', /\b(?:depths?|sounding)\b(?! units?)/],
   ['depthUnit', /^(?:depth )?units?$/],
   ['type', /\b(?:type|sym|symbol|icon|category|kind)\b/],
   ['note', /\b(?:notes?|desc|description|comments?|cmt|remarks?|details?|info)\b/],
+  // These name a mark only when no other column does.
+  ['identifier', /^(?:id|code|(?:area|region|group|folder|layer|file) name)$/],
   ['name', /\b(?:name|title|label)\b/],
-  ['position', /\b(?:position|pos|co ?ord(?:inate)?s?|gps)\b/],
+  ['position', /\b(?:position|pos|co ?ord(?:inate)?s?|gps|wkt)\b/],
+  // It holds the position if no other column does, and otherwise a name.
+  ['location', /^locations?$/],
   ['time', /^(?:saved|created|time|timestamp|date time)$/],
-  ['label', /^(?:spot|mark|waypoint|wpt|site|place|location|point|ident)s?$/],
+  ['label', /^(?:fishing |dive )?(?:spot|mark|waypoint|wpt|site|place|point|ident)s?$/],
 ] as const;
 
 export type ColumnRole = (typeof ROLE_PATTERNS)[number][0];
@@ -24,6 +30,10 @@ export interface Column {
   role: ColumnRole;
   /** Meters per unit of a depth column. */
   unitM: number;
+  /** Of an angle column headed like `Long (W)` or `South`. */
+  hemisphere: string | null;
+  /** True for an angle column headed like `Lat DD.MMmmm`, whose decimals are minutes. */
+  hasPackedMinutes: boolean;
 }
 
 const MAX_HEADING_LENGTH = 80;
@@ -39,6 +49,8 @@ export function identifyColumn(heading: string): Column | null {
   return {
     role,
     unitM: words.split(' ').map(findDepthUnitM).find(Boolean) ?? 1,
+    hemisphere: /^(?:l\w+ (?:deg\w* )?)?([nsew]|north|south|east|west)$/.exec(words)?.[1] ?? null,
+    hasPackedMinutes: /d\.mm/i.test(heading),
   };
 }
 

@@ -9,7 +9,8 @@ import {
   MarkFileError,
   type MarkFile,
 } from './markFile';
-import { findTableHeader, readTable } from './table';
+import { readTable } from './table';
+import { findTableHeader } from './tableHeader';
 
 // Node, browsers and Hermes all have it, but ECMAScript's own typings do not.
 declare const TextDecoder: new (

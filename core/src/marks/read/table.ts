@@ -1,92 +1,42 @@
 import Papa from 'papaparse';
 import { parsePosition, parsePositionCells } from '../position/parsePosition';
 import { unescapeFormula } from '../spreadsheetText';
-import { identifyColumn, isAnglePartHeading, type Column, type ColumnRole } from './columns';
+import type { Column } from './columns';
 import { findDepthUnitM } from './depth';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
-
-interface TableHeader {
-  delimiter: string;
-  rowIndex: number;
-  headings: string[];
-  columns: (Column | null)[];
-}
+import { mapColumns, parseHeader, type ColumnIndexes, type TableHeader } from './tableHeader';
+import { readDecimalPosition } from './xml';
 
 interface Row {
   line: number;
   cells: string[];
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_ROW_COUNT = 50;
-const HEADER_SEARCH_LENGTH = 50_000;
-
-function findIndexes({ columns }: TableHeader, role: ColumnRole): number[] {
-  return columns.flatMap((column, index) => (column?.role === role ? [index] : []));
+interface Table {
+  header: TableHeader;
+  rows: Row[];
 }
 
-function isHeader({ columns, headings }: TableHeader): boolean {
-  if (headings.some((heading) => /\d[.,°]\s?\d/.test(heading))) return false;
-  const roles = new Set(columns.flatMap((column) => column?.role ?? []));
-  return (roles.has('lat') && roles.has('lon')) || (roles.has('position') && roles.size > 1);
+/** Garmin BaseCamp writes a titled table for each GPX element, route and track points included. */
+const BASECAMP_WAYPOINTS_PATTERN = /^wpt,*\nID,lat,lon,[^]*?\n(?=\w+,*\nID,)/m;
+/** Well-known text, as Google My Maps and GIS programs write it, has the longitude first. */
+const WKT_POINT_PATTERN = /^POINT ?Z? ?\((\S+) ([^\s)]+)/i;
+const WKT_SHAPE_PATTERN = /^(?:MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/;
+
+function omitBaseCampTracks(text: string): string {
+  const match = BASECAMP_WAYPOINTS_PATTERN.exec(text);
+  return match ? text.slice(0, match.index + match[0].length) : text;
 }
 
-/** Finds the delimiter and row that name the most columns; a title may name a few as well. */
-export function findTableHeader(text: string): TableHeader | null {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
-      delimiter,
-      preview: HEADER_SEARCH_ROW_COUNT,
-    }).data.map((headings, rowIndex) => ({
-      delimiter,
-      rowIndex,
-      headings: headings.map((heading) => heading.trim()),
-      columns: headings.map(identifyColumn),
-    })),
-  );
-  const countColumns = (header: TableHeader) => header.columns.filter(Boolean).length;
-  return candidates.filter(isHeader).sort((a, b) => countColumns(b) - countColumns(a))[0] ?? null;
-}
-
-/** The first column of an angle, with any minute, second and hemisphere columns of its own. */
-function findAngleIndexes(header: TableHeader, axis: 'lat' | 'lon'): number[] {
-  const [firstIndex] = findIndexes(header, axis);
-  if (firstIndex === undefined) return [];
-  const indexes = [firstIndex];
-  for (const heading of header.headings.slice(firstIndex + 1)) {
-    if (!isAnglePartHeading(heading)) break;
-    indexes.push(firstIndex + indexes.length);
-  }
-  return [...indexes, ...findIndexes(header, `${axis}Hemisphere`)];
-}
-
-/** The column indexes that each field is read from. */
-function mapColumns(header: TableHeader) {
-  const lat = findAngleIndexes(header, 'lat');
-  // A column of notes with no heading may follow the longitude.
-  const lon = findAngleIndexes(header, 'lon').slice(0, lat.length);
-  const notes = findIndexes(header, 'note');
-  const descriptions = notes.filter((index) => /^desc/i.test(header.headings[index]!));
-  const names = [...findIndexes(header, 'name'), ...findIndexes(header, 'label'), ...descriptions];
-  return {
-    lat,
-    lon,
-    position: lat.length > 0 && lon.length > 0 ? [] : findIndexes(header, 'position').slice(-1),
-    name: names.slice(0, 1),
-    notes: notes.filter((index) => index !== names[0]),
-    symbols: findIndexes(header, 'type'),
-    depth: findIndexes(header, 'depth').slice(0, 1),
-    depthUnit: findIndexes(header, 'depthUnit').slice(0, 1),
-    time: findIndexes(header, 'time').slice(0, 1),
-  };
-}
-
-function parseDataRows(text: string, header: TableHeader): Row[] {
-  const rows: Row[] = [];
+/** A sheet may hold several tables, one below another, each with its own order of columns. */
+function parseTables(text: string, firstHeader: TableHeader): Table[] {
+  const { delimiter } = firstHeader;
+  const tables: Table[] = [{ header: firstHeader, rows: [] }];
   let line = 0;
+  let rowCount = 0;
   Papa.parse<string[]>(text, {
-    delimiter: header.delimiter,
+    delimiter,
     step({ data, errors }) {
       line++;
       if (errors.length > 0) {
@@ -95,42 +45,64 @@ function parseDataRows(text: string, header: TableHeader): Row[] {
         );
       }
       const cells = data.map((cell) => unescapeFormula(cell.trim()));
-      const isBlankOrHeader = cells.every(
-        (cell, index) => !cell || cell === header.headings[index],
-      );
-      if (line > header.rowIndex + 1 && !isBlankOrHeader)
-        checkMarkCount(rows.push({ line, cells }));
+      if (line <= firstHeader.line || !cells.some(Boolean)) return;
+      checkMarkCount(++rowCount);
+      const hasNumber = cells.some((cell) => /^\W?\d|\d[ .]\d/.test(cell));
+      const header = hasNumber ? null : parseHeader(cells, line, delimiter);
+      if (header) tables.push({ header, rows: [] });
+      else tables[tables.length - 1]!.rows.push({ line, cells });
     },
   });
-  return rows;
+  return tables;
+}
+
+/** Applies what a heading such as `Long (W)` or `Lat DD.MMmmm` says about its cells. */
+function applyHeading(text: string, column: Column | null | undefined): string {
+  const angle = column?.hasPackedMinutes
+    ? text.replace(
+        /^(-?\d+)[.,](\d\d?)(\d*)$/,
+        (_match, degrees, minutes: string, fraction) =>
+          `${degrees} ${minutes.padEnd(2, '0')}.${fraction}0`,
+      )
+    : text;
+  const isUnsigned = /^\d[^a-z]*$/i.test(angle);
+  return column?.hemisphere && isUnsigned ? `${angle} ${column.hemisphere}` : angle;
+}
+
+function readPositionCell(text: string): MarkEntry['reading'] {
+  if (WKT_SHAPE_PATTERN.test(text)) return { refusal: 'This is not a single point.' };
+  const point = WKT_POINT_PATTERN.exec(text);
+  return point ? readDecimalPosition(point[2], point[1]) : parsePosition(text);
 }
 
 function createEntry(
   { line, cells }: Row,
-  fields: ReturnType<typeof mapColumns>,
-  depthUnitM: number,
+  fields: ColumnIndexes,
+  { columns }: TableHeader,
 ): MarkEntry {
   const getCells = (indexes: number[]) => indexes.map((index) => cells[index] ?? '');
   const getText = (indexes: number[]) => getCells(indexes).join(' ').trim();
+  const getColumn = ([index]: number[]) => (index === undefined ? null : columns[index]);
+  const getAngleText = (indexes: number[]) => applyHeading(getText(indexes), getColumn(indexes));
   return {
     line,
     reading:
       fields.position.length > 0
-        ? parsePosition(getText(fields.position))
-        : parsePositionCells(getText(fields.lat), getText(fields.lon)),
+        ? readPositionCell(getText(fields.position))
+        : parsePositionCells(getAngleText(fields.lat), getAngleText(fields.lon)),
     name: getText(fields.name),
     notes: getCells(fields.notes),
     symbols: getCells(fields.symbols),
     depthText: getText(fields.depth),
-    depthUnitM: findDepthUnitM(getText(fields.depthUnit)) ?? depthUnitM,
+    depthUnitM: findDepthUnitM(getText(fields.depthUnit)) ?? getColumn(fields.depth)?.unitM ?? 1,
     timeText: getText(fields.time),
   };
 }
 
-export function readTable(text: string, header: TableHeader): MarkFile {
-  const collector = new MarkCollector();
+/** `mayBeCutOff` is true when the last row of `table` ends the file with no line break. */
+function addTable(collector: MarkCollector, table: Table, mayBeCutOff: boolean): void {
+  const { header, rows } = table;
   const fields = mapColumns(header);
-  const depthUnitM = header.columns.find((column) => column?.role === 'depth')?.unitM ?? 1;
   const columnCount = header.headings.length;
 
   const usedIndexes = Object.values(fields).flat();
@@ -138,13 +110,11 @@ export function readTable(text: string, header: TableHeader): MarkFile {
     (heading, index) => heading && !usedIndexes.includes(index),
   );
   if (unused.length > 0) {
-    collector.addWarning(header.rowIndex + 1, `Columns not imported: ${unused.join(', ')}.`);
+    collector.addWarning(header.line, `Columns not imported: ${unused.join(', ')}.`);
   }
 
-  const rows = parseDataRows(text, header);
   const firstShortRow = rows.find((row) => row.cells.length < columnCount);
-  const isCutOff =
-    rows.length > 1 && firstShortRow === rows[rows.length - 1] && !text.endsWith('\n');
+  const isCutOff = mayBeCutOff && rows.length > 1 && firstShortRow === rows[rows.length - 1];
   for (const row of rows) {
     const hasExtraCells = row.cells.slice(columnCount).some(Boolean);
     if (isCutOff && row === firstShortRow) {
@@ -154,7 +124,15 @@ export function readTable(text: string, header: TableHeader): MarkFile {
         row.line,
         `This row has more cells than the header. Put quotation marks around a cell that contains “${header.delimiter}”.`,
       );
-    } else collector.addEntry(createEntry(row, fields, depthUnitM));
+    } else collector.addEntry(createEntry(row, fields, header));
+  }
+}
+
+export function readTable(text: string, firstHeader: TableHeader): MarkFile {
+  const collector = new MarkCollector();
+  const tables = parseTables(omitBaseCampTracks(text), firstHeader);
+  for (const table of tables.filter(({ rows }) => rows.length > 0)) {
+    addTable(collector, table, table === tables[tables.length - 1] && !text.endsWith('\n'));
   }
   return collector.file;
 }
