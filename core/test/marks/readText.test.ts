@@ -173,6 +173,12 @@ describe('pasted lines', () => {
     ]);
   });
 
+  test('reads the name and comment of a Garmin points-of-interest row', () => {
+    expect(readMarkText('175.03,-36.70583,"Reef, north end","Dusk"').marks).toMatchObject([
+      { name: 'Reef, north end', position: POSITION, note: 'Dusk' },
+    ]);
+  });
+
   test('warns of a doubtful position', () => {
     expect(readMarkText('Reef 36 42.35 175 01.80')).toMatchObject({
       marks: [{ position: POSITION }],

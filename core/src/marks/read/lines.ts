@@ -22,6 +22,12 @@ function trimPunctuation(text: string): string {
   return text.replace(EDGE_PUNCTUATION_PATTERN, '');
 }
 
+/** A comma with a space after it is punctuation, not a delimiter. */
+function splitFirstCell(text: string): [string, string] {
+  const index = text.search(/\t|[,;|](?! )/);
+  return index < 0 ? [text, ''] : [text.slice(0, index), trimPunctuation(text.slice(index))];
+}
+
 /** Drops blank lines, and joins a longitude on a line of its own to the line above. */
 function splitLines(pastedText: string): TextLine[] {
   const lines: TextLine[] = [];
@@ -60,7 +66,7 @@ export function readLines(pastedText: string): MarkFile {
     const tail = trimPunctuation(text.slice(reading.endIndex));
     const [depthMatch = '', depthText = ''] = DEPTH_PATTERN.exec(tail) ?? [];
     let note = trimPunctuation(tail.slice(depthMatch.length));
-    if (name === '') [name, note] = [note, ''];
+    if (name === '') [name, note] = splitFirstCell(note);
     if (name === '' && heading) [name, heading] = [heading.text, null];
     rejectHeading();
     collector.addEntry({
