@@ -95,6 +95,11 @@ describe('GPX', () => {
     expect(warnings).toEqual([{ line: 3, message: expect.stringContaining('1200 characters') }]);
   });
 
+  test('quotes the part of an over-long note that is left out', () => {
+    const { warnings } = readWaypoint(`<desc>${'x'.repeat(999)}Best at dusk</desc>`);
+    expect(warnings[0].message).toContain('“Best at dusk”');
+  });
+
   test('reports each unreadable waypoint with its line and reads the rest', () => {
     const lines = [
       '<!-- <wpt lat="1" lon="1"/> -->',
@@ -142,6 +147,15 @@ describe('KML', () => {
     expect(readMarkText(kml).marks[0].depthM).toBe(30.48);
   });
 
+  test('names the data fields that it leaves out', () => {
+    const kml = createKml(
+      '<ExtendedData><Data name="Bait"><value>Squid</value></Data></ExtendedData>',
+    );
+    expect(readMarkText(kml).warnings).toEqual([
+      { line: 1, message: 'Fields not imported: Bait.' },
+    ]);
+  });
+
   test('reads every document in a KMZ', () => {
     const kmz = zipSync({
       'doc.kml': strToU8(createKml('<name>A</name>')),
@@ -166,6 +180,8 @@ test.each([
   ['route.gpx', createGpx('<rte><rtept lat="1" lon="2"/></rte>'), /1 route but no marks/],
   ['track.gpx', createGpx('<trk/><trk/>'), /2 tracks but no marks/],
   ['line.kml', '<kml><Placemark><LineString/></Placemark></kml>', /route, track or area/],
+  ['link.kml', '<kml><NetworkLink/></kml>', /only links to an online map/],
+  ['marks.geojson', '{"coordinates":[175.03,-36.7]}', /JSON file/],
   ['damaged.gpx', createGpx('<wpt>\n<name></wpt>'), /damaged at line 4/],
   ['page.gpx', '<html><body>Sign in</body></html>', /not a GPX or KML file/],
   ['empty.gpx', '', /is empty/],

@@ -45,6 +45,7 @@ function parseTimeMs(text: string): number | null {
 }
 
 function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   const withoutSplitSurrogate = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
   return `${withoutSplitSurrogate}…`;
 }
@@ -115,10 +116,12 @@ export class MarkCollector {
       .filter((text, index) => text !== '' && notes.indexOf(text) === index)
       .join('\n');
     if (note.length <= MAX_SPOT_NOTE_LENGTH) return note;
+    const keptText = truncateText(note, MAX_SPOT_NOTE_LENGTH);
+    const omittedText = truncateText(note.slice(keptText.length - 1), MAX_SPOT_NOTE_LENGTH);
     this.addWarning(
       line,
-      `The note has ${note.length} characters. Only the first ${MAX_SPOT_NOTE_LENGTH} are kept.`,
+      `The note has ${note.length} characters and a spot holds ${MAX_SPOT_NOTE_LENGTH}. This part is left out: “${omittedText}”`,
     );
-    return truncateText(note, MAX_SPOT_NOTE_LENGTH);
+    return keptText;
   }
 }

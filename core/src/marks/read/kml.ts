@@ -6,6 +6,7 @@ import { findStartTags, readDecimalPosition, visitXml } from './xml';
 
 interface Placemark extends Omit<MarkEntry, 'reading'> {
   pointCoordinates: string[];
+  omittedFieldNames: string[];
 }
 
 const SHAPE_ELEMENTS = new Set(['linestring', 'track', 'polygon']);
@@ -21,7 +22,10 @@ function convertHtmlToText(html: string): string {
   return decodeHTMLStrict(text).replace(/\n\s+/g, '\n');
 }
 
-/** Google My Maps and GIS programs keep a table's columns as named data fields. */
+/**
+ * Google My Maps and GIS programs keep a table's columns as named data fields. My Maps repeats them
+ * in the description.
+ */
 function addDataField(placemark: Placemark, fieldName: string, value: string): void {
   const column = identifyColumn(fieldName);
   if (column?.role === 'name') placemark.name ||= value;
@@ -29,8 +33,9 @@ function addDataField(placemark: Placemark, fieldName: string, value: string): v
   else if (column?.role === 'depth') {
     placemark.depthText = value;
     placemark.depthUnitM = column.unitM;
-  } else if (column?.role === 'note' && !placemark.notes.some((note) => note.includes(value))) {
-    placemark.notes.push(value);
+  } else if (!placemark.notes.some((note) => note.includes(value))) {
+    if (column?.role === 'note') placemark.notes.push(value);
+    else if (!column && value.trim()) placemark.omittedFieldNames.push(fieldName);
   }
 }
 
@@ -51,6 +56,21 @@ function readCoordinates(text: string): MarkEntry['reading'] {
   return readDecimalPosition(values[1], values[0]);
 }
 
+function addPlacemark(collector: MarkCollector, placemark: Placemark): void {
+  if (placemark.pointCoordinates.length === 0) {
+    collector.addUnreadable(placemark.line, 'This is not a single point.');
+  }
+  for (const coordinates of placemark.pointCoordinates) {
+    collector.addEntry({ ...placemark, reading: readCoordinates(coordinates) });
+  }
+  if (placemark.omittedFieldNames.length > 0) {
+    collector.addWarning(
+      placemark.line,
+      `Fields not imported: ${placemark.omittedFieldNames.join(', ')}.`,
+    );
+  }
+}
+
 export function readKml(xml: string): MarkFile {
   const placemarkTags = findStartTags(xml, 'placemark');
   checkMarkCount(placemarkTags.length);
@@ -67,6 +87,7 @@ export function readKml(xml: string): MarkFile {
         placemark = {
           line: placemarkTags[placemarkCount++]!.line,
           pointCoordinates: [],
+          omittedFieldNames: [],
           name: '',
           notes: [],
           symbols: [],
@@ -83,12 +104,7 @@ export function readKml(xml: string): MarkFile {
       if (name === 'value' || name === 'simpledata') addDataField(placemark, fieldName, text);
       else if (name !== 'placemark') addElement(placemark, name, text, parentName);
       else {
-        if (placemark.pointCoordinates.length === 0) {
-          collector.addUnreadable(placemark.line, 'This is not a single point.');
-        }
-        for (const coordinates of placemark.pointCoordinates) {
-          collector.addEntry({ ...placemark, reading: readCoordinates(coordinates) });
-        }
+        addPlacemark(collector, placemark);
         placemark = null;
       }
     },
@@ -97,6 +113,11 @@ export function readKml(xml: string): MarkFile {
   if (pointCount === 0 && shapeCount > 0) {
     throw new MarkFileError(
       'This file has a route, track or area but no marks. Export your waypoints instead.',
+    );
+  }
+  if (placemarkCount === 0 && xml.includes('<NetworkLink')) {
+    throw new MarkFileError(
+      'This file only links to an online map. Export it again without “Keep data up to date”.',
     );
   }
   return collector.file;

@@ -43,6 +43,9 @@ function readAnyText(rawText: string): MarkFile {
     if (!text.includes('</')) throw createCutOffError();
     throw new MarkFileError('This is not a GPX or KML file. Export your marks as GPX.');
   }
+  if (/^\s*\{\s*"/.test(text)) {
+    throw new MarkFileError('This is a JSON file. Export your marks as GPX, KML or CSV.');
+  }
   const header = findTableHeader(text);
   return header ? readTable(text, header) : readLines(text);
 }
