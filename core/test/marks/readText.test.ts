@@ -86,6 +86,21 @@ describe('a table', () => {
     expect(readMarkText(text).marks).toMatchObject([{ name: 'Reef' }]);
   });
 
+  test('reads a header that spans two rows', () => {
+    const text = 'Name,Position,,Depth\n,Lat,Long,\nReef,-36.70583,175.03,18';
+    expect(readMarkText(text).marks).toMatchObject([
+      { name: 'Reef', position: POSITION, depthM: 18 },
+    ]);
+  });
+
+  test('does not take a row without a position for a header', () => {
+    const text = 'Name,Lat,Lon,Note\nGPS mark,,,see notes\nReef,-36.70583,175.03,';
+    expect(readMarkText(text)).toMatchObject({
+      marks: [{ name: 'Reef' }],
+      unreadable: [{ line: 2 }],
+    });
+  });
+
   test('reads each of two tables by its own header', () => {
     const text = 'Name,Lat,Lon\nA,-36.70583,175.03\n\nDepth,Lon,Lat,Name\n18,175.03,-36.70583,B';
     expect(readMarkText(text).marks).toMatchObject([

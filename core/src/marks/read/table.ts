@@ -29,6 +29,18 @@ function omitBaseCampTracks(text: string): string {
   return match ? text.slice(0, match.index + match[0].length) : text;
 }
 
+/** Stricter than the first header, since a row such as `GPS mark,,see notes` resembles one. */
+function parseNextHeader({ line, cells }: Row, { header, rows }: Table): TableHeader | null {
+  if (cells.some((cell) => /^\W?\d|\d[ .]\d/.test(cell))) return null;
+  if (cells.every((cell, index) => !cell || cell === header.headings[index])) return header;
+  const nextHeader = parseHeader(cells, line, header.delimiter);
+  if (!nextHeader || mapColumns(nextHeader).lon.length === 0) return null;
+  if (rows.length > 0) return nextHeader;
+  // The second row of a two-row header leaves a blank under each heading that spans both.
+  const headings = header.headings.map((heading, index) => cells[index] || heading);
+  return parseHeader([...headings, ...cells.slice(headings.length)], line, header.delimiter);
+}
+
 /** A sheet may hold several tables, one below another, each with its own order of columns. */
 function parseTables(text: string, firstHeader: TableHeader): Table[] {
   const { delimiter } = firstHeader;
@@ -47,10 +59,10 @@ function parseTables(text: string, firstHeader: TableHeader): Table[] {
       const cells = data.map((cell) => unescapeFormula(cell.trim()));
       if (line <= firstHeader.line || !cells.some(Boolean)) return;
       checkMarkCount(++rowCount);
-      const hasNumber = cells.some((cell) => /^\W?\d|\d[ .]\d/.test(cell));
-      const header = hasNumber ? null : parseHeader(cells, line, delimiter);
-      if (header) tables.push({ header, rows: [] });
-      else tables[tables.length - 1]!.rows.push({ line, cells });
+      const table = tables[tables.length - 1]!;
+      const header = parseNextHeader({ line, cells }, table);
+      if (!header) table.rows.push({ line, cells });
+      else if (header !== table.header) tables.push({ header, rows: [] });
     },
   });
   return tables;
