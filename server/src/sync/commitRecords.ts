@@ -8,18 +8,55 @@ export interface SignedRecord extends ValidRecord {
   signature: string | null;
 }
 
+export const ACCOUNT_QUOTA_BYTES = 500_000_000;
+/** A row's keys and index entries, which a tombstone also has. */
+const ROW_OVERHEAD_BYTES = 200;
+
+export type SkipReason = 'deleted' | 'over_quota';
+
 interface CommitRow {
-  /** 1-based positions of the records that would have undone a delete. */
-  skipped_ordinals: number[];
+  /** By index in the pushed records. */
+  skip_reasons: Record<number, SkipReason> | null;
 }
 
 /** Compare-and-set: yields no row unless the counter is exactly at `base`. */
 function buildCounterUpdate(userId: string, base: Cursor | null, next: Cursor) {
+  const addedByteCount = sql`(
+    SELECT coalesce(sum(added_byte_count), 0) FROM checked WHERE skip_reason IS NULL)`;
   return base
-    ? sql`UPDATE sync_counters SET version = ${next.version}, commit_id = ${next.commitId}
+    ? sql`UPDATE sync_counters SET version = ${next.version}, commit_id = ${next.commitId},
+            stored_byte_count = stored_byte_count + ${addedByteCount}
           WHERE user_id = ${userId} AND version = ${base.version} AND commit_id = ${base.commitId}`
-    : sql`INSERT INTO sync_counters VALUES (${userId}, ${next.version}, ${next.commitId})
+    : sql`INSERT INTO sync_counters
+          VALUES (${userId}, ${next.version}, ${next.commitId}, ${addedByteCount})
           ON CONFLICT DO NOTHING`;
+}
+
+/**
+ * Compares each of `records` with the stored one. A write is skipped if it would undo a delete, or
+ * grow an account that has reached its quota. LIMIT keeps the join to one index lookup a record.
+ */
+function buildRecordCheck(userId: string, records: SignedRecord[]) {
+  const getColumn = (name: keyof SignedRecord) => records.map((record) => record[name]);
+  const addedByteCount = sql`pushed.byte_count - coalesce(stored.byte_count, ${sql.lit(-ROW_OVERHEAD_BYTES)})`;
+  return sql`
+    SELECT pushed.*, ${addedByteCount} AS added_byte_count, CASE
+      WHEN (pushed.generation, pushed.fields IS NULL) < (stored.generation, stored.is_deleted)
+        THEN 'deleted'
+      WHEN ${addedByteCount} > 0 AND ${sql.lit(ACCOUNT_QUOTA_BYTES)}
+          <= (SELECT stored_byte_count FROM sync_counters WHERE user_id = ${userId})
+        THEN 'over_quota'
+      END AS skip_reason
+    FROM unnest(
+      ${getColumn('kind')}::text[], ${getColumn('id')}::uuid[], ${getColumn('generation')}::int[],
+      ${getColumn('byteCount')}::int[], ${getColumn('fieldsJson')}::json[],
+      ${getColumn('fieldVersionsJson')}::json[], ${getColumn('signature')}::text[]
+    ) WITH ORDINALITY
+      AS pushed (kind, id, generation, byte_count, fields, field_versions, signature, ordinal)
+    LEFT JOIN LATERAL (
+      SELECT generation, byte_count, fields IS NULL AS is_deleted FROM records
+      WHERE user_id = ${userId} AND kind = pushed.kind AND id = pushed.id LIMIT 1
+    ) AS stored ON true`;
 }
 
 /** One statement, and therefore one transaction, raises the counter and writes the records. */
@@ -29,32 +66,24 @@ export function buildCommitQuery(
   next: Cursor,
   records: SignedRecord[],
 ) {
-  const getColumn = (name: keyof SignedRecord) => records.map((record) => record[name]);
   return sql<CommitRow>`
-    WITH counter AS (${buildCounterUpdate(userId, base, next)} RETURNING *),
+    WITH checked AS (${buildRecordCheck(userId, records)}),
+    counter AS (${buildCounterUpdate(userId, base, next)} RETURNING *),
     new_commit AS (INSERT INTO sync_commits SELECT user_id, commit_id FROM counter),
     written AS (
       INSERT INTO records
         (user_id, version, kind, id, generation, byte_count, fields, field_versions, signature)
       SELECT user_id, ${base?.version ?? 0} + ordinal,
         kind, id, generation, byte_count, fields, field_versions, signature
-      FROM counter, unnest(
-        ${getColumn('kind')}::text[], ${getColumn('id')}::uuid[], ${getColumn('generation')}::int[],
-        ${getColumn('byteCount')}::int[], ${getColumn('fieldsJson')}::json[],
-        ${getColumn('fieldVersionsJson')}::json[], ${getColumn('signature')}::text[]
-      ) WITH ORDINALITY
-        AS pushed (kind, id, generation, byte_count, fields, field_versions, signature, ordinal)
+      FROM counter, checked WHERE skip_reason IS NULL
       ON CONFLICT (user_id, kind, id) DO UPDATE SET
         version = excluded.version, generation = excluded.generation,
         byte_count = excluded.byte_count, fields = excluded.fields,
         field_versions = excluded.field_versions, signature = excluded.signature
-      WHERE (excluded.generation, excluded.fields IS NULL)
-        >= (records.generation, records.fields IS NULL)
-      RETURNING (version - ${base?.version ?? 0})::int AS ordinal
     )
-    SELECT ARRAY(
-      SELECT generate_series(1, ${records.length}) EXCEPT SELECT ordinal FROM written
-    ) AS skipped_ordinals
+    SELECT (
+      SELECT json_object_agg(ordinal - 1, skip_reason) FROM checked WHERE skip_reason IS NOT NULL
+    ) AS skip_reasons
     FROM counter`;
 }
 
@@ -64,9 +93,8 @@ export async function commitRecords(
   userId: string,
   base: Cursor | null,
   records: SignedRecord[],
-): Promise<{ cursor: Cursor; skipped: Set<SignedRecord> } | null> {
+): Promise<{ cursor: Cursor; skipReasons: Record<number, SkipReason> } | null> {
   const cursor = { version: (base?.version ?? 0) + records.length, commitId: randomUUID() };
   const [row] = (await buildCommitQuery(userId, base, cursor, records).execute(database)).rows;
-  if (!row) return null;
-  return { cursor, skipped: new Set(row.skipped_ordinals.map((ordinal) => records[ordinal - 1]!)) };
+  return row ? { cursor, skipReasons: row.skip_reasons ?? {} } : null;
 }

@@ -1,7 +1,12 @@
 import type { PushReply, PushRequest } from '@fishing-chart/core/api/sync';
 import type { ServerContext } from '../context';
-import { commitRecords, type SignedRecord } from './commitRecords';
+import { commitRecords, type SignedRecord, type SkipReason } from './commitRecords';
 import { validateRecord } from './validateRecord';
+
+const SKIP_MESSAGES: Record<SkipReason, string> = {
+  deleted: 'It was deleted on another device.',
+  over_quota: 'Your account’s storage is full. Delete some old trips, then try again.',
+};
 
 /** Stores the valid records, provided that the client has merged everything before them. */
 export async function pushRecords(
@@ -20,9 +25,11 @@ export async function pushRecords(
   const commit = await commitRecords(database, userId, request.cursor, valid);
   if (!commit) return { status: 'stale_cursor', serverTimeMs: now() };
 
-  const written = valid.filter((record) => !commit.skipped.has(record));
-  for (const { index } of valid.filter((record) => commit.skipped.has(record))) {
-    rejections.push({ index, reason: 'It was deleted on another device.' });
+  const written: typeof valid = [];
+  for (const [validIndex, record] of valid.entries()) {
+    const skipReason = commit.skipReasons[validIndex];
+    if (skipReason) rejections.push({ index: record.index, reason: SKIP_MESSAGES[skipReason] });
+    else written.push(record);
   }
   await recordHooks.notifyDeletes(userId, written);
   const signatures = written.flatMap(({ index, signature }) =>

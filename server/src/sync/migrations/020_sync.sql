@@ -2,7 +2,9 @@
 CREATE TABLE sync_counters (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   version bigint NOT NULL,
-  commit_id uuid NOT NULL
+  commit_id uuid NOT NULL,
+  -- What the user's records count against the storage quota.
+  stored_byte_count bigint NOT NULL
 );
 
 -- A cursor that names a commit absent from here was issued after the backup now in use was taken.
