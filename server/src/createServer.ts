@@ -17,6 +17,7 @@ import { PhotoStorage } from './media/PhotoStorage';
 import { registerMedia, type MediaDependencies } from './media/registerMedia';
 import { registerMessages } from './messages/registerMessages';
 import { RateLimiter } from './rateLimits/RateLimiter';
+import { registerUserRateLimit, type UserRateLimitOptions } from './rateLimits/userRateLimit';
 import { RecordHooks } from './sync/RecordHooks';
 import { registerSync } from './sync/registerSync';
 
@@ -26,6 +27,7 @@ export type ServerDependencies = Pick<
 > &
   ForecastDependencies &
   HttpOptions &
+  UserRateLimitOptions &
   ChartsDependencies &
   MediaDependencies &
   LinksDependencies &
@@ -59,6 +61,7 @@ export async function createServer(
   // onClose hooks run in reverse order, so the pool outlives every module's hook.
   server.addHook('onClose', () => context.database.destroy());
   registerAuthentication(server, context.sessions);
+  registerUserRateLimit(server, dependencies);
 
   registerHealthRoutes(server, context.database);
   registerForecast(server, context, dependencies);

@@ -22,6 +22,12 @@ function formatDelay(delayMs: number): string {
   return `${Math.ceil(delayMs / HOUR_MS)} hours`;
 }
 
+export function createRateLimitError(message: string, delayMs: number): HttpError {
+  return new HttpError(429, 'rate_limited', `${message} Try again in ${formatDelay(delayMs)}.`, {
+    'retry-after': String(Math.ceil(delayMs / SECOND_MS)),
+  });
+}
+
 /** Fixed-window counters in PostgreSQL, shared by all processes. Keys are stored hashed. */
 export class RateLimiter {
   private readonly database;
@@ -56,13 +62,9 @@ export class RateLimiter {
       )
       .returning(['request_count', 'resets_at'])
       .executeTakeFirstOrThrow();
-    if (counter.request_count <= limit.maxCount) return;
-
-    const delayMs = counter.resets_at.getTime() - nowMs;
-    const message = `${limit.message} Try again in ${formatDelay(delayMs)}.`;
-    throw new HttpError(429, 'rate_limited', message, {
-      'retry-after': String(Math.ceil(delayMs / SECOND_MS)),
-    });
+    if (counter.request_count > limit.maxCount) {
+      throw createRateLimitError(limit.message, counter.resets_at.getTime() - nowMs);
+    }
   }
 
   /** Reverses one `countRequest`, for limits that apply only to failures. */

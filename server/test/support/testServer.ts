@@ -38,6 +38,8 @@ export async function startTestServer(overrides: Partial<ServerDependencies> = {
     now: () => Date.now() + clockOffsetMs,
     logStream: { write: (line) => logLines.push(line) },
     mediaDirectory,
+    // Benchmarks send thousands of requests a second as a few users.
+    maxUserRequestsPerMinute: Infinity,
     mailer: inbox,
     sms: inbox,
     ...overrides,
