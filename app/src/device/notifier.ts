@@ -1,10 +1,13 @@
 import type { Unsubscribe } from './subscription';
 
-export interface AlarmNotification {
+export interface LocalNotification {
   /** Showing or scheduling an ID again replaces the earlier one. */
   id: string;
   title: string;
   body: string;
+}
+
+export interface AlarmNotification extends LocalNotification {
   /** Adds the button that `watchDismissals` reports. */
   hasDismissAction: boolean;
 }
@@ -14,6 +17,8 @@ export type NotifierRestriction = 'sound_blocked' | 'exact_alarms_denied' | 'bat
 
 /** Local notifications, and the service that keeps the process alive in the background. */
 export interface Notifier {
+  /** Plays the system's notification sound once. Without permission it has no effect, and may reject. */
+  showWarning(notification: LocalNotification): Promise<void>;
   /** Sounds each time that it is called. Without permission it has no effect, and may reject. */
   showAlarm(notification: AlarmNotification): Promise<void>;
   /** The system sounds it at the wall-clock time `timeMs`, even if the process has ended. */

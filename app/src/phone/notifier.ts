@@ -7,6 +7,7 @@ type Library = typeof NotifyKit;
 
 /** Android fixes a channel's sound when it is created, so a new sound needs a new ID. */
 const ALARM_CHANNEL_ID = 'anchor-alarm-1';
+const WARNING_CHANNEL_ID = 'warnings';
 const SERVICE_CHANNEL_ID = 'background-location';
 const ALARM_CATEGORY_ID = 'anchor-alarm';
 const ALARM_SOUND_NAME = 'anchor_alarm';
@@ -20,6 +21,12 @@ async function registerChannels({ default: notifee, AndroidImportance }: Library
       name: 'Anchor alarm',
       importance: AndroidImportance.HIGH,
       sound: ALARM_SOUND_NAME,
+    },
+    {
+      id: WARNING_CHANNEL_ID,
+      name: 'Closed areas',
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
     },
     { id: SERVICE_CHANNEL_ID, name: 'Anchor watch and trips', importance: AndroidImportance.LOW },
   ]);
@@ -113,6 +120,14 @@ export function createNotifier(
   notifee.registerForegroundService(() => new Promise((resolve) => (finishServiceTask = resolve)));
 
   return {
+    async showWarning(notification) {
+      await channelRegistration;
+      await notifee.displayNotification({
+        ...notification,
+        android: { channelId: WARNING_CHANNEL_ID, smallIcon: SMALL_ICON_NAME, sound: 'default' },
+        ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
+      });
+    },
     async showAlarm(notification) {
       await channelRegistration;
       await notifee.displayNotification(toNativeAlarm(library, notification));

@@ -1,4 +1,4 @@
-import { CLOSED_AREA_RULES, type ClosedArea } from '@fishing-chart/core/base/closedAreas';
+import type { ClosedArea } from '@fishing-chart/core/base/closedAreas';
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
@@ -8,6 +8,7 @@ import { useToaster } from '../../ui/Toast';
 import { ChartBanner, ChartOverlay, useChartPalette } from '../chart/extensions/chartExtensions';
 import { createClosedAreaFeatures, createClosedAreaLayers } from './closedAreaLayers';
 import { ClosedAreaPanel } from './ClosedAreaPanel';
+import { describeEntry } from './describeClosedArea';
 
 type SelectArea = (area: ClosedArea) => void;
 
@@ -44,19 +45,18 @@ const EntryWarnings = observer(function EntryWarnings({ onSelect }: { onSelect: 
 function EntryWarning({ area, onSelect }: { area: ClosedArea; onSelect: SelectArea }) {
   const navigation = useNavigation();
   const { showToast } = useToaster();
-  const title = `You’re in ${area.name}`;
-  const { summary } = CLOSED_AREA_RULES[area.kind];
+  const { title, body } = describeEntry(area);
 
   useEffect(() => {
-    if (!navigation.isFocused()) showToast({ message: `${title}. ${summary}`, isError: true });
-  }, [navigation, showToast, title, summary]);
+    if (!navigation.isFocused()) showToast({ message: `${title}. ${body}`, isError: true });
+  }, [navigation, showToast, title, body]);
 
   return (
     <ChartBanner>
       <Banner
         tone="warning"
         title={title}
-        message={summary}
+        message={body}
         action={{ label: 'Details', onPress: () => onSelect(area) }}
       />
     </ChartBanner>

@@ -1,6 +1,7 @@
 import type { CancelTimer } from '@fishing-chart/app/device/clock';
 import type {
   AlarmNotification,
+  LocalNotification,
   Notifier,
   NotifierRestriction,
 } from '@fishing-chart/app/device/notifier';
@@ -18,6 +19,7 @@ interface ScheduledAlarm {
 
 /** The notification shade, as the simulator's panel shows it. */
 export class SimulatedNotifier implements Notifier {
+  readonly shownWarnings = observable.map<string, LocalNotification>([], { deep: false });
   readonly shownAlarms = observable.map<string, AlarmNotification>([], { deep: false });
   readonly scheduledAlarms = observable.map<string, ScheduledAlarm>([], { deep: false });
   readonly restrictions = observable.set<NotifierRestriction>();
@@ -33,6 +35,7 @@ export class SimulatedNotifier implements Notifier {
       isServiceRefused: observable,
       setRestriction: action,
       setServiceRefused: action,
+      showWarning: action,
       showAlarm: action,
       scheduleAlarm: action,
       cancelShownAlarms: action,
@@ -60,6 +63,13 @@ export class SimulatedNotifier implements Notifier {
 
   pressDismissAction(): void {
     for (const listener of this.dismissalListeners) listener();
+  }
+
+  showWarning(notification: LocalNotification): Promise<void> {
+    if (this.simulator.state.permissions.notifications === 'granted') {
+      this.shownWarnings.set(notification.id, notification);
+    }
+    return Promise.resolve();
   }
 
   showAlarm(notification: AlarmNotification): Promise<void> {

@@ -34,6 +34,11 @@ export const NotificationsSection = observer(function NotificationsSection({
           )}
         </p>
       ))}
+      {[...notifier.shownWarnings.values()].map(({ id, title, body }) => (
+        <p key={id}>
+          <strong>{title}</strong> {body}
+        </p>
+      ))}
       <p>Background service: {notifier.serviceTitle ?? 'stopped'}</p>
       {nextAlarm && (
         <p>
