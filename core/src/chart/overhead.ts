@@ -2,7 +2,7 @@ import type { Position } from '../geo/position';
 
 /** Something that a boat passes under. It never blocks a route; the route lists it. */
 export interface Overhead {
-  kind: 'bridge' | 'cable';
+  kind: 'bridge' | 'cable' | 'pipeline';
   name: string | null;
   /** Least charted vertical clearance (closed, for an opening bridge); null if uncharted. */
   clearanceM: number | null;

@@ -11,7 +11,7 @@ interface FailureText {
   message: string;
 }
 
-const OVERHEAD_LABELS = { bridge: 'Bridge', cable: 'Overhead cable' };
+const OVERHEAD_LABELS = { bridge: 'Bridge', cable: 'Overhead cable', pipeline: 'Overhead pipe' };
 
 /** `missingRegions` are those of the catalogue that are not on the phone. */
 export function describeFailure(
