@@ -27,6 +27,11 @@ function readGroups(packing: Buffer, reader: BitReader) {
   return groups;
 }
 
+/** An encoder writes a field that has no values as a constant: its substitute for a missing value. */
+export function isReferenceMissing(packing: Buffer): boolean {
+  return readOctets(packing, 23) > 0 && readOctets(packing, 12, 15) === readOctets(packing, 24, 27);
+}
+
 /** Data template 7.2: groups that each have a reference and a bit width. Missing values are NaN. */
 export function unpackComplex(packing: Buffer, reader: BitReader): number[] {
   const referenceWidth = readOctets(packing, 20);

@@ -1,13 +1,14 @@
 import { normalizeBearingDeg } from '@fishing-chart/core/geo/greatCircle';
 import type { Position } from '@fishing-chart/core/geo/position';
 import { BitReader, readOctets, readSignedOctets } from './BitReader';
-import { unpackComplex, unpackDifferenced } from './complexPacking';
+import { isReferenceMissing, unpackComplex, unpackDifferenced } from './complexPacking';
 import { unpackJpeg2000 } from './jpeg2000';
 import type { GribMessage } from './messages';
 
 const LAT_LON_TEMPLATE = 0;
 const SCANNING_MODES = { northToSouth: 0, southToNorth: 64 };
 const PACKING_TEMPLATES = { simple: 0, complex: 2, differenced: 3, jpeg2000: 40 };
+const COMPLEX_TEMPLATES = [PACKING_TEMPLATES.complex, PACKING_TEMPLATES.differenced];
 const NO_BITMAP = 255;
 const DEGREES_PER_UNIT = 1e-6;
 /** The global 0.25° grid. A larger count is damage, and would exhaust memory. */
@@ -48,7 +49,10 @@ async function unpackIntegers({ packingSection, dataSection }: GribMessage): Pro
   const bitsPerValue = readOctets(packingSection, 20);
   const data = dataSection.subarray(5);
   // A constant field has no data, whatever its packing.
-  if (bitsPerValue === 0 && data.length === 0) return new Array<number>(valueCount).fill(0);
+  if (bitsPerValue === 0 && data.length === 0) {
+    const isMissing = COMPLEX_TEMPLATES.includes(template) && isReferenceMissing(packingSection);
+    return new Array<number>(valueCount).fill(isMissing ? NaN : 0);
+  }
 
   switch (template) {
     case PACKING_TEMPLATES.simple:
