@@ -2,14 +2,7 @@ import { z } from 'zod';
 import { positionSchema } from '../api/spot';
 import { SECOND_MS } from '../time/durations';
 import { anchorCircleSchema } from './anchorCircle';
-import {
-  applyFix,
-  applyTime,
-  listSoundingAlarms,
-  startWatch,
-  type AlarmKind,
-  type WatchState,
-} from './watchState';
+import { applyFix, applyTime, startWatch, type AlarmKind, type WatchState } from './watchState';
 
 export const traceSchema = anchorCircleSchema.extend({
   endS: z.number().min(0),
@@ -29,9 +22,9 @@ export function replayTrace({ anchor, radiusM, endS, fixes }: Trace): AlarmOnset
   let state = startWatch({ anchor, radiusM }, 0);
 
   function setState(nextState: WatchState, atS: number): void {
-    const previousAlarms = listSoundingAlarms(state);
-    for (const alarm of listSoundingAlarms(nextState)) {
-      if (!previousAlarms.includes(alarm)) onsets.push({ atS, alarm });
+    if (nextState.isDrifting && !state.isDrifting) onsets.push({ atS, alarm: 'drift' });
+    if (nextState.gpsStatus === 'lost' && state.gpsStatus === 'ok') {
+      onsets.push({ atS, alarm: 'gps_lost' });
     }
     state = nextState;
   }

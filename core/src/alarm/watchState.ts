@@ -16,7 +16,9 @@ export interface WatchState {
   circle: AnchorCircle;
   /** The distance that sounds the drift alarm: the radius, or more after a dismissal. */
   limitM: number;
-  /** Stays true until it is dismissed, even if the boat returns. */
+  /** True from the onset of a drift until the next inside fix or a dismissal. */
+  isDrifting: boolean;
+  /** Set with `isDrifting`, but stays true until it is dismissed, even if the boat returns. */
   isDriftSounding: boolean;
   gpsStatus: 'ok' | 'lost' | 'lost_dismissed';
   gpsDeadlineMs: number;
@@ -31,6 +33,7 @@ export function startWatch(circle: AnchorCircle, nowMs: number): WatchState {
   return {
     circle,
     limitM: circle.radiusM,
+    isDrifting: false,
     isDriftSounding: false,
     gpsStatus: 'ok',
     gpsDeadlineMs: nowMs + GPS_TIMEOUT_MS,
@@ -68,16 +71,18 @@ function detectDrift(
   const { limitM, circle } = state;
   if (distanceM <= limitM) {
     const isInside = accuracyM <= circle.radiusM;
-    return { ...state, beyondSinceMs: null, outsideCount: isInside ? 0 : state.outsideCount };
+    if (!isInside) return { ...state, beyondSinceMs: null };
+    return { ...state, beyondSinceMs: null, outsideCount: 0, isDrifting: false };
   }
   const beyondSinceMs = state.beyondSinceMs ?? nowMs;
   const outsideCount =
     state.outsideCount + (isOutside(limitM, circle.radiusM, distanceM, accuracyM) ? 1 : 0);
-  const isDriftSounding =
-    state.isDriftSounding ||
+  const isDrifting =
+    state.isDrifting ||
     outsideCount >= OUTSIDE_COUNT_THRESHOLD ||
     nowMs - beyondSinceMs >= BEYOND_LIMIT_TIMEOUT_MS;
-  return { ...state, beyondSinceMs, outsideCount, isDriftSounding };
+  const isDriftSounding = state.isDriftSounding || isDrifting;
+  return { ...state, beyondSinceMs, outsideCount, isDrifting, isDriftSounding };
 }
 
 export function applyFix(state: WatchState, fix: WatchFix, nowMs: number): WatchState {
@@ -112,6 +117,7 @@ export function dismissAlarms(state: WatchState): WatchState {
     ...state,
     gpsStatus,
     limitM: Math.max(state.distanceM ?? state.limitM, radiusM) + radiusM / 2,
+    isDrifting: false,
     isDriftSounding: false,
     outsideCount: 0,
     beyondSinceMs: null,

@@ -77,7 +77,9 @@ function describeDistance({ circle, distanceM, gpsStatus, isDriftSounding }: Wat
   const radiusText = `Radius ${formatMeters(circle.radiusM).text}`;
   if (distanceM === null) return radiusText;
   const distanceText = `${formatMeters(distanceM).text} from anchor`;
-  return isDriftSounding ? distanceText : `${distanceText} · ${radiusText}`;
+  if (!isDriftSounding) return `${distanceText} · ${radiusText}`;
+  const hasReturned = distanceM <= circle.radiusM;
+  return hasReturned ? `Back inside, ${distanceText}` : distanceText;
 }
 
 /** Says that all is well only when nothing is known that could silence the alarm. */
