@@ -108,15 +108,21 @@ export function applyTime(state: WatchState, nowMs: number): WatchState {
   return hasTimedOut ? { ...state, gpsStatus: 'lost' } : state;
 }
 
+/** A boat that has already returned keeps the radius, so that leaving again sounds the alarm. */
+function getDismissedLimitM({ circle, distanceM, isDrifting, limitM }: WatchState): number {
+  const { radiusM } = circle;
+  const hasReturned = !isDrifting && distanceM !== null && distanceM <= radiusM;
+  return hasReturned ? radiusM : Math.max(distanceM ?? limitM, radiusM) + radiusM / 2;
+}
+
 /** Silences whatever is sounding, and leaves the watch armed. */
 export function dismissAlarms(state: WatchState): WatchState {
   const gpsStatus = state.gpsStatus === 'ok' ? 'ok' : 'lost_dismissed';
   if (!state.isDriftSounding) return { ...state, gpsStatus };
-  const { radiusM } = state.circle;
   return {
     ...state,
     gpsStatus,
-    limitM: Math.max(state.distanceM ?? state.limitM, radiusM) + radiusM / 2,
+    limitM: getDismissedLimitM(state),
     isDrifting: false,
     isDriftSounding: false,
     outsideCount: 0,

@@ -68,6 +68,10 @@ describe('the drift alarm', () => {
     expect(getAlarms(repeatStep(2, createFix(31, 10)), 20)).toEqual(['drift']);
   });
 
+  test('sounds when a boat that returned before the dismissal leaves again', () => {
+    expect(getAlarms([150, 150, 90, DISMISS, 110, 110])).toEqual(['drift']);
+  });
+
   test('stops when the circle is changed', () => {
     const state = changeCircle(runWatch([150, 150]), { anchor: ANCHOR, radiusM: 200 });
     expect(listSoundingAlarms(state)).toEqual([]);
