@@ -7,6 +7,7 @@ import { WatchDiagnostics } from '../features/anchorWatch/WatchDiagnostics';
 import { AppearanceStore } from '../features/appearance/AppearanceStore';
 import { ChartCamera } from '../features/chart/ChartCamera';
 import { ClosedAreaStore } from '../features/closedAreas/ClosedAreaStore';
+import { watchClosedAreaEntries } from '../features/closedAreas/watchClosedAreaEntries';
 import { openConditions } from '../features/conditions/openConditions';
 import { BUNDLED_BASE_PACK } from '../features/downloads/bundledBasePack';
 import { DownloadQueue } from '../features/downloads/DownloadQueue';
@@ -63,6 +64,7 @@ export async function openDeviceStores(device: Device, database: Database) {
     chartCamera: await ChartCamera.open(keyValues, position),
   };
 
+  watchClosedAreaEntries(device, position, stores.closedAreas);
   // Last, so that a failure above never leaves a watch running that no screen can disarm.
   anchorWatch.start();
   return stores;
