@@ -1,14 +1,13 @@
 import type { Session } from '@fishing-chart/core/api/accounts';
-import { DAY_MS, MINUTE_MS } from '@fishing-chart/core/time/durations';
-import { jwtVerify, SignJWT, type CryptoKey } from 'jose';
-import { hash, randomBytes, randomUUID, subtle } from 'node:crypto';
+import { DAY_MS } from '@fishing-chart/core/time/durations';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Database } from '../database/database';
 import { HttpError } from '../http/HttpError';
 import { computeHmac, deriveKey } from '../secrets';
+import { AccessTokens } from './AccessTokens';
 import { findUser, toUser, type UserRow } from './users';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 /** Longer than a year, so that a boat used each summer stays signed in. */
 const SESSION_IDLE_TIMEOUT_MS = 400 * DAY_MS;
 
@@ -28,7 +27,7 @@ function hashToken(refreshToken: string): string {
 }
 
 export class Sessions {
-  private readonly signingKey: Promise<CryptoKey>;
+  private readonly accessTokens: AccessTokens;
   private readonly rotationKey: Buffer;
 
   constructor(
@@ -37,13 +36,7 @@ export class Sessions {
     private readonly now: () => number,
   ) {
     this.rotationKey = deriveKey(secret, 'refresh tokens');
-    this.signingKey = subtle.importKey(
-      'raw',
-      deriveKey(secret, 'access tokens'),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    );
+    this.accessTokens = new AccessTokens(secret, now);
   }
 
   async createSession(user: UserRow): Promise<Session> {
@@ -101,20 +94,15 @@ export class Sessions {
 
   /** Throws a 401 unless `accessToken` is authentic, unexpired and of a session that still exists. */
   async verifyAccessToken(accessToken: string): Promise<{ userId: string; sessionId: string }> {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      accessToken,
-      await this.signingKey,
-      { algorithms: ['HS256'], currentDate: new Date(this.now()) },
-    ).catch(() => {
-      throw createUnauthorizedError();
-    });
+    const claims = await this.accessTokens.verifyToken(accessToken);
+    if (!claims) throw createUnauthorizedError();
     const session = await this.database
       .selectFrom('sessions')
       .select('id')
-      .where('id', '=', payload.sid)
+      .where('id', '=', claims.sid)
       .executeTakeFirst();
     if (!session) throw createUnauthorizedError();
-    return { userId: payload.sub, sessionId: payload.sid };
+    return { userId: claims.sub, sessionId: claims.sid };
   }
 
   async deleteExpired(): Promise<void> {
@@ -129,11 +117,7 @@ export class Sessions {
     sessionId: string,
     refreshToken: string,
   ): Promise<Session> {
-    const accessToken = await new SignJWT({ sid: sessionId })
-      .setProtectedHeader({ alg: 'HS256' })
-      .setSubject(user.id)
-      .setExpirationTime(new Date(this.now() + ACCESS_TOKEN_LIFETIME_MS))
-      .sign(await this.signingKey);
+    const accessToken = await this.accessTokens.signToken(user.id, sessionId);
     return { user: toUser(user), accessToken, refreshToken };
   }
 }

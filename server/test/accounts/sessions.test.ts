@@ -31,6 +31,20 @@ describe('access tokens', () => {
     await expect(verifyAccessToken(accessToken)).rejects.toMatchObject({ statusCode: 401 });
   });
 
+  test('expire even after they have been accepted', async () => {
+    const { accessToken } = await server.createUser();
+    await verifyAccessToken(accessToken);
+    server.advanceClock(15 * MINUTE_MS);
+    await expect(verifyAccessToken(accessToken)).rejects.toMatchObject({ statusCode: 401 });
+  });
+
+  test('end at sign-out even after they have been accepted', async () => {
+    const session = await server.createUser();
+    await verifyAccessToken(session.accessToken);
+    await signOut(session);
+    await expect(verifyAccessToken(session.accessToken)).rejects.toMatchObject({ statusCode: 401 });
+  });
+
   test('are rejected without a signature', async () => {
     const { accessToken } = await server.createUser();
     const unsignedToken = new UnsecuredJWT(decodeJwt(accessToken)).encode();
