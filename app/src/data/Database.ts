@@ -21,6 +21,8 @@ export class Database implements SqlExecutor {
     // FULL keeps a committed write through a flat battery.
     await database.execute('PRAGMA synchronous = FULL');
     await database.execute('PRAGMA foreign_keys = ON');
+    // Up to 32 MiB. With the default 2 MiB, a large sync or import keeps rereading its indexes.
+    await database.execute('PRAGMA cache_size = -32768');
     return database;
   }
 
