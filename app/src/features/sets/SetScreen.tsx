@@ -92,6 +92,7 @@ export const SetScreen = observer(function SetScreen({
   return (
     <Screen layout="fixed" footer={set.spots.length > 0 && <SetActions set={set} />}>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={set.spots}
         renderItem={({ item }) => <MemberRow spot={item} />}
         ListHeaderComponent={<SetHeader set={set} />}

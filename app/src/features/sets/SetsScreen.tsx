@@ -27,6 +27,7 @@ const SetList = observer(function SetList({ onOpen }: { onOpen: (setId: string) 
   }
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={query.result}
       renderItem={({ item }) => <SetRow set={item} onPress={() => onOpen(item.id)} />}
     />
