@@ -58,7 +58,7 @@ export function renderPrivacy(operator: Operator): Html {
       <li>Our e-mail and text providers get your address or number, to deliver sign-in codes.</li>
       <li>
         If the app hits a fault, it may send a report to Sentry, a service outside New Zealand, with
-        the error, the phone’s model and software versions. We remove positions from reports.
+        the error and the app’s version. It has no positions and does not identify you.
       </li>
       <li>
         We read a message when someone reports it, and disclose information if the law requires.

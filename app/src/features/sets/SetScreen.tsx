@@ -38,10 +38,11 @@ const MemberRow = observer(function MemberRow({ spot }: { spot: Spot }) {
 function SetActions({ set }: { set: SetWithSpots }) {
   const navigation = useNavigation();
   const { chartCamera } = useDeviceStores();
-  const { sets } = useAccountStores();
+  const { sets, spots } = useAccountStores();
   const [isSharing, setIsSharing] = useState(false);
 
   function showOnChart() {
+    spots.selectSpot(null);
     sets.showSet(set.id);
     chartCamera.fitBounds(getEnclosingBounds(set.spots.map((spot) => spot.position)));
     navigation.navigate('Tabs', { screen: 'Chart' }, { pop: true });

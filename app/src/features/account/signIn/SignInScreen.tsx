@@ -15,6 +15,7 @@ import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/theme';
 import { createStyleHook } from '../../../ui/useTheme';
 import { LegalButtons } from '../../legal/legalLinks';
+import { PendingLinkBanner } from '../../sharing/PendingLinkBanner';
 import { signIn } from '../accountActions';
 import { EMAIL_FIELD_PROPS, NEXT_KEY_PROPS, usePasswordFieldProps } from './fields';
 import { Seascape } from './Seascape';
@@ -79,6 +80,7 @@ export const SignInScreen = observer(function SignInScreen() {
           <Hero canClose={session.user !== null} />
         )}
         <Column style={styles.form}>
+          <PendingLinkBanner />
           <FormField
             control={control}
             name="email"
