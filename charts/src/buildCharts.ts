@@ -37,6 +37,8 @@ interface BuildContext extends BuildOptions {
   workDirectory: string;
 }
 
+const INCOMPLETE_NOTICE = 'Incomplete chart: depths and dangers are missing';
+
 /** About 1 m. */
 const BOUNDS_STEPS_PER_DEGREE = 1e5;
 
@@ -59,10 +61,23 @@ export async function buildCharts(options: BuildOptions): Promise<Catalogue> {
       );
     }
     const { regions: previousPacks } = await readCatalogue(outputDirectory);
+    checkReplacements(previousPacks, packs);
     const packsById = new Map([...previousPacks, ...packs].map((pack) => [pack.id, pack]));
     return await updateCatalogue(outputDirectory, { regions: [...packsById.values()] });
   } finally {
     await rm(workDirectory, { recursive: true, force: true });
+  }
+}
+
+/** A build replaces a region whole, so "adding" one layer to it would erase every other. */
+function checkReplacements(previousPacks: RegionPack[], packs: RegionPack[]): void {
+  const isIncomplete = ({ notice }: RegionPack) => notice === INCOMPLETE_NOTICE;
+  for (const { id, name } of packs.filter(isIncomplete)) {
+    if (previousPacks.some((pack) => pack.id === id && !isIncomplete(pack))) {
+      throw new Error(
+        `The sources have no depth areas for ${name}, whose chart they would replace; build it from all of its layers`,
+      );
+    }
   }
 }
 
@@ -155,7 +170,7 @@ async function buildRegionPack(
     ...region,
     ...summary,
     credit: credit ?? [...new Set(sources.map((source) => source.credit))].sort().join('. '),
-    notice,
+    notice: chunks.some(({ hasDepthAreas }) => hasDepthAreas) ? notice : INCOMPLETE_NOTICE,
     dataDate:
       sources
         .flatMap(({ dataDate }) => dataDate ?? [])

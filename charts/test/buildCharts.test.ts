@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildCharts } from '../src/buildCharts';
 import { readCatalogue, summarizePackFiles, updateCatalogue } from '../src/packs/packDirectory';
 import { NEW_ZEALAND_REGIONS } from '../src/regions/newZealand';
@@ -76,4 +76,22 @@ test('a damaged file is named and leaves the catalogue as it was', async () => {
     buildTestCharts({ outputDirectory, sourcePaths: [sourceDirectory] }),
   ).rejects.toThrow(damagedPath);
   expect(await readCatalogue(outputDirectory)).toEqual(catalogue);
+});
+
+describe('sources with no depth areas', () => {
+  const writeRocks = () =>
+    writeLayers({ [HARBOR_SCALE]: { 'underwater-awash-rock-points': ROCKS } });
+
+  test('give a chart that says it is incomplete', async () => {
+    const { regions } = await buildTestCharts({ sourcePaths: [writeRocks()] });
+    expect(regions[0].notice).toMatch(/^Incomplete chart/);
+  });
+
+  test('cannot replace a whole chart', async () => {
+    const outputDirectory = createTemporaryDirectory();
+    await buildTestCharts({ outputDirectory });
+    await expect(buildTestCharts({ outputDirectory, sourcePaths: [writeRocks()] })).rejects.toThrow(
+      'no depth areas for Test',
+    );
+  });
 });

@@ -18,6 +18,7 @@ export interface SpoolChunk {
   regionId: string;
   band: number;
   box: Box;
+  hasDepthAreas: boolean;
 }
 
 /** Sorts features onto disk by region and band, so that no stage holds a whole country. */
@@ -53,7 +54,8 @@ export class SpoolWriter {
       const chunkPath = path.join(this.directory, randomUUID());
       writeFileSync(chunkPath, serialize(packFeatures(features)));
       const box = features.map(({ shape }) => shape.box).reduce(mergeWorldBoxes);
-      this.chunks.push({ path: chunkPath, regionId, band, box });
+      const hasDepthAreas = features.some(({ layer }) => layer === 'depthAreas');
+      this.chunks.push({ path: chunkPath, regionId, band, box, hasDepthAreas });
     }
     this.buffers.clear();
     this.coordinateCount = 0;
