@@ -25,6 +25,8 @@ const MIN_BOATING_ZOOM = 9;
 const MIN_FOLLOW_OFFSET_PX = 2;
 const MIN_PINCH_ZOOM_CHANGE = 0.1;
 const MAX_PINCH_OFFSET_PX = 80;
+/** More than a boat swings at anchor, and about ten seconds on the plane. */
+const OVERVIEW_DISTANCE_M = 100;
 
 /** The Chart screen's camera. Any screen can move it, whether or not the chart is mounted. */
 export class ChartCamera {
@@ -40,6 +42,8 @@ export class ChartCamera {
   private hasUserMoved = false;
   /** Set during a gesture that interrupted following. */
   private zoomBeforeGesture: number | null = null;
+  /** Where the boat was when the current overview began; null when there is none. */
+  private overviewOrigin: Position | null = null;
 
   private constructor(
     private readonly position: PositionFeed,
@@ -61,6 +65,7 @@ export class ChartCamera {
       center: computedStruct,
       flyTo: action,
       fitBounds: action,
+      showOverview: action,
       revealPosition: action,
       zoomBy: action,
       followBoat: action,
@@ -77,6 +82,7 @@ export class ChartCamera {
       () => position.lastFix,
       (fix, previousFix) => {
         if (fix && camera.isFollowing) camera.followFix(fix, !previousFix);
+        else if (fix) camera.endOverviewIfUnderWay(fix);
       },
       { fireImmediately: true },
     );
@@ -104,6 +110,12 @@ export class ChartCamera {
   fitBounds(bounds: Bounds): void {
     this.isFollowing = false;
     this.requestMove(createBoundsTarget(bounds), 'fly', 0);
+  }
+
+  /** Fits `bounds`, then follows the boat once it is under way, unless the camera is moved first. */
+  showOverview(bounds: Bounds): void {
+    this.fitBounds(bounds);
+    this.overviewOrigin = this.position.lastFix;
   }
 
   /** Brings a tapped position clear of the panel. A stray tap under way never stops following. */
@@ -137,6 +149,7 @@ export class ChartCamera {
     this.zoomBeforeGesture ??= this.isFollowing ? this.zoom : null;
     this.isFollowing = false;
     this.hasUserMoved = true;
+    this.overviewOrigin = null;
   }
 
   /** A pan stops following. A pinch resumes it, unless it was aimed away from the boat. */
@@ -179,6 +192,13 @@ export class ChartCamera {
     }
   }
 
+  private endOverviewIfUnderWay(fix: Position): void {
+    if (!this.overviewOrigin || getDistanceM(this.overviewOrigin, fix) < OVERVIEW_DISTANCE_M)
+      return;
+    this.isFollowing = true;
+    this.centerOnBoat(Math.max(this.zoom, BOATING_ZOOM), 'fly');
+  }
+
   private centerOnBoat(zoom: number, animation: CameraMove['animation']): void {
     const { lat, lon } = this.position.lastFix ?? this.center;
     this.requestMove({ center: { lat, lon }, zoom }, animation, this.followBearingDeg);
@@ -190,6 +210,7 @@ export class ChartCamera {
     bearingDeg = this.move.bearingDeg,
   ): void {
     this.hasUserMoved = false;
+    this.overviewOrigin = null;
     this.move = { target, bearingDeg, padding: this.padding, animation };
   }
 }

@@ -9,7 +9,7 @@ import { RouteWarning } from './RouteWarning';
 
 /** Everything that the active route adds to the Chart screen. */
 export const NavigateOverlay = observer(function NavigateOverlay() {
-  const { chartCamera } = useDeviceStores();
+  const { chartCamera, position } = useDeviceStores();
   const { activeRoute } = useAccountStores();
 
   useEffect(
@@ -17,13 +17,15 @@ export const NavigateOverlay = observer(function NavigateOverlay() {
       reaction(
         () => activeRoute.outcome,
         (_outcome, previousOutcome) => {
-          const { plan, route } = activeRoute;
+          const { plan, route, isGuiding } = activeRoute;
           // A route recomputed under way must not take the camera off the boat.
           if (!plan || previousOutcome) return;
-          chartCamera.fitBounds(getEnclosingBounds(route?.waypoints ?? [plan.from, plan.to]));
+          const bounds = getEnclosingBounds(route?.waypoints ?? [plan.from, plan.to]);
+          if (!isGuiding) chartCamera.fitBounds(bounds);
+          else if (position.lastFix) chartCamera.showOverview(bounds);
         },
       ),
-    [activeRoute, chartCamera],
+    [activeRoute, chartCamera, position],
   );
 
   if (!activeRoute.plan) return null;

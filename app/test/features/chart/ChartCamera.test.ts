@@ -1,6 +1,6 @@
 import { getDestination } from '@fishing-chart/core/geo/greatCircle';
 import type { Position } from '@fishing-chart/core/geo/position';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { KeyValueStore } from '../../../src/data/KeyValueStore';
 import { ChartCamera } from '../../../src/features/chart/ChartCamera';
 import { PositionFeed } from '../../../src/features/position/PositionFeed';
@@ -111,4 +111,31 @@ test('a launch without a fix restores the last view', async () => {
   const position = await PositionFeed.start(createPositionDevice().device);
   const reopenedCamera = await ChartCamera.open(keyValues, position);
   expect(reopenedCamera.move.target).toEqual({ center: REEF, zoom: 11 });
+});
+
+describe('an overview', () => {
+  async function openOverview() {
+    const { phone, camera } = await openCamera();
+    camera.showOverview([BOAT.lon, BOAT.lat, REEF.lon, REEF.lat]);
+    return { phone, camera };
+  }
+
+  test('stays while the boat swings at anchor', async () => {
+    const { phone, camera } = await openOverview();
+    phone.emitFix(getDestination(BOAT, 90, 60));
+    expect(camera.isFollowing).toBe(false);
+  });
+
+  test('gives way to following once the boat is under way', async () => {
+    const { phone, camera } = await openOverview();
+    phone.emitFix(getDestination(BOAT, 90, 110));
+    expect(camera).toMatchObject({ isFollowing: true, move: { target: { zoom: 12.5 } } });
+  });
+
+  test('does not resume following after a pan', async () => {
+    const { phone, camera } = await openOverview();
+    performGesture(camera, REEF);
+    phone.emitFix(getDestination(BOAT, 90, 110));
+    expect(camera.isFollowing).toBe(false);
+  });
 });
