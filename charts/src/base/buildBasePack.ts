@@ -14,6 +14,7 @@ import { Coast } from './Coast';
 import { encodeCoastlineArchive } from './coastlineArchive';
 import { readCoastalPlaces } from './gazetteer';
 import { getPolygons, listSourceFiles, VECTOR_FILE_PATTERN } from './sourceFiles';
+import { uniteClosedAreas } from './uniteClosedAreas';
 
 interface BasePackOptions {
   /** Holds `land/`, and optionally `places/`, `closed-areas/` and `tides/`. */
@@ -46,7 +47,11 @@ export async function buildBasePack({
   const files = {
     coastline: await writeFile('coastline', 'pmtiles', encodeCoastlineArchive(land, places)),
     places: await writeFile('places', 'json', encodePlaces(places)),
-    closedAreas: await writeFile('closed-areas', 'json', encodeClosedAreas(closedAreas)),
+    closedAreas: await writeFile(
+      'closed-areas',
+      'json',
+      encodeClosedAreas(uniteClosedAreas(closedAreas)),
+    ),
     ...(tides && { tides: await writeFile('tides', 'bin', tides) }),
   } satisfies BasePackContents<PackFile>;
   return updateCatalogue(outputDirectory, { base: { ...summarizePackFiles(files), credit } });

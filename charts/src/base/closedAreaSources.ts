@@ -6,11 +6,12 @@ import {
 import { getCoordinateBounds } from '@fishing-chart/core/geo/polygon';
 import { METERS_PER_DEGREE_LAT } from '@fishing-chart/core/geo/units';
 import { unzipSync } from 'fflate';
-import type { Feature } from 'geojson';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import simplify from 'simplify-js';
 import { z } from 'zod';
+import { RESTRN } from '../features/attributeCodes';
+import { Attributes } from '../features/Attributes';
 import { readVectorFile } from '../sources/gdal';
 import { getPolygons } from './sourceFiles';
 
@@ -23,6 +24,7 @@ const KIND_PATTERNS: [ClosedAreaKind, RegExp][] = [
   ['high_protection', /^S20_|high.protection/i],
   ['seafloor_protection', /^S16_|seafloor.protection/i],
   ['reserve', /^S13_|reserve/i],
+  ['cable_area', /^cable.area/i],
   ['cable', /cable/i],
 ];
 
@@ -31,6 +33,7 @@ const DEFAULT_SOURCES: Record<ClosedAreaKind, string> = {
   high_protection: HAURAKI_GULF_SOURCE,
   seafloor_protection: HAURAKI_GULF_SOURCE,
   cable: 'Not stated',
+  cable_area: 'LINZ Data Service',
 };
 
 const provenanceSchema = z.object({ source: z.string().optional(), date: z.iso.date().optional() });
@@ -41,9 +44,11 @@ export async function readClosedAreas(filePath: string): Promise<ClosedArea[]> {
   return features.flatMap((feature) => {
     const polygons = getPolygons(feature).map((rings) => rings.map(simplifyRing));
     if (polygons.length === 0) return [];
-    const kind = classifyArea(feature, filePath);
+    const attributes = new Attributes(feature.properties ?? {});
+    const kind = classifyArea(attributes, filePath);
     return {
-      name: getProperty(feature, 'name') || CLOSED_AREA_RULES[kind].label,
+      name:
+        attributes.getText('name') ?? attributes.getText('objnam') ?? CLOSED_AREA_RULES[kind].label,
       kind,
       source: source ?? DEFAULT_SOURCES[kind],
       dataDate: date ?? null,
@@ -71,21 +76,17 @@ function getDbfDate(archive: Uint8Array): string | undefined {
   return new Date(Date.UTC(1900 + yearsSince1900!, month! - 1, day)).toISOString().slice(0, 10);
 }
 
-function getProperty({ properties }: Feature, name: string): string {
-  const entry = Object.entries(properties ?? {}).find(([key]) => key.toLowerCase() === name);
-  return typeof entry?.[1] === 'string' ? entry[1].trim() : '';
-}
-
 /** An area of unknown kind stops the build, because leaving it out would hide a ban. */
-function classifyArea(feature: Feature, filePath: string): ClosedAreaKind {
-  const texts = ['kind', 'section', 'name'].map((name) => getProperty(feature, name));
+function classifyArea(attributes: Attributes, filePath: string): ClosedAreaKind {
+  const isFishingBanned = attributes.decodeList('restrn', RESTRN).includes('noFishing');
+  const texts = ['kind', 'section', 'name'].flatMap((name) => attributes.getText(name) ?? []);
   for (const text of [...texts, path.basename(filePath)]) {
-    const match = KIND_PATTERNS.find(([, pattern]) => pattern.test(text));
-    if (match) return match[0];
+    const [kind] = KIND_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
+    if (kind) return kind === 'cable_area' && isFishingBanned ? 'cable' : kind;
   }
   const kinds = Object.keys(CLOSED_AREA_RULES).join(', ');
   throw new Error(
-    `${filePath}: area "${getProperty(feature, 'name')}" needs a kind property (${kinds})`,
+    `${filePath}: area "${attributes.getText('name') ?? ''}" needs a kind property (${kinds})`,
   );
 }
 

@@ -34,7 +34,8 @@ interface LayerRequest {
   outputStem: string;
   bounds?: Bounds;
   sortBy?: string;
-  description?: string;
+  /** Top-level members to add to each saved page. */
+  members?: Record<string, string>;
 }
 
 /** The LINZ Data Service: WFS 2.0 and the layer metadata API. */
@@ -89,7 +90,7 @@ export class LinzService {
   }
 
   private async savePage(
-    { layer, outputStem, bounds, sortBy, description }: LayerRequest,
+    { layer, outputStem, bounds, sortBy, members }: LayerRequest,
     pageIndex: number,
   ): Promise<z.infer<typeof pageSchema>> {
     const filePath = `${outputStem}-page-${pageIndex + 1}.geojson`;
@@ -108,7 +109,7 @@ export class LinzService {
     const page = await this.downloader.getJson(url, layer.title, pageSchema);
     await writeFileAtomically(
       filePath,
-      JSON.stringify({ type: 'FeatureCollection', description, ...page }),
+      JSON.stringify({ type: 'FeatureCollection', ...members, ...page }),
     );
     return page;
   }

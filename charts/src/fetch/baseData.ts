@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
+import { NEW_ZEALAND_BOUNDS } from '../regions/newZealand';
 import { writeFileAtomically } from '../writeFileAtomically';
+import type { ChartLayer } from './chartLayers';
 import { HttpError, type Downloader } from './Downloader';
 import type { LinzService } from './LinzService';
 import type { ServiceUrls } from './serviceUrls';
@@ -32,6 +34,9 @@ const CLOSED_AREA_LAYERS = [
   },
 ];
 
+/** Charts coarser than the coastal band can misplace a limit by a kilometer. */
+const MIN_CABLE_AREA_BAND = 3;
+
 const transferLimitSchema = z.object({ exceededTransferLimit: z.boolean().optional() });
 
 /** ArcGIS Online puts the flag under `properties` in GeoJSON; ArcGIS Server, at the top level. */
@@ -42,6 +47,7 @@ const arcGisPageSchema = transferLimitSchema.extend({
 
 interface BaseDataContext {
   linz: LinzService;
+  chartLayers: ChartLayer[];
   downloader: Downloader;
   urls: ServiceUrls;
   nowMs: number;
@@ -55,6 +61,7 @@ export async function saveBaseData(directory: string, context: BaseDataContext):
   await linz.saveLayer({ layer: LAND_LAYER, outputStem: path.join(directory, 'land', 'land') });
   await saveFile(downloader, urls.gazetteer, path.join(directory, 'places', 'gazetteer.csv'));
   await saveClosedAreas(path.join(directory, 'closed-areas'), context);
+  await saveCableAreas(path.join(directory, 'closed-areas'), context);
   await saveTideTables(path.join(directory, 'tides'), context);
 }
 
@@ -89,6 +96,19 @@ async function saveClosedAreas(directory: string, { downloader, urls, nowMs }: B
       path.join(directory, `${fileStem}.geojson`),
       JSON.stringify({ type: 'FeatureCollection', source, date, features }),
     );
+  }
+}
+
+async function saveCableAreas(directory: string, { linz, chartLayers }: BaseDataContext) {
+  for (const layer of chartLayers) {
+    const { objectClass, band } = layer.identity;
+    if (objectClass !== 'CBLARE' || band < MIN_CABLE_AREA_BAND) continue;
+    await linz.saveLayer({
+      layer,
+      bounds: NEW_ZEALAND_BOUNDS,
+      outputStem: path.join(directory, layer.fileStem),
+      members: { source: 'LINZ Data Service, CC BY 4.0', date: layer.publicationDate },
+    });
   }
 }
 

@@ -1,13 +1,15 @@
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import type { LayerIdentity } from '../features/createFeatures';
 import { getSourceBounds, type RegionDefinition } from '../regions/region';
 import { EXTENT_FILE_NAME } from '../sources/findSources';
 import { identifyLinzLayer, KNOWN_LINZ_LAYERS, toLayerSlug } from '../sources/linzLayers';
 import { writeFileAtomically } from '../writeFileAtomically';
 import type { LinzLayer, LinzService } from './LinzService';
 
-interface ChartLayer extends LinzLayer {
+export interface ChartLayer extends LinzLayer {
+  identity: LayerIdentity;
   /** A name from which `charts build` can tell the class and band. */
   fileStem: string;
   publicationDate: string;
@@ -55,7 +57,7 @@ export async function saveRegionLayers(
         bounds,
         outputStem: path.join(directory, layer.fileStem + suffix),
         sortBy: 'fidn',
-        description: `Data last updated: ${layer.publicationDate}`,
+        members: { description: `Data last updated: ${layer.publicationDate}` },
       });
     }
     onProgress(

@@ -45,7 +45,7 @@ export async function fetchSources({
 
   const baseDirectory = path.join(outputDirectory, BASE_DIRECTORY_NAME);
   await stageDirectory(baseDirectory, (directory) =>
-    saveBaseData(directory, { linz, downloader, urls, nowMs, onProgress }),
+    saveBaseData(directory, { linz, chartLayers: layers, downloader, urls, nowMs, onProgress }),
   );
   onProgress(`The base data is in ${baseDirectory}`);
 }

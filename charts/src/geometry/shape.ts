@@ -128,3 +128,9 @@ export function findLabelPoint({ type, paths, box }: Shape): Shape {
   }
   return createShape('point', [point]);
 }
+
+export function toPairs(path: Path): [number, number][] {
+  const pairs: [number, number][] = [];
+  for (let index = 0; index < path.length; index += 2) pairs.push([path[index]!, path[index + 1]!]);
+  return pairs;
+}

@@ -16,6 +16,7 @@ import { splitIntoTiles, type TileContent } from '../geometry/clip';
 import {
   createPolygon,
   getRingArea,
+  toPairs,
   transformShape,
   type Box,
   type Path,
@@ -106,11 +107,7 @@ function toOverheads({ layer, properties, shape }: ChartFeature): Overhead[] {
   if (layer !== 'structures') return [];
   const kind = OVERHEAD_KINDS[properties.kind];
   if (!kind) return [];
-  const lines = shape.paths.map((path) =>
-    Array.from({ length: path.length / 2 }, (_, index) =>
-      toPosition(WORLD, path[2 * index]!, path[2 * index + 1]!),
-    ),
-  );
+  const lines = shape.paths.map((path) => toPairs(path).map(([x, y]) => toPosition(WORLD, x, y)));
   return [
     { kind, name: properties.name ?? null, clearanceM: properties.clearanceM ?? null, lines },
   ];

@@ -1,7 +1,7 @@
 import { fromGeojsonVt, type Feature as TileFeature } from '@maplibre/vt-pbf';
 import type { ChartFeature } from '../features/chartFeature';
 import type { TileContent } from '../geometry/clip';
-import { getRingArea, type Path } from '../geometry/shape';
+import { getRingArea, toPairs, type Path } from '../geometry/shape';
 
 /** Encodes a Mapbox Vector Tile, or returns null if every feature is too small to show. */
 export function encodeTile(
@@ -56,10 +56,4 @@ export function encodeTile(
     if (tileFeature) (layers[feature.layer] ??= { features: [] }).features.push(tileFeature);
   }
   return Object.keys(layers).length > 0 ? fromGeojsonVt(layers, { version: 2, extent }) : null;
-}
-
-function toPairs(path: Path): [number, number][] {
-  const pairs: [number, number][] = [];
-  for (let index = 0; index < path.length; index += 2) pairs.push([path[index]!, path[index + 1]!]);
-  return pairs;
 }

@@ -1,3 +1,4 @@
+import { decodeClosedAreas } from '@fishing-chart/core/base/closedAreas';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { inspect } from 'node:util';
@@ -160,4 +161,31 @@ test('the base data builds into a base pack', async () => {
     outputDirectory: createTemporaryDirectory(),
   });
   expect(Object.keys(base.files)).toEqual(['coastline', 'places', 'closedAreas', 'tides']);
+});
+
+test("LINZ's cable areas reach the base pack once, whatever bands chart them", async () => {
+  services.layers.set(60002, {
+    title: 'Cable area polygon (Hydro, 1:4k - 1:22k)',
+    features: [createRectangle([174.8, -36.8, 174.85, -36.7], { restrn: '1,3' })],
+  });
+  services.layers.set(60003, { title: 'Cable area polygon (Hydro, 1:22k - 1:90k)', features: [] });
+  services.layers.set(60004, {
+    title: 'Cable area polygon (Hydro, 1:90k - 1:350k)',
+    features: [
+      createRectangle([174.82, -36.8, 174.9, -36.7], { restrn: '1,3' }),
+      createRectangle([175, -36.8, 175.1, -36.7], { restrn: '1' }),
+    ],
+  });
+  await fetchRegion();
+  const { base } = await buildBasePack({
+    sourceDirectory: path.join(outputDirectory, 'base'),
+    outputDirectory,
+  });
+  const areas = decodeClosedAreas(
+    readFileSync(path.join(outputDirectory, base.files.closedAreas.name)),
+  );
+  expect(areas.filter(({ source }) => source.startsWith('LINZ'))).toMatchObject([
+    { kind: 'cable', dataDate: '2023-04-13', bounds: [174.8, -36.8, 174.9, -36.7] },
+    { kind: 'cable_area', dataDate: '2023-04-13', bounds: [175, -36.8, 175.1, -36.7] },
+  ]);
 });

@@ -2,7 +2,8 @@ import { strFromU8, strToU8 } from 'fflate';
 import type { Bounds } from '../geo/bounds';
 import type { PolygonRings } from '../geo/polygon';
 
-export type ClosedAreaKind = 'reserve' | 'high_protection' | 'seafloor_protection' | 'cable';
+export type ClosedAreaKind =
+  'reserve' | 'high_protection' | 'seafloor_protection' | 'cable' | 'cable_area';
 export type RestrictedActivity = 'fishing' | 'anchoring';
 
 /** One record of the `closedAreas` file, which is a JSON array of these. */
@@ -28,6 +29,8 @@ interface ClosedAreaRules {
 
 const HAURAKI_GULF_RULES_URL =
   'https://www.doc.govt.nz/parks-and-recreation/places-to-go/auckland/hauraki-gulf-marine-park/hauraki-gulf-marine-protected-areas/what-you-can-and-cant-do';
+const CABLE_RULES_URL =
+  'https://www.transport.govt.nz/about-us/what-we-do/queries/protecting-new-zealands-undersea-cables/';
 
 export const CLOSED_AREA_RULES: Record<ClosedAreaKind, ClosedAreaRules> = {
   reserve: {
@@ -53,8 +56,13 @@ export const CLOSED_AREA_RULES: Record<ClosedAreaKind, ClosedAreaRules> = {
     label: 'Cable zone',
     bannedActivities: ['fishing', 'anchoring'],
     summary: 'No fishing and no anchoring.',
-    rulesUrl:
-      'https://www.transport.govt.nz/about-us/what-we-do/queries/protecting-new-zealands-undersea-cables/',
+    rulesUrl: CABLE_RULES_URL,
+  },
+  cable_area: {
+    label: 'Cable area',
+    bannedActivities: ['anchoring'],
+    summary: 'Undersea cables are charted here. Don’t anchor. Fishing may be banned too.',
+    rulesUrl: CABLE_RULES_URL,
   },
 };
 

@@ -5,8 +5,11 @@ import type { ChartPalette } from '../chart/style/palette';
 import { UPRIGHT_FONT } from '../chart/style/symbols';
 
 function getBanLabel(area: ClosedArea): string {
-  if (isActivityBanned(area, 'anchoring')) return 'No fishing or anchoring';
-  return isActivityBanned(area, 'fishing') ? 'No fishing' : 'Fishing restricted';
+  const isFishingBanned = isActivityBanned(area, 'fishing');
+  if (isActivityBanned(area, 'anchoring')) {
+    return isFishingBanned ? 'No fishing or anchoring' : 'No anchoring';
+  }
+  return isFishingBanned ? 'No fishing' : 'Fishing restricted';
 }
 
 export function createClosedAreaFeatures(areas: ClosedArea[]): FeatureCollection {
