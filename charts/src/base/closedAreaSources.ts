@@ -62,7 +62,7 @@ export async function readClosedAreas(filePath: string): Promise<ClosedArea[]> {
 async function readProvenance(filePath: string): Promise<z.infer<typeof provenanceSchema>> {
   const extension = path.extname(filePath).toLowerCase();
   if (extension === '.zip') return { date: getDbfDate(await readFile(filePath)) };
-  if (extension !== '.geojson') return {};
+  if (!extension.endsWith('json')) return {};
   const json = new TextDecoder().decode(await readFile(filePath));
   const { data } = provenanceSchema.safeParse(JSON.parse(json));
   if (!data) throw new Error(`${filePath}: "source" must be text and "date" must be YYYY-MM-DD`);

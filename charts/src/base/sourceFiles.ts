@@ -5,7 +5,7 @@ import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-export const VECTOR_FILE_PATTERN = /\.(shp|zip|gpkg|geojson)$/i;
+export const VECTOR_FILE_PATTERN = /\.(shp|zip|gpkg|geojson|json|kml)$/i;
 
 /** Sorted, so that a rebuild gives the same bytes. Empty when `directory` is missing. */
 export async function listSourceFiles(directory: string, pattern: RegExp): Promise<string[]> {

@@ -102,6 +102,19 @@ describe('closed areas', () => {
     expect(closedAreas[0]).toMatchObject({ source: 'LINZ', dataDate: '2026-10-01' });
   });
 
+  it.each([
+    ['a.json', createGeoJson({ Name: 'A Reserve' })],
+    [
+      'a.kml',
+      `<kml xmlns="http://www.opengis.net/kml/2.2"><Document><Placemark><name>A Reserve</name>
+      <Polygon><outerBoundaryIs><LinearRing><coordinates>174,-37 175,-37 175,-36 174,-37</coordinates>
+      </LinearRing></outerBoundaryIs></Polygon></Placemark></Document></kml>`,
+    ],
+  ])('reads %s', async (fileName, content) => {
+    const { closedAreas } = await buildFiles({ [`closed-areas/${fileName}`]: content });
+    expect(closedAreas).toMatchObject([{ name: 'A Reserve', kind: 'reserve' }]);
+  });
+
   it('refuses an area of unknown kind', async () => {
     await expect(
       buildFiles({ 'closed-areas/a.geojson': createGeoJson({ Name: 'Area 9' }) }),
