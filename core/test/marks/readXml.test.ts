@@ -156,6 +156,17 @@ describe('KML', () => {
     ]);
   });
 
+  test('leaves out the points of a track', () => {
+    const createPoint = (style) => `<Placemark><name>${style}</name><styleUrl>#${style}</styleUrl>
+      <Point><coordinates>175.03,-36.7</coordinates></Point></Placemark>`;
+    expect(
+      readMarkText(`<kml>${createPoint('waypoint')}${createPoint('track')}</kml>`),
+    ).toMatchObject({
+      marks: [{ name: 'waypoint' }],
+      unreadable: [{ line: 2, message: 'This is part of a track or route.' }],
+    });
+  });
+
   test('reads every document in a KMZ', () => {
     const kmz = zipSync({
       'doc.kml': strToU8(createKml('<name>A</name>')),

@@ -7,9 +7,12 @@ import { findStartTags, readDecimalPosition, visitXml } from './xml';
 interface Placemark extends Omit<MarkEntry, 'reading'> {
   pointCoordinates: string[];
   omittedFieldNames: string[];
+  isPathPoint: boolean;
 }
 
 const SHAPE_ELEMENTS = new Set(['linestring', 'track', 'polygon']);
+/** Google Earth's GPS import and GPSBabel write a placemark for each point of a track or route. */
+const PATH_POINT_STYLE_PATTERN = /^#(?:track|route)(?:-none|-?\d*)$/;
 const LINE_BREAK_TAG_PATTERN = /<br\s*\/?>|<\/(?:p|div|li|tr|h\d)>/gi;
 const HTML_TAG_PATTERN =
   /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|[uo]l|li|h[\dr]|t(?:able|head|body|[rdh])|html|head|body|meta|center)\b[^<>]*>/gi;
@@ -47,6 +50,7 @@ function addElement(placemark: Placemark, name: string, text: string, parentName
   else if (name === 'styleurl' || name === 'href') {
     // Google Earth names a style after its icon, as in #msn_fishing.
     placemark.symbols.push(text.split(/[/#]/).pop()!);
+    placemark.isPathPoint ||= PATH_POINT_STYLE_PATTERN.test(text);
   }
 }
 
@@ -57,6 +61,9 @@ function readCoordinates(text: string): MarkEntry['reading'] {
 }
 
 function addPlacemark(collector: MarkCollector, placemark: Placemark): void {
+  if (placemark.isPathPoint) {
+    return collector.addUnreadable(placemark.line, 'This is part of a track or route.');
+  }
   if (placemark.pointCoordinates.length === 0) {
     collector.addUnreadable(placemark.line, 'This is not a single point.');
   }
@@ -88,6 +95,7 @@ export function readKml(xml: string): MarkFile {
           line: placemarkTags[placemarkCount++]!.line,
           pointCoordinates: [],
           omittedFieldNames: [],
+          isPathPoint: false,
           name: '',
           notes: [],
           symbols: [],
