@@ -86,6 +86,10 @@ describe('a position with one plain meaning', () => {
     });
   });
 
+  test('accepts seconds that software rounded up to 60.0', () => {
+    expect(parsePosition('S43 53 60.0 W176 32 60.0').position).toEqual(closeTo(-43.9, -176.55));
+  });
+
   test('accepts signed decimals from another country', () => {
     expect(parsePosition('44.1, -68.25')).toMatchObject({
       position: { lat: 44.1, lon: -68.25 },

@@ -20,6 +20,7 @@ export interface Angle extends Magnitude {
   hasFraction: boolean;
 }
 
+const MAX_SECONDS = 59.9999;
 const UNIT_BY_INDEX = ['degrees', 'minutes', 'seconds'];
 
 function getValue({ wholeDigits, fractionDigits }: NumberToken): number {
@@ -84,9 +85,12 @@ function readThreeNumbers(
 ): Magnitude | Refusal {
   // Seconds never have three digits: 36 42 350 is 36°42.350'.
   const isMinuteFraction = last.wholeDigits.length >= 3 && !last.fractionDigits;
-  return isMinuteFraction
-    ? sumParts(getValue(degrees), Number(`${minutes.wholeDigits}.${last.wholeDigits}`))
-    : sumParts(getValue(degrees), getValue(minutes), getValue(last));
+  if (isMinuteFraction) {
+    return sumParts(getValue(degrees), Number(`${minutes.wholeDigits}.${last.wholeDigits}`));
+  }
+  // Software rounds 59.96" to 60.0" without carrying into the minutes.
+  const isRoundedUp = getValue(last) === 60 && last.fractionDigits !== '';
+  return sumParts(getValue(degrees), getValue(minutes), isRoundedUp ? MAX_SECONDS : getValue(last));
 }
 
 function hasFittingUnit({ unit, fractionDigits }: NumberToken, index: number): boolean {
