@@ -90,6 +90,10 @@ describe('a position with one plain meaning', () => {
     expect(parsePosition('S43 53 60.0 W176 32 60.0').position).toEqual(closeTo(-43.9, -176.55));
   });
 
+  test('keeps the minus sign of a longitude that has no separator', () => {
+    expect(parsePosition('-43.9-176.5').position).toEqual({ lat: -43.9, lon: -176.5 });
+  });
+
   test('accepts signed decimals from another country', () => {
     expect(parsePosition('44.1, -68.25')).toMatchObject({
       position: { lat: 44.1, lon: -68.25 },

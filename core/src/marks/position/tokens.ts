@@ -40,11 +40,14 @@ const TOKEN_PATTERN = new RegExp(
 const SIGN_PREFIX_PATTERN = /[\s,;/|:=([{@"“]/;
 const HEMISPHERE_PATTERN = /^(?:[nsew]|north|south|east|west|nth|sth)$/i;
 
+/** A dash is a separator in 36-42.35 and S-36, but a sign between two decimals: -43.9-176.5 */
+function isSignPosition(precedingText: string, isDecimal: boolean): boolean {
+  if (SIGN_PREFIX_PATTERN.test(precedingText.slice(-1) || ' ')) return true;
+  return isDecimal && /\d\.\d+$/.test(precedingText);
+}
+
 function createNumberTokens(match: RegExpExecArray, text: string): NumberToken[] {
   const [, signText, wholeDigits = '', secondDigits = '', thirdDigits] = match;
-  const previousCharacter = text[match.index - 1] ?? ' ';
-  // A dash that follows a digit or a letter is a separator, as in 36-42.35 or S-36.
-  const hasSign = signText !== undefined && SIGN_PREFIX_PATTERN.test(previousCharacter);
   const token: NumberToken = {
     kind: 'number',
     startIndex: match.index,
@@ -54,7 +57,9 @@ function createNumberTokens(match: RegExpExecArray, text: string): NumberToken[]
     sign: null,
     unit: null,
   };
-  if (hasSign) token.sign = signText === '+' ? '+' : '-';
+  if (signText && isSignPosition(text.slice(0, match.index), secondDigits !== '')) {
+    token.sign = signText === '+' ? '+' : '-';
+  }
   if (match[5]) token.unit = 'degrees';
   else if (match[6]) token.unit = 'seconds';
   else if (match[7]) token.unit = 'minutes';
