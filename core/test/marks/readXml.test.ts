@@ -46,6 +46,7 @@ describe('GPX', () => {
   test.each([
     ['<gpxx:Depth>65535</gpxx:Depth>', null],
     ['<gpxx:Depth>1.0e25</gpxx:Depth>', null],
+    ['<h:depth>0</h:depth>', null],
     ['<h:depth>1850</h:depth>', 18.5],
     ['<raymarine:WaterDepth>-18.5</raymarine:WaterDepth>', 18.5],
   ])('reads %s as %s m', (element, depthM) => {

@@ -39,7 +39,9 @@ function createEntry(waypoint: Waypoint, { line, text }: StartTag, depthUnitM: n
     name: waypoint.name,
     notes: listNotes(waypoint),
     symbols: [waypoint.type, waypoint.sym],
-    depthText: waypoint.depth,
+    // Humminbird writes 0 for a mark with no depth.
+    depthText:
+      depthUnitM === HUMMINBIRD_DEPTH_UNIT_M && Number(waypoint.depth) === 0 ? '' : waypoint.depth,
     depthUnitM,
     timeText: waypoint.time,
   };
