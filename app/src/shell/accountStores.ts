@@ -31,7 +31,7 @@ export async function openAccountStores(
   database: Database,
   userId: string,
 ) {
-  const { device, packs, position, session } = deviceStores;
+  const { device, packs, position, session, wakeLock } = deviceStores;
   const records = await RecordStore.open(database, device.clock);
   const api = session.createApiClient(userId);
   const sync = new SyncEngine(device, records, api, session);
@@ -39,7 +39,7 @@ export async function openAccountStores(
   const spots = await SpotStore.open(records);
   const sets = await SetStore.open(records, spots);
   const keyValues = await KeyValueStore.open(database);
-  const activeRoute = await RouteStore.open(device, keyValues, packs, position);
+  const activeRoute = await RouteStore.open(device, keyValues, packs, position, wakeLock);
   const trips = await TripStore.open(records);
   const tripRecorder = await TripRecorder.open({ ...deviceStores, records, trips });
   const messages = await MessageStore.open({ device, session, records, sync, userId });

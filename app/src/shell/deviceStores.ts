@@ -1,6 +1,7 @@
 import type { Database } from '../data/Database';
 import { KeyValueStore } from '../data/KeyValueStore';
 import type { Device } from '../device/device';
+import { WakeLock } from '../device/WakeLock';
 import { SessionStore } from '../features/account/SessionStore';
 import { AnchorWatch } from '../features/anchorWatch/AnchorWatch';
 import { WatchDiagnostics } from '../features/anchorWatch/WatchDiagnostics';
@@ -33,6 +34,7 @@ export async function openDeviceStores(device: Device, database: Database) {
   await packs
     .installBundledBasePack(BUNDLED_BASE_PACK)
     .catch((error: unknown) => device.crashReporter.reportError(error));
+  const wakeLock = new WakeLock(device);
   const position = await PositionFeed.start(device);
   const backgroundLocation = new BackgroundLocation(device, position);
   const anchorWatch = await AnchorWatch.open(device, keyValues, position, backgroundLocation);
@@ -44,11 +46,18 @@ export async function openDeviceStores(device: Device, database: Database) {
     packs,
     downloads: await DownloadQueue.open(device, keyValues, packs),
     firstRun: await FirstRunStore.open(keyValues),
+    wakeLock,
     position,
     backgroundLocation,
     anchorWatch,
-    watchDiagnostics: new WatchDiagnostics(device, position, backgroundLocation, anchorWatch),
-    manOverboard: await ManOverboardStore.open(device, keyValues, position),
+    watchDiagnostics: new WatchDiagnostics(
+      device,
+      position,
+      backgroundLocation,
+      anchorWatch,
+      wakeLock,
+    ),
+    manOverboard: await ManOverboardStore.open(device, keyValues, position, wakeLock),
     places: new PlaceStore(device, packs),
     closedAreas: new ClosedAreaStore(device, packs),
     incomingDocuments: new IncomingDocuments(device.links),

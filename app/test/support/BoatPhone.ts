@@ -2,6 +2,7 @@ import { getDestination } from '@fishing-chart/core/geo/greatCircle';
 import { Database } from '../../src/data/Database';
 import { KeyValueStore } from '../../src/data/KeyValueStore';
 import { RecordStore } from '../../src/data/records/RecordStore';
+import { WakeLock } from '../../src/device/WakeLock';
 import { AnchorWatch } from '../../src/features/anchorWatch/AnchorWatch';
 import { WatchDiagnostics } from '../../src/features/anchorWatch/WatchDiagnostics';
 import { ManOverboardStore } from '../../src/features/emergency/ManOverboardStore';
@@ -25,6 +26,7 @@ export class BoatPhone {
   private readonly sql = createMemorySql();
   private processTimers = [];
 
+  isScreenKeptAwake = false;
   sensors: ReturnType<typeof createPositionDevice>;
   database: Database;
   watch: AnchorWatch;
@@ -45,6 +47,7 @@ export class BoatPhone {
   async killApp() {
     await this.advanceSeconds(0);
     for (const cancelTimer of this.processTimers.splice(0)) cancelTimer();
+    this.isScreenKeptAwake = false;
     await this.system.notifee.stopForegroundService();
   }
 
@@ -58,17 +61,25 @@ export class BoatPhone {
       clock: this.createProcessClock(),
       crashReporter: { reportError: (error) => this.reportedErrors.push(error) },
       notifier: createNotifier(this.system.library, 'android', this.sensors.device.permissions),
+      screen: { setKeepAwake: (isEnabled) => (this.isScreenKeptAwake = isEnabled) },
     };
 
     this.database = await Database.open(this.sql, 'phone.db');
     const keyValues = await KeyValueStore.open(this.database);
     const records = await RecordStore.open(this.database, device.clock);
+    const wakeLock = new WakeLock(device);
     const position = await PositionFeed.start(device);
     const backgroundLocation = new BackgroundLocation(device, position);
     this.trips = await TripStore.open(records);
     this.watch = await AnchorWatch.open(device, keyValues, position, backgroundLocation);
-    this.diagnostics = new WatchDiagnostics(device, position, backgroundLocation, this.watch);
-    this.manOverboard = await ManOverboardStore.open(device, keyValues, position);
+    this.diagnostics = new WatchDiagnostics(
+      device,
+      position,
+      backgroundLocation,
+      this.watch,
+      wakeLock,
+    );
+    this.manOverboard = await ManOverboardStore.open(device, keyValues, position, wakeLock);
     this.recorder = await TripRecorder.open({
       device,
       position,

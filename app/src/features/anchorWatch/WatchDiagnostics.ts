@@ -4,6 +4,7 @@ import { UserFacingError } from '../../data/UserFacingError';
 import type { CancelTimer } from '../../device/clock';
 import type { Device } from '../../device/device';
 import type { NotifierRestriction } from '../../device/notifier';
+import type { WakeLock } from '../../device/WakeLock';
 import type { BackgroundLocation } from '../position/BackgroundLocation';
 import type { PositionFeed } from '../position/PositionFeed';
 import { ALARM_TEXTS } from './alarmText';
@@ -30,6 +31,8 @@ const BLOCKING_PROBLEMS: WatchProblem[] = [
   'location_approximate',
   'no_current_fix',
 ];
+/** With one of these the alarm works only on screen, so the screen timeout would disable it. */
+const FOREGROUND_ONLY_PROBLEMS: WatchProblem[] = ['background_refused', 'notifications_denied'];
 const SOUND_TEST_ID = 'anchor-sound-test';
 const SOUND_TEST_DURATION_MS = 10 * SECOND_MS;
 
@@ -45,12 +48,14 @@ export class WatchDiagnostics {
     private readonly position: PositionFeed,
     private readonly background: BackgroundLocation,
     private readonly watch: AnchorWatch,
+    wakeLock: WakeLock,
   ) {
     makeObservable<this, 'settingProblems'>(this, {
       isTestingSound: observable,
       settingProblems: observableRef,
       problems: computedStruct,
     });
+    wakeLock.holdWhile(() => watch.circle !== null && this.hasAnyProblem(FOREGROUND_ONLY_PROBLEMS));
     device.lifecycle.watchForeground((isForeground) => {
       if (isForeground) void this.checkSettings();
     });
@@ -69,7 +74,7 @@ export class WatchDiagnostics {
   }
 
   get canArm(): boolean {
-    return !this.problems.some((problem) => BLOCKING_PROBLEMS.includes(problem));
+    return !this.hasAnyProblem(BLOCKING_PROBLEMS);
   }
 
   /** Never rejects: a failed check must not prevent arming. */
@@ -126,6 +131,10 @@ export class WatchDiagnostics {
     this.cancelSoundTestTimer?.();
     runInAction(() => (this.isTestingSound = false));
     return this.device.notifier.cancelShownAlarms([SOUND_TEST_ID]);
+  }
+
+  private hasAnyProblem(candidates: WatchProblem[]): boolean {
+    return this.problems.some((problem) => candidates.includes(problem));
   }
 
   private async readSettingProblems(): Promise<WatchProblem[]> {

@@ -4,6 +4,7 @@ import type { KeyValueStore } from '../../data/KeyValueStore';
 import { UserFacingError } from '../../data/UserFacingError';
 import { WriteBehindValue } from '../../data/WriteBehindValue';
 import type { Device } from '../../device/device';
+import type { WakeLock } from '../../device/WakeLock';
 import type { PositionFeed } from '../position/PositionFeed';
 
 const markSchema = z.object({
@@ -29,8 +30,10 @@ export class ManOverboardStore {
     device: MarkDevice,
     keyValues: KeyValueStore,
     position: PositionFeed,
+    wakeLock: WakeLock,
   ): Promise<ManOverboardStore> {
     const storedMark = await WriteBehindValue.open(device, keyValues, 'manOverboard', markSchema);
+    wakeLock.holdWhile(() => storedMark.value !== null);
     return new ManOverboardStore(device, position, storedMark);
   }
 

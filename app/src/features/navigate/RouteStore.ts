@@ -14,6 +14,7 @@ import { action, makeObservable, observable, observableRef, reaction, runInActio
 import type { KeyValueStore } from '../../data/KeyValueStore';
 import type { Device } from '../../device/device';
 import type { Unsubscribe } from '../../device/subscription';
+import type { WakeLock } from '../../device/WakeLock';
 import type { PositionFeed } from '../position/PositionFeed';
 import { GridLoader, type GridRegion } from './GridLoader';
 import { routePlanSchema, type RoutePlan, type SearchOutcome } from './routePlan';
@@ -23,7 +24,7 @@ const STORAGE_KEY = 'route_plan';
 /** About one cell: a search from nearer than this to the last one would repeat its answer. */
 const MIN_MOVE_BETWEEN_SEARCHES_M = 20;
 
-type RouteDevice = Pick<Device, 'clock' | 'crashReporter' | 'files' | 'screen'>;
+type RouteDevice = Pick<Device, 'clock' | 'crashReporter' | 'files'>;
 
 /**
  * The active route. Only its plan is stored: the search is repeated after a restart and whenever
@@ -50,6 +51,7 @@ export class RouteStore {
     private readonly keyValues: KeyValueStore,
     private readonly packs: { regions: GridRegion[] },
     private readonly position: PositionFeed,
+    wakeLock: WakeLock,
   ) {
     makeObservable<this, 'search' | 'showPlan' | 'updateProgress'>(this, {
       plan: observableRef,
@@ -68,10 +70,7 @@ export class RouteStore {
         () => packs.regions,
         () => this.showPlan(this.plan),
       ),
-      reaction(
-        () => this.isGuiding,
-        (isGuiding) => device.screen.setKeepAwake(isGuiding),
-      ),
+      wakeLock.holdWhile(() => this.isGuiding),
     ];
   }
 
@@ -80,9 +79,10 @@ export class RouteStore {
     keyValues: KeyValueStore,
     packs: { regions: GridRegion[] },
     position: PositionFeed,
+    wakeLock: WakeLock,
   ): Promise<RouteStore> {
     const plan = await keyValues.get(STORAGE_KEY, routePlanSchema);
-    const store = new RouteStore(device, keyValues, packs, position);
+    const store = new RouteStore(device, keyValues, packs, position, wakeLock);
     store.showPlan(plan);
     return store;
   }

@@ -61,3 +61,23 @@ test('the sound test says why it cannot sound without notifications', async () =
   phone.sensors.statuses.notifications = 'blocked';
   await expect(phone.diagnostics.startSoundTest()).rejects.toThrow('allow notifications');
 });
+
+test.each([
+  ['granted', false],
+  ['blocked', true],
+])(
+  'with notifications %s, an armed watch sets keep-awake to %s',
+  async (notifications, expected) => {
+    await phone.launchApp({ permissions: { notifications } });
+    await phone.emitFixes([0]);
+    phone.watch.arm();
+    expect(phone.isScreenKeptAwake).toBe(expected);
+  },
+);
+
+test('a refused service keeps the screen awake', async () => {
+  phone.system.notifee.displayNotification.mockRejectedValueOnce(new Error('Not allowed'));
+  phone.watch.arm();
+  await phone.advanceSeconds(0);
+  expect(phone.isScreenKeptAwake).toBe(true);
+});

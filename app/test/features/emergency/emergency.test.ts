@@ -39,6 +39,15 @@ describe('the man-overboard mark', () => {
     expect(phone.manOverboard.mark).toBeNull();
   });
 
+  test('keeps the screen awake, across a restart, until it is cleared', async () => {
+    const phone = await BoatPhone.start();
+    phone.manOverboard.setMark();
+    await phone.launchApp();
+    expect(phone.isScreenKeptAwake).toBe(true);
+    phone.manOverboard.clearMark();
+    expect(phone.isScreenKeptAwake).toBe(false);
+  });
+
   test('is set even when it cannot be written', async () => {
     const phone = await BoatPhone.start();
     await phone.setWritesFailing(true);

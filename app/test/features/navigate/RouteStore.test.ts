@@ -6,6 +6,7 @@ import { TestLattice } from '@fishing-chart/core/test-support/testGrid';
 import { observable, runInAction, when } from 'mobx';
 import { describe, expect, it, vi } from 'vitest';
 import { KeyValueStore } from '../../../src/data/KeyValueStore';
+import { WakeLock } from '../../../src/device/WakeLock';
 import type { RoutePlan } from '../../../src/features/navigate/routePlan';
 import { RouteStore } from '../../../src/features/navigate/RouteStore';
 import { PositionFeed } from '../../../src/features/position/PositionFeed';
@@ -36,10 +37,11 @@ async function createFixture({ regions = [REGION], bytes = gridBytes } = {}) {
     clock: gps.clock,
     crashReporter: { reportError: vi.fn() },
     files: { readBytes: vi.fn(async () => bytes) },
+    lifecycle: gps.device.lifecycle,
     screen: { setKeepAwake: vi.fn() },
   };
   async function openStore() {
-    const opened = await RouteStore.open(device, keyValues, packs, position);
+    const opened = await RouteStore.open(device, keyValues, packs, position, new WakeLock(device));
     await when(() => !opened.isSearching);
     return opened;
   }
