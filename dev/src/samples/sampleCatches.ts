@@ -57,7 +57,7 @@ function createSampleId(prefix: string, index: number): string {
 }
 
 /** Sample Skipper's catches. The app fills in the tide phases once it has tide tables. */
-function createSampleCatches(nowMs: number): (Catch & { species: DrawnSpecies })[] {
+export function createSampleCatches(nowMs: number): (Catch & { species: DrawnSpecies })[] {
   return SAMPLE_ROWS.map(([daysAgo, hour, spotName, species, valueCm, method, weightKg], index) => {
     const spot = SAMPLE_SPOTS.find(({ name }) => name === spotName);
     if (!spot) throw new Error(`No sample spot is named ${spotName}.`);
