@@ -23,6 +23,8 @@ const forwardRequest: Interceptor = (sendRequest) => sendRequest();
  * syncs only when told to.
  */
 export class SyncClient {
+  device: ReturnType<SyncClient['createDevice']>;
+  api: ReturnType<SessionStore['createApiClient']>;
   records: RecordStore;
   spots: Collection<'spot'>;
   preferences: PreferencesStore;
@@ -63,12 +65,9 @@ export class SyncClient {
     );
     this.spots = await this.records.openCollection(SPOT_TABLE);
     this.preferences = await PreferencesStore.open(this.records);
-    this.engine = new SyncEngine(
-      device,
-      this.records,
-      session.createApiClient(session.user.id),
-      session,
-    );
+    this.device = device;
+    this.api = session.createApiClient(session.user.id);
+    this.engine = new SyncEngine(device, this.records, this.api, session);
     this.status = new SyncStatusStore(this.records, this.engine);
     this.history = new HistoryStore(this.records);
   }
