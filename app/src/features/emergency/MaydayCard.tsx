@@ -12,7 +12,7 @@ import { createMaydayScript } from './maydayScript';
 export const MaydayCard = observer(function MaydayCard() {
   const styles = useStyles();
   const { manOverboard, position } = useDeviceStores();
-  const script = createMaydayScript(position.lastFix, manOverboard.mark !== null);
+  const script = createMaydayScript(position, manOverboard.mark !== null);
   return (
     <View role="region" aria-label="Mayday call" tabIndex={0} style={styles.card}>
       <Row style={styles.line}>

@@ -16,8 +16,15 @@ test.each([
 });
 
 test('the Mayday gives a position at the Chathams as west', () => {
-  expect(createMaydayScript({ lat: -43.95, lon: -176.56 }, false)).toContainEqual({
+  const position = { lastFix: { lat: -43.95, lon: -176.56 }, fixAgeMs: 0 };
+  expect(createMaydayScript(position, false)).toContainEqual({
     words: 'MY POSITION IS 43 degrees 57.000 minutes south, 176 degrees 33.600 minutes west',
+  });
+});
+
+test('the Mayday gives an old position with its age', () => {
+  expect(createMaydayScript({ lastFix: START_POSITION, fixAgeMs: 720_000 }, false)).toContainEqual({
+    words: expect.stringMatching(/^MY LAST KNOWN POSITION, 12 min ago, WAS 36 degrees/),
   });
 });
 
