@@ -19,9 +19,17 @@ export function createPositionDevice(clock = new ManualClock()) {
     return () => void events.off(eventName, listener);
   }
 
-  const device: Pick<Device, 'clock' | 'compass' | 'lifecycle' | 'location' | 'permissions'> = {
+  const device: Pick<
+    Device,
+    'clock' | 'compass' | 'crashReporter' | 'lifecycle' | 'location' | 'permissions'
+  > = {
     clock,
     compass: { watchHeading: (listener) => subscribe('heading', listener) },
+    crashReporter: {
+      reportError(error) {
+        throw error;
+      },
+    },
     lifecycle: {
       isForeground: () => isForeground,
       watchForeground: (listener) => subscribe('foreground', listener),

@@ -20,7 +20,10 @@ export interface Heading {
   source: 'course' | 'compass';
 }
 
-type PositionDevice = Pick<Device, 'clock' | 'compass' | 'lifecycle' | 'location' | 'permissions'>;
+type PositionDevice = Pick<
+  Device,
+  'clock' | 'compass' | 'crashReporter' | 'lifecycle' | 'location' | 'permissions'
+>;
 
 const WATCH_RETRY_DELAY_MS = 5 * SECOND_MS;
 
@@ -65,8 +68,9 @@ export class PositionFeed {
     return feed;
   }
 
+  /** Absolute, so that setting the clock back cannot keep an old fix current. */
   get fixAgeMs(): number | null {
-    return this.lastFix && this.nowMs - this.lastFix.timeMs;
+    return this.lastFix && Math.abs(this.nowMs - this.lastFix.timeMs);
   }
 
   /** The latest fix if it is at most `MAX_FIX_AGE_MS` old. */
@@ -179,6 +183,13 @@ export class PositionFeed {
       this.lastFix = fix;
       this.updateTime();
     });
-    for (const listener of this.fixListeners) listener(fix);
+    for (const listener of this.fixListeners) {
+      // An exception in one listener must not keep the fix from the anchor watch.
+      try {
+        listener(fix);
+      } catch (error) {
+        this.device.crashReporter.reportError(error);
+      }
+    }
   }
 }

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { PositionFeed } from '../../../src/features/position/PositionFeed';
 import { createPositionDevice } from '../../support/positionDevice';
 
@@ -15,6 +15,28 @@ test('a fix is current for 10 s and then old', async () => {
   await phone.clock.advance(1000);
   expect(feed.currentFix).toBeNull();
   expect(feed.fixAgeMs).toBe(11_000);
+});
+
+test('a fix from before the clock was set back is old', async () => {
+  const { phone, feed } = await startFeed();
+  phone.emitFix({ timeMs: phone.clock.now() + 3_600_000 });
+  await phone.clock.advance(11_000);
+  expect(feed.currentFix).toBeNull();
+});
+
+test('a listener that throws does not keep the fix from the next', async () => {
+  const phone = createPositionDevice();
+  const feed = await PositionFeed.start({
+    ...phone.device,
+    crashReporter: { reportError: vi.fn() },
+  });
+  const nextListener = vi.fn();
+  feed.watchFixes(() => {
+    throw new Error('Listener failure');
+  });
+  feed.watchFixes(nextListener);
+  phone.emitFix();
+  expect(nextListener).toHaveBeenCalledOnce();
 });
 
 test('a fix at 0,0 is dropped', async () => {
