@@ -1,3 +1,4 @@
+import { getEnclosingBounds } from '@fishing-chart/core/geo/enclosingBounds';
 import type { Position } from '@fishing-chart/core/geo/position';
 import { compareStructural } from 'mobx';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +7,7 @@ import type { CameraMove, CameraTarget } from '../../device/chartView';
 import { useDeviceStores } from '../../shell/storeContexts';
 import { radii, spacing } from '../../ui/theme';
 import { createBoundsTarget } from './cameraTarget';
+import { ChartCredit } from './controls/ChartCredit';
 import { ChartProvider } from './extensions/ChartProvider';
 import { ChartMap } from './map/ChartMap';
 
@@ -15,6 +17,7 @@ const PADDING = { top: spacing.xxl, right: spacing.xl, bottom: spacing.lg, left:
 interface ChartPreviewProps {
   /** Compared by value. */
   target: CameraTarget;
+  /** Of the map, without the credit below it. */
   height: number;
   /** The accessible name. */
   label: string;
@@ -42,18 +45,24 @@ function useCameraMove(target: CameraTarget): CameraMove {
 /** A small chart for use inside another screen. */
 export function ChartPreview(props: ChartPreviewProps) {
   const { Camera } = useDeviceStores().device.chartView;
-  const move = useCameraMove(props.target);
+  const { target } = props;
+  const move = useCameraMove(target);
   return (
-    <View style={{ height: props.height, borderRadius: radii.control, overflow: 'hidden' }}>
-      <ChartProvider>
-        <ChartMap
-          accessibilityLabel={props.label}
-          isInteractive={props.isInteractive ?? false}
-          camera={<Camera move={move} />}
-          onBackgroundPress={({ position }) => props.onPress?.(position)}
-        />
-        {props.children}
-      </ChartProvider>
+    <View style={{ borderRadius: radii.control, overflow: 'hidden' }}>
+      <View style={{ height: props.height }}>
+        <ChartProvider>
+          <ChartMap
+            accessibilityLabel={props.label}
+            isInteractive={props.isInteractive ?? false}
+            camera={<Camera move={move} />}
+            onBackgroundPress={({ position }) => props.onPress?.(position)}
+          />
+          {props.children}
+        </ChartProvider>
+      </View>
+      <ChartCredit
+        bounds={'bounds' in target ? target.bounds : getEnclosingBounds([target.center])}
+      />
     </View>
   );
 }

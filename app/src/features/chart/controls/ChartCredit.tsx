@@ -1,3 +1,4 @@
+import type { Bounds } from '@fishing-chart/core/geo/bounds';
 import { observer } from 'mobx-react-lite';
 import { useDeviceStores } from '../../../shell/storeContexts';
 import { Text } from '../../../ui/Text';
@@ -9,11 +10,12 @@ import { createCreditText } from './creditText';
 /** Small print: at the largest text sizes it would otherwise cover the chart. */
 const MAX_FONT_SCALE = 1.2;
 
-export const ChartCredit = observer(function ChartCredit() {
+/** Credits the charts within `bounds`, or else those in the Chart screen's view. */
+export const ChartCredit = observer(function ChartCredit({ bounds }: { bounds?: Bounds }) {
   const styles = useStyles();
   const { chartCamera, packs } = useDeviceStores();
   const { caution, credit } = observeDerived(() =>
-    createCreditText(packs, chartCamera.viewport?.bounds),
+    createCreditText(packs, bounds ?? chartCamera.viewport?.bounds),
   );
   return (
     <Text
