@@ -2,8 +2,8 @@ import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import type { Tasks } from './worker';
 
-/** Each thread holds one region, so this bounds memory on a machine with many cores. */
-const MAX_THREAD_COUNT = 3;
+/** Each thread holds one region. With a third, a large region's build can exceed 2 GB. */
+const MAX_THREAD_COUNT = 2;
 
 /** A thread takes over a second to load GDAL, which less work than this does not repay. */
 const MIN_SOURCE_BYTES_PER_THREAD = 3e6;
