@@ -1,4 +1,8 @@
 import { buildCharts } from '@fishing-chart/charts/buildCharts';
+import { renderGrid } from '@fishing-chart/charts/pipeline/renderRegion';
+import { ingestPath } from '@fishing-chart/charts/test-support/pipeline';
+import { rewriteAsLinzLayers } from '@fishing-chart/charts/test-support/rewriteAsLinzLayers';
+import type { RegionPack } from '@fishing-chart/core/api/catalogue';
 import { readGridFile, type GridFile } from '@fishing-chart/core/chart/gridFile';
 import { wrapLongitude } from '@fishing-chart/core/geo/antimeridian';
 import { getDestination, getDistanceM } from '@fishing-chart/core/geo/greatCircle';
@@ -9,7 +13,6 @@ import type { Route, RouteRequest } from '@fishing-chart/core/routing/route';
 import { searchRoute } from '@fishing-chart/core/routing/searchRoute';
 import { completeSteps } from '@fishing-chart/core/routing/steps';
 import { findReferenceData } from '@fishing-chart/core/test-support/referenceData';
-import { listGridPaths } from '@fishing-chart/dev/routing/gridPaths';
 import { readRouteCases, type RouteCase } from '@fishing-chart/dev/routing/routeCases';
 import { steerBoat } from '@fishing-chart/dev/routing/steerBoat';
 import fc from 'fast-check';
@@ -29,6 +32,8 @@ describe.skipIf(!referenceData).each([
   { coast: 'aleutians', maxRangeM: 150_000 },
   { coast: 'maine', maxRangeM: 60_000 },
 ])('routes on the chart of $coast', ({ coast, maxRangeM }) => {
+  let region: RegionPack;
+  let gridBytes: Buffer;
   let files: GridFile[];
   let sourceChart: SourceChart;
   let cases: RouteCase[];
@@ -37,9 +42,9 @@ describe.skipIf(!referenceData).each([
     const sourcePath = join(referenceData, 'charts', coast);
     const outputDirectory = await mkdtemp(join(tmpdir(), 'routing-'));
     const regions = { id: coast, name: coast };
-    await buildCharts({ sourcePaths: [sourcePath], outputDirectory, regions });
-    const [gridPath] = await listGridPaths(outputDirectory);
-    files = [readGridFile(await readFile(gridPath))];
+    [region] = (await buildCharts({ sourcePaths: [sourcePath], outputDirectory, regions })).regions;
+    gridBytes = await readFile(join(outputDirectory, region.files.grid.name));
+    files = [readGridFile(gridBytes)];
     await rm(outputDirectory, { recursive: true });
     sourceChart = new SourceChart(await readSourceFeatures(sourcePath));
     cases = await readRouteCases(join(referenceData, 'routes', `${coast}.json`));
@@ -139,6 +144,17 @@ describe.skipIf(!referenceData).each([
     const routes = findRoutes(createRandomRequests(), FOLLOWED_ROUTE_COUNT);
     expect(routes.filter(causesRecompute)).toEqual([]);
   });
+
+  // It is here, and not among the builder's tests, so that a run builds Maine only once.
+  if (coast === 'maine') {
+    it('has the same grid when built from LINZ-shaped layers', { timeout: 600_000 }, async () => {
+      const layerDirectory = await rewriteAsLinzLayers(join(referenceData, 'charts', coast));
+      const { chunks, layers } = await ingestPath(layerDirectory);
+      const lattice = { worldSize: files[0].worldSize };
+      const actual = renderGrid({ bounds: region.bounds, chunks, layers, lattice });
+      expect(Buffer.compare(actual, gridBytes)).toBe(0);
+    });
+  }
 
   if (coast === 'tauranga') {
     it('reaches the open sea from beside a hole in the Centre Bank', () => {

@@ -1,7 +1,9 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { findSources } from '../../src/sources/findSources';
 import { withDataset } from '../../src/sources/gdal';
 import { readRecords } from '../../src/sources/readRecords';
+import { createTemporaryDirectory } from './temporaryDirectory';
 
 /** LINZ's names for the classes that can affect the depth grid. */
 const LAYER_NAMES = {
@@ -34,8 +36,16 @@ const GEOMETRY_TYPES = { point: 'Point', line: 'MultiLineString', polygon: 'Poly
 const SCALES = { 3: '190k-1350k', 4: '122k-190k', 5: '14k-122k' };
 const CODE_COLUMN_PATTERN = /^(cat...|watlev)$/i;
 
-/** Writes an S-57 cell as one page of each LINZ layer, in the form that `charts fetch` saves. */
-export async function rewriteAsLinzLayers(cellPath, directory) {
+/** Returns a directory with each S-57 cell as one page of each layer, as `charts fetch` saves them. */
+export async function rewriteAsLinzLayers(cellDirectory) {
+  const directory = createTemporaryDirectory();
+  for (const cell of await findSources([cellDirectory], createTemporaryDirectory())) {
+    await rewriteCell(cell.path, directory);
+  }
+  return directory;
+}
+
+async function rewriteCell(cellPath, directory) {
   const cellName = path.parse(cellPath).name;
   await withDataset(cellPath, async (dataset) => {
     for (const { name } of dataset.layers) {
