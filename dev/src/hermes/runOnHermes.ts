@@ -1,4 +1,4 @@
-import { transformAsync } from '@babel/core';
+import swc from '@swc/wasm';
 import { build } from 'esbuild';
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
@@ -56,15 +56,14 @@ async function bundleEntry(entryPath: string): Promise<string> {
     stdin: { contents, resolveDir: dirname(entryPath) },
     bundle: true,
     write: false,
-    // This Hermes has neither classes nor block scope, which only Babel can lower.
     target: 'es2020',
   });
-  const lowered = await transformAsync(outputFiles[0]!.text, {
-    presets: [require.resolve('@babel/preset-env')],
-    configFile: false,
-    compact: false,
-  });
-  return lowered?.code ?? '';
+  // This Hermes has neither classes nor block scope, which esbuild cannot lower.
+  return swc.transformSync(outputFiles[0]!.text, {
+    isModule: false,
+    // Math.pow, which would replace `**`, refuses a BigInt.
+    env: { targets: 'ie 11', exclude: ['transform-exponentiation-operator'] },
+  }).code;
 }
 
 function runBinary(name: string, args: string[]) {
