@@ -103,10 +103,14 @@ describe.skipIf(!referenceDirectory)('LINZ’s tide tables', () => {
     [-41.205, 174.7, /^Mākara Beach$/],
     [-41.32, 174.125, /^Oyster Bay$|Port Underwood/],
     [-35.94, 173.87, /^Dargaville$/],
-    [-29.2, -177.95, /Raoul Island$|^Boat Cove$/],
+    [-29.2, -177.95, /Raoul Island$/],
     [-43.9, -176.6, /^Waitangi - Chatham Island$/],
   ])('give %f,%f the station %s', (lat, lon, expectedName) => {
     expect(atlas.findStation({ lat, lon }).name).toMatch(expectedName);
+  });
+
+  it('give every station at its own position', () => {
+    expect(atlas.stations.filter((station) => atlas.findStation(station) !== station)).toEqual([]);
   });
 
   it('are read from LINZ’s own layout of the secondary places', () => {

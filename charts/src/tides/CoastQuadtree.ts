@@ -1,3 +1,4 @@
+import type { Position } from '@fishing-chart/core/geo/position';
 import {
   MAP_SIZE_PIXELS,
   toMapPoint,
@@ -40,9 +41,12 @@ export class CoastQuadtree {
   /** For each pixel row, the x at which each coastline segment crosses the row's center line. */
   private readonly crossingsByRow = Array.from({ length: MAP_SIZE_PIXELS }, (): number[] => []);
 
-  /** `landRings` holds the closed outer rings and holes of the land, as `[lon, lat]`. */
-  constructor(landRings: number[][][]) {
-    const coastPoints: MapPoint[] = [];
+  /**
+   * `landRings` holds the closed outer rings and holes of the land, as `[lon, lat]`. The tree is
+   * also refined around `stations`, so that two that are off the land data never share a leaf.
+   */
+  constructor(landRings: number[][][], stations: Position[]) {
+    const coastPoints = stations.map(toMapPoint);
     for (const ring of landRings) {
       const points = ring.map(([lon, lat]) => toMapPoint({ lat: lat!, lon: lon! }));
       for (let index = 1; index < points.length; index++) {

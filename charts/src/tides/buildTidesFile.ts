@@ -66,7 +66,7 @@ export async function buildTidesFile(
   const repeatedName = names.find((name, index) => names.indexOf(name) !== index);
   if (repeatedName) throw new Error(`${tidesDirectory} has two stations named ${repeatedName}.`);
 
-  const tree = new CoastQuadtree(landRings);
+  const tree = new CoastQuadtree(landRings, stations);
   const stationMap = buildStationMap(tree, stations);
   return encodeTidesFile({ stations, stationMap, ...buildOpenWaterMap(tree) }, tables);
 }
