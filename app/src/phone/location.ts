@@ -10,7 +10,7 @@ const WATCH_OPTIONS = {
   distanceFilter: 0,
   interval: 1000,
   fastestInterval: 1000,
-  // Reads the GPS directly instead of through Google Play services.
+  // Uses Android's own LocationManager instead of Google Play services.
   forceLocationManager: true,
   showsBackgroundLocationIndicator: true,
 } as const;

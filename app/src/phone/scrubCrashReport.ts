@@ -45,7 +45,9 @@ function scrubException({ type, value, mechanism, stacktrace }: Exception): Exce
 
 /** Copies only the listed fields, so a field that a later SDK adds is dropped too. */
 export function scrubCrashReport(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, level, platform, release, dist, environment } = event;
+  const { type, event_id, timestamp, level, release, environment } = event;
   const exception = { values: event.exception?.values?.map(scrubException) };
-  return { type, event_id, timestamp, level, platform, release, dist, environment, exception };
+  // Sentry applies source maps only to this platform.
+  const platform = 'javascript';
+  return { type, event_id, timestamp, level, platform, release, environment, exception };
 }

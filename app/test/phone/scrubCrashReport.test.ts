@@ -64,7 +64,11 @@ describe('scrubCrashReport', () => {
       contexts: { fix: { lat: -36.8 } },
       futureField: -36.8,
     };
-    expect(scrubCrashReport(event)).toEqual({ level: 'error', exception: {} });
+    expect(scrubCrashReport(event)).toEqual({
+      level: 'error',
+      platform: 'javascript',
+      exception: {},
+    });
   });
 
   it("keeps only a frame's location in the bundle", () => {
