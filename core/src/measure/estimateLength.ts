@@ -28,15 +28,15 @@ const ASSUMED_TILT_RAD = 10 * RADIANS_PER_DEGREE;
 const RELATIVE_FOCAL_LENGTH = 0.75;
 /** Foreshortening, lens distortion, and a nose and tail that lie above the deck. */
 const BASE_RELATIVE_ERROR = 0.03;
-const MAX_CENTERED_TILT_ERROR = 0.08;
+/** A reference further than this fraction of the fish's length from its middle is off center. */
+const MAX_CENTERED_GAP = 1 / 3;
 
 export function isTooSmallToMeasure(segment: Segment): boolean {
   return getLength(...segment) < MIN_SEGMENT_PT;
 }
 
 /** A tilt changes the scale across the frame, so its cost grows with the gap between the middles. */
-function getTiltError({ frame, reference, fish }: Marking): number {
-  const gapPt = getLength(interpolatePoint(...reference, 0.5), interpolatePoint(...fish, 0.5));
+function getTiltError(gapPt: number, frame: Marking['frame']): number {
   const focalLengthPt = RELATIVE_FOCAL_LENGTH * Math.max(frame.width, frame.height);
   return (2 * Math.tan(ASSUMED_TILT_RAD) * gapPt) / focalLengthPt;
 }
@@ -51,17 +51,20 @@ export function estimateLength(marking: Marking): LengthEstimate {
     return { status: 'implausible_length' };
   }
 
-  const tiltError = getTiltError(marking);
+  const gapPt = getLength(
+    interpolatePoint(...marking.reference, 0.5),
+    interpolatePoint(...marking.fish, 0.5),
+  );
   const relativeError = Math.hypot(
     MARKING_ERROR_PT / referencePt,
     MARKING_ERROR_PT / fishPt,
-    tiltError,
+    getTiltError(gapPt, marking.frame),
     BASE_RELATIVE_ERROR,
   );
   return {
     status: 'ok',
     lengthCm,
     errorCm: Math.ceil(lengthCm * relativeError),
-    isReferenceOffCenter: tiltError > MAX_CENTERED_TILT_ERROR,
+    isReferenceOffCenter: gapPt > MAX_CENTERED_GAP * fishPt,
   };
 }

@@ -12,8 +12,8 @@ const FISH_STYLES = {
 
 export type DrawnSpecies = keyof typeof FISH_STYLES;
 
-/** From nose to tail tip, in the drawing's own units. */
-const FISH_LENGTH = 1000;
+/** From the nose to the fork of the tail, in the drawing's own units. */
+const FISH_LENGTH = 925;
 
 /** Centered on the origin, facing left. */
 function drawFish(species: DrawnSpecies): string {
