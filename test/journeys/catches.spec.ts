@@ -7,7 +7,6 @@ import {
   getSavedCatches,
   pickFromGallery,
   saveCatch,
-  scrollToSection,
 } from '../support/catches';
 import { getDrawnFeatures, tapChart } from '../support/chart';
 import { expect, test } from '../support/fixtures';
@@ -134,7 +133,7 @@ test('Stats follows the date filter, and calls a share a share', async ({ phone 
   await phone.pressButton('Use these dates');
 
   await expect(page.getByRole('group', { name: 'Catches 2' })).toBeVisible();
-  const tideSection = await scrollToSection(phone, 'Tide');
+  const tideSection = page.getByRole('region', { name: 'Tide' });
   await expect(tideSection).toContainText('Share of 2 catches');
   await expect(tideSection.getByRole('img', { name: 'Rising: 100%' })).toBeVisible();
 });

@@ -41,16 +41,3 @@ export async function tapMarks(phone: Phone, marks: { x: number; y: number }[], 
     await frame.click({ position: { x: x * width + errorX, y: y * height + errorY } });
   }
 }
-
-/** Stats mounts its sections as they near the screen. */
-export async function scrollToSection({ page }: Phone, name: string) {
-  const section = page.getByRole('region', { name, exact: true });
-  await page.getByRole('button', { name: /^Dates:/ }).waitFor();
-  await page.mouse.move(150, 300);
-  await expect(async () => {
-    if (!(await section.isVisible())) await page.mouse.wheel(0, 300);
-    expect(await section.isVisible()).toBe(true);
-  }).toPass({ intervals: [200] });
-  await section.scrollIntoViewIfNeeded();
-  return section;
-}

@@ -23,10 +23,12 @@ export const CATCH_TABLE: RecordTable<'catch'> = {
          method TEXT COLLATE NOCASE, length_cm REAL, weight_kg REAL, tide_phase TEXT,
          bite_rating INTEGER, spot_id TEXT, lat REAL, lon REAL, photo_id TEXT,
          search_text TEXT NOT NULL)`,
-      // Covers every statistic, so that none reads the wide rows.
-      `CREATE INDEX catches_by_time ON catches (caught_at_ms, month_index, species, method,
-         length_cm, weight_kg, tide_phase, bite_rating, spot_id)`,
-      'CREATE INDEX catches_by_spot ON catches (spot_id, caught_at_ms)',
+      // Each statistic reads one of these in order, with no sort and none of the wide rows.
+      'CREATE INDEX catches_by_time ON catches (caught_at_ms, tide_phase, bite_rating)',
+      'CREATE INDEX catches_by_species ON catches (species, caught_at_ms, length_cm, weight_kg)',
+      'CREATE INDEX catches_by_method ON catches (method, caught_at_ms)',
+      'CREATE INDEX catches_by_month_index ON catches (month_index, caught_at_ms)',
+      'CREATE INDEX catches_by_spot_id ON catches (spot_id, caught_at_ms)',
       'CREATE INDEX catches_by_position ON catches (lat, lon, spot_id)',
     ],
   ],

@@ -15,7 +15,7 @@ import type { CatchStore } from '../catches/CatchStore';
 import type { TideStore } from '../conditions/TideStore';
 import { runInSlices } from '../navigate/runInSlices';
 import type { TripStore } from '../trips/TripStore';
-import { countCatchesBy, type KeysByColumn } from './countCatchesBy';
+import { countCatchesByCondition, type ConditionColumn, type KeysByColumn } from './countCatchesBy';
 
 interface ConditionBreakdowns {
   tide: Breakdown<TidePhase>;
@@ -80,14 +80,14 @@ export class ConditionStats {
     return hours;
   }
 
-  private async loadBreakdown<Column extends keyof KeysByColumn>(
+  private async loadBreakdown<Column extends ConditionColumn>(
     column: Column,
     keys: readonly KeysByColumn[Column][],
     range: TimeRange,
     efforts: Effort<KeysByColumn[Column]>[],
   ): Promise<Breakdown<KeysByColumn[Column]>> {
     const countCatches = async (ranges: TimeRange[]) => {
-      const tallies = await countCatchesBy(this.catches, column, ranges);
+      const tallies = await countCatchesByCondition(this.catches, column, ranges);
       return new Map(tallies.map(({ key, catchCount }) => [key, catchCount]));
     };
     return buildBreakdown({

@@ -1,8 +1,8 @@
 import type { TimeRange } from '@fishing-chart/core/time/timeRange';
 import { useNavigation } from '@react-navigation/native';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { useDeferredValue } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Readout } from '../../ui/Readout';
@@ -17,10 +17,6 @@ import {
   TopSpotsSection,
 } from './countSections';
 import type { CatchStats } from './loadCatchStats';
-
-/** Only the sections near the screen are mounted, because each graph holds a GPU surface. */
-const INITIAL_SECTION_COUNT = 3;
-const RENDER_WINDOW_SIZE = 3;
 
 function CountReadout({ label, count }: { label: string; count: number }) {
   const text = count.toLocaleString('en-NZ');
@@ -45,27 +41,23 @@ function Totals({ stats }: { stats: CatchStats }) {
   );
 }
 
-function renderSection({ item }: { item: ReactElement }) {
-  return item;
-}
-
 export function StatsList({ stats, range }: { stats: CatchStats; range: TimeRange }) {
-  const sections = [
-    <Totals key="totals" stats={stats} />,
-    <SpeciesSection key="species" stats={stats} />,
-    <PersonalBestsSection key="bests" stats={stats} />,
-    <MonthsSection key="months" stats={stats} />,
-    <ConditionSections key="conditions" range={range} />,
-    <MethodsSection key="methods" stats={stats} />,
-    <TopSpotsSection key="spots" stats={stats} />,
-    <SpotTypesSection key="spotTypes" stats={stats} />,
-  ];
+  // The first screenful is shown before the rest is rendered.
+  const showsAllSections = useDeferredValue(true, false);
   return (
-    <FlatList
-      data={sections}
-      renderItem={renderSection}
-      initialNumToRender={INITIAL_SECTION_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
-    />
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <Totals stats={stats} />
+      <SpeciesSection stats={stats} />
+      <PersonalBestsSection stats={stats} />
+      {showsAllSections && (
+        <>
+          <MonthsSection stats={stats} />
+          <ConditionSections range={range} />
+          <MethodsSection stats={stats} />
+          <TopSpotsSection stats={stats} />
+          <SpotTypesSection stats={stats} />
+        </>
+      )}
+    </ScrollView>
   );
 }

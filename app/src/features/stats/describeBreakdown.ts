@@ -32,6 +32,7 @@ export function describeRow(
   if (basis === 'share') return { valueText: formatShare(value ?? 0), details: [sample] };
   return {
     valueText: value === null ? '–' : `${value.toFixed(value > 0 && value < 1 ? 2 : 1)}/h`,
-    details: [sample, `in ${formatHours(hours)}`],
+    details:
+      hours === 0 && catchCount === 0 ? ['not fished'] : [sample, `in ${formatHours(hours)}`],
   };
 }

@@ -1,3 +1,4 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { Canvas, RoundedRect } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
 import { useState, type ReactNode } from 'react';
@@ -45,10 +46,15 @@ function GraphFrame({
   children: ReactNode;
 }) {
   const [width, setWidth] = useState(0);
+  // Each canvas holds a GPU surface, so they are released while another tab is showing.
+  const tabKey = useRoute().key;
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.key === tabKey);
   return (
     // A covered screen reports a width of 0, which would discard the canvas.
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-      {width > 0 && <Canvas style={StyleSheet.absoluteFill}>{renderBars(width)}</Canvas>}
+      {isTabSelected && width > 0 && (
+        <Canvas style={StyleSheet.absoluteFill}>{renderBars(width)}</Canvas>
+      )}
       {children}
     </View>
   );

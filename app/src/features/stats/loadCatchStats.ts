@@ -36,13 +36,18 @@ function findLargestCatches(
 ) {
   return catches.findCatches(
     `WHERE rowid IN (SELECT best_rowid FROM (
-       SELECT rowid AS best_rowid, max(${column}) FROM catches
+       SELECT rowid AS best_rowid, max(${column}) FROM catches INDEXED BY catches_by_species
        WHERE caught_at_ms >= ? AND caught_at_ms < ? AND ${column} IS NOT NULL GROUP BY species))`,
     [startMs, endMs],
   );
 }
 
-async function findPersonalBests(catches: CatchStore, range: TimeRange): Promise<PersonalBest[]> {
+/** In the order of `species`. */
+async function findPersonalBests(
+  catches: CatchStore,
+  range: TimeRange,
+  species: Tally<string>[],
+): Promise<PersonalBest[]> {
   const bestsById = new Map<string, PersonalBest>();
   for (const fish of await findLargestCatches(catches, 'length_cm', range)) {
     bestsById.set(fish.id, { fish, isLongest: true, isHeaviest: false });
@@ -50,12 +55,14 @@ async function findPersonalBests(catches: CatchStore, range: TimeRange): Promise
   for (const fish of await findLargestCatches(catches, 'weight_kg', range)) {
     bestsById.set(fish.id, { fish, isLongest: bestsById.has(fish.id), isHeaviest: true });
   }
-  return [...bestsById.values()].sort((a, b) => a.fish.species.localeCompare(b.fish.species));
+  const names = species.map(({ key }) => key.toLowerCase());
+  const getRank = ({ fish }: PersonalBest) => names.indexOf(fish.species.toLowerCase());
+  return [...bestsById.values()].sort((a, b) => getRank(a) - getRank(b));
 }
 
 /** Catches at a spot that has since been deleted count toward neither list. */
 async function countSpotCatches(catches: CatchStore, spots: SpotStore, range: TimeRange) {
-  const tallies = await countCatchesBy(catches, 'spot_id', [range]);
+  const tallies = await countCatchesBy(catches, 'spot_id', range);
   const rows = await spots.queryRows<Pick<Spot, 'id' | 'type'>>(
     `SELECT id, type FROM spots WHERE id ${IN_JSON_ARRAY}`,
     [JSON.stringify(tallies.map(({ key }) => key))],
@@ -86,14 +93,14 @@ export async function loadCatchStats(
   range: TimeRange,
 ): Promise<CatchStats> {
   spots.observeChanges();
-  const species = await countCatchesBy(catches, 'species', [range]);
+  const species = await countCatchesBy(catches, 'species', range);
   return {
     hasCatches: species.length > 0 || (await catches.findCatches('LIMIT 1')).length > 0,
     catchCount: sumCatchCounts(species),
     species,
-    months: await countCatchesBy(catches, 'month_index', [range]),
-    methods: await countCatchesBy(catches, 'method', [range]),
+    months: await countCatchesBy(catches, 'month_index', range),
+    methods: await countCatchesBy(catches, 'method', range),
     ...(await countSpotCatches(catches, spots, range)),
-    personalBests: await findPersonalBests(catches, range),
+    personalBests: await findPersonalBests(catches, range, species),
   };
 }
