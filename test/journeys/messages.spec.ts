@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { DEFAULT_BOAT_POSITION } from '@fishing-chart/dev/practice/practicePositions';
+import { chooseChip, getSavedCatches, saveCatch } from '../support/catches';
 import { expect, test } from '../support/fixtures';
 import { createCrew, openThread, sendText } from '../support/messages';
 import { createSpots, getSavedSpots } from '../support/spots';
@@ -61,6 +62,59 @@ test('a removed member loses the thread and keeps the spot that they saved', asy
 
   await expect(member.page.getByText('You’re not in this conversation')).toBeVisible();
   expect(await getSavedSpots(member)).toMatchObject([{ name: 'Reef edge', note: '' }]);
+});
+
+test('a shared catch shows its photo, and its place is not sent', async ({ site, openPhone }) => {
+  const { owner, member } = await openCrewPhones({ site, openPhone });
+  await owner.moveBoat(DEFAULT_BOAT_POSITION);
+  await owner.pressButton('Log a catch');
+  await chooseChip(owner, 'Snapper');
+  await owner.pressButton('Take a photo');
+  await owner.pressButton('Take photo');
+  await saveCatch(owner);
+  expect(await getSavedCatches(owner)).toMatchObject([
+    { place: { position: DEFAULT_BOAT_POSITION } },
+  ]);
+
+  await owner.openTab('Stats');
+  await owner.pressButton('Catch log');
+  await owner.pressButton(/Snapper/);
+  await owner.pressButton('Share');
+  await owner.pressButton('Send to Weekend crew');
+
+  await openThread(member, 'Weekend crew');
+  await expect(member.page.getByLabel('Catch photo')).toBeVisible();
+  const stored = await site.backend.context.database
+    .selectFrom('messages')
+    .select('content')
+    .execute();
+  expect(JSON.stringify(stored)).not.toMatch(/position|spot/);
+});
+
+test('a reported sender can be blocked, which hides their messages until unblocked', async ({
+  site,
+  openPhone,
+}) => {
+  const { owner, member } = await openCrewPhones({ site, openPhone });
+  await openThread(member, 'Weekend crew');
+  await sendText(member, 'Rude words');
+  await openThread(owner, 'Weekend crew');
+  for (const action of ['Send report', 'Block Sample Crew']) {
+    await owner.pressButton(/Rude words/);
+    await owner.pressButton('Report or block');
+    await owner.pressButton(action);
+  }
+  await owner.pressButton('Block');
+
+  await expect(owner.page.getByText('Rude words')).toHaveCount(0);
+  const reports = await site.backend.context.database.selectFrom('reports').selectAll().execute();
+  expect(reports).toMatchObject([{ content: { text: 'Rude words' } }]);
+
+  await owner.pressButton('Crew details');
+  await owner.pressButton(/^Sample Crew/);
+  await owner.pressButton('Unblock');
+  await owner.page.getByLabel(/back/i).filter({ visible: true }).click();
+  await expect(owner.getButton(/Rude words/)).toBeVisible();
 });
 
 test('a new crew keeps a draft while the user is elsewhere', async ({ phone }) => {

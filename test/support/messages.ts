@@ -1,4 +1,3 @@
-import type { MessageContent } from '@fishing-chart/core/api/messages';
 import type { Phone } from './Phone';
 
 /** Creates a crew without the screens and returns its id. */
@@ -16,14 +15,6 @@ export async function createCrew(name: string, owner: Phone, ...members: Phone[]
     );
   }
   return id;
-}
-
-export function sendContent(phone: Phone, conversationId: string, content: MessageContent) {
-  return phone.page.evaluate(
-    ({ conversationId, content }) =>
-      window.phone.root.accountStores.messages.outbox.sendMessage(conversationId, content),
-    { conversationId, content },
-  );
 }
 
 export async function openThread(phone: Phone, name: string) {

@@ -1,12 +1,13 @@
 import type { MessageContent } from '@fishing-chart/core/api/messages';
-import { createSpotSnapshot } from '@fishing-chart/core/api/snapshots';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fishing-chart/core/time/durations';
+import { createCatchSnapshot, createSpotSnapshot } from '@fishing-chart/core/api/snapshots';
+import { DAY_MS, MINUTE_MS } from '@fishing-chart/core/time/durations';
 import type { ServerContext } from '@fishing-chart/server/context';
 import { addCrewMember, createCrew } from '@fishing-chart/server/crews/crews';
 import { sendMessage } from '@fishing-chart/server/messages/sendMessage';
 import { addMessageTables } from '@fishing-chart/server/messages/tables';
 import { randomUUID } from 'node:crypto';
 import type { SAMPLE_ACCOUNTS } from './sampleAccounts';
+import { createSampleCatches } from './sampleCatches';
 import { SAMPLE_SPOTS } from './sampleSpots';
 
 type Sender = keyof typeof SAMPLE_ACCOUNTS;
@@ -23,16 +24,10 @@ function createCrewMessages(nowMs: number): SampleMessage[] {
   );
   const catchCard: MessageContent = {
     kind: 'catch',
-    catch: {
-      id: randomUUID(),
-      species: 'Snapper',
-      length: { valueCm: 54, isEstimate: false },
-      weightKg: 3.1,
-      photoId: null,
-      caughtAtMs: nowMs - 26 * HOUR_MS,
-      method: 'Soft bait',
-      isKept: false,
-    },
+    catch: createCatchSnapshot(createSampleCatches(nowMs)[0]!, null, {
+      includeNote: false,
+      includePlace: false,
+    }),
   };
   const spotCard: MessageContent = {
     kind: 'spot',
@@ -46,8 +41,8 @@ function createCrewMessages(nowMs: number): SampleMessage[] {
     },
   };
   return [
-    ['crew', 1500, catchCard],
-    ['skipper', 1492, 'Beauty. Where was that?'],
+    ['skipper', 1500, catchCard],
+    ['crew', 1492, 'Beauty! Here’s one to try next time.'],
     ['crew', 1480, spotCard],
     ['skipper', 95, 'Saturday looks light. Here’s the plan.'],
     ['skipper', 94, { kind: 'set', set: { name: 'Saturday run', spots } }],

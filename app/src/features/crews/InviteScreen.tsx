@@ -23,7 +23,7 @@ function describeInvite({ kind, name, memberCount, conversationId }: InvitePrevi
   if (kind === 'direct') {
     return { title: `Add ${name}?`, message: `They ${PRIVACY_TEXT}`, actionLabel: 'Add contact' };
   }
-  const message = `Its ${formatCount(memberCount, 'member')} ${PRIVACY_TEXT}`;
+  const message = `It has ${formatCount(memberCount, 'member')}, who ${PRIVACY_TEXT}`;
   return { title: `Join ${name}?`, message, actionLabel: 'Join crew' };
 }
 

@@ -73,7 +73,10 @@ export const ConversationPicker = observer(function ConversationPicker({
               {conversation.name}
             </Text>
             <Text variant="caption" color="textMuted">
-              {describeAudience(messages.findConversation(conversation.id) ?? conversation)}
+              {describeAudience(
+                messages.findConversation(conversation.id) ?? conversation,
+                conversations,
+              )}
             </Text>
           </View>
           <Button

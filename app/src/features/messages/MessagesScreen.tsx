@@ -8,6 +8,7 @@ import { useAccountStores } from '../../shell/storeContexts';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { TabScreen } from '../../ui/TabScreen';
 import { NewCrewSheet } from '../crews/NewCrewSheet';
 import { useSharePersonalInvite } from '../crews/useSharePersonalInvite';
@@ -15,7 +16,6 @@ import { SettingsButton } from '../settings/SettingsButton';
 import { ConnectionNotice } from './ConnectionNotice';
 import { ConversationRow } from './ConversationRow';
 import type { StoredConversation } from './data/MessageCache';
-import { QueryPlaceholder } from './QueryPlaceholder';
 
 /** Crew mates with no messages would bury the list. They are under Crews and contacts. */
 function omitIdleCrewMates(conversations: StoredConversation[]): StoredConversation[] {
@@ -65,7 +65,11 @@ export const MessagesScreen = observer(function MessagesScreen() {
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
-          conversations.result ? emptyState : <QueryPlaceholder query={conversations} />
+          conversations.result ? (
+            emptyState
+          ) : (
+            <QueryPlaceholder query={conversations} subject="your messages" />
+          )
         }
       />
       {isCreatingCrew && <NewCrewSheet onClose={() => setIsCreatingCrew(false)} />}

@@ -24,9 +24,19 @@ export function listContentSpots(content: MessageContent): SpotSnapshot[] {
   return content.kind === 'catch' && content.catch.spot ? [content.catch.spot] : [];
 }
 
-/** Who receives what is sent to the conversation. */
-export function describeAudience({ crew, members }: Conversation): string {
-  if (!crew) return 'Direct message';
+/** Who receives what is sent to the conversation. Shared crews tell two people of one name apart. */
+export function describeAudience(
+  { crew, members }: Conversation,
+  allConversations: Conversation[] = [],
+): string {
+  if (!crew) {
+    const sharedCrews = allConversations.filter(
+      (other) =>
+        other.crew && members.every(({ id }) => other.members.some((member) => member.id === id)),
+    );
+    const crewNames = sharedCrews.map(({ name }) => name).join(', ');
+    return crewNames ? `Direct message · in ${crewNames}` : 'Direct message';
+  }
   return `Crew · ${members.length === 1 ? 'only you so far' : formatCount(members.length, 'member')}`;
 }
 

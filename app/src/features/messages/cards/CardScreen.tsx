@@ -81,7 +81,7 @@ function CardOverview({ message, snapshots }: { message: CardMessage; snapshots:
   const fish = content.kind === 'catch' ? content.catch : null;
   return (
     <Column padding="lg">
-      {fish && <SharedCatch fish={fish} ownerId={senderId} size="full" />}
+      {fish && <SharedCatch fish={fish} ownerId={senderId} layout="page" />}
       <View>
         {content.kind === 'set' && (
           <Text role="heading" variant="heading">
@@ -124,7 +124,11 @@ export function CardScreen({ route }: StaticScreenProps<{ message: CardMessage }
   return (
     <Screen
       layout="fixed"
-      footer={snapshots.length > 0 && <SaveSpotsButton variant="primary" snapshots={snapshots} />}
+      footer={
+        snapshots.length > 0 && (
+          <SaveSpotsButton variant="primary" message={message} snapshots={snapshots} />
+        )
+      }
     >
       <FlatList
         keyboardShouldPersistTaps="handled"

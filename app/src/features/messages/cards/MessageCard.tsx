@@ -40,11 +40,11 @@ export function MessageCard({
         )}
         {content.kind === 'set' && <SetSummary set={content.set} />}
         {content.kind === 'catch' && (
-          <SharedCatch fish={content.catch} ownerId={senderId} size="thumbnail" />
+          <SharedCatch fish={content.catch} ownerId={senderId} layout="card" />
         )}
       </Touchable>
       {senderId !== userId && snapshots.length > 0 && (
-        <SaveSpotsButton variant="secondary" snapshots={snapshots} />
+        <SaveSpotsButton variant="secondary" message={message} snapshots={snapshots} />
       )}
     </>
   );

@@ -1,7 +1,9 @@
+import type { Message } from '@fishing-chart/core/api/messages';
 import type { SpotSnapshot } from '@fishing-chart/core/api/snapshots';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
+import { useAccountStores } from '../../../shell/storeContexts';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
@@ -15,25 +17,33 @@ function formatSaveLabel(unsavedCount: number, totalCount: number): string {
 }
 
 interface SaveSpotsButtonProps {
-  /** Must be memoized. */
+  message: Message;
+  /** The message's spots, memoized. */
   snapshots: SpotSnapshot[];
   variant: 'primary' | 'secondary';
 }
 
 export const SaveSpotsButton = observer(function SaveSpotsButton({
+  message: { id, content },
   snapshots,
   variant,
 }: SaveSpotsButtonProps) {
+  const { sets } = useAccountStores();
   const { savedIds, saveCopies } = useSpotCopies(snapshots);
   if (!savedIds) return <Row style={styles.status} />;
 
-  const unsavedCount = savedIds.filter((id) => id === null).length;
+  async function saveAll() {
+    const spotIds = await saveCopies(snapshots);
+    if (content.kind === 'set') await sets.createSet(content.set.name, spotIds, id);
+  }
+
+  const unsavedCount = savedIds.filter((savedId) => savedId === null).length;
   if (unsavedCount > 0) {
     return (
       <Button
         variant={variant}
         label={formatSaveLabel(unsavedCount, snapshots.length)}
-        onPress={() => saveCopies(snapshots)}
+        onPress={saveAll}
       />
     );
   }

@@ -5,12 +5,12 @@ import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts'
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
 import { LoadingState } from '../../../ui/LoadingState';
+import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { CrewInviteButton } from '../../crews/CrewInviteButton';
 import { Avatar } from '../Avatar';
 import type { StoredConversation } from '../data/MessageCache';
-import { QueryPlaceholder } from '../QueryPlaceholder';
 import { MessageBubble } from './MessageBubble';
 import { MessageSheet } from './MessageSheet';
 import { Thread } from './Thread';
@@ -68,7 +68,7 @@ export const MessageList = observer(function MessageList({
     if (ownNewestId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [ownNewestId]);
 
-  if (!query.result) return <QueryPlaceholder query={query} />;
+  if (!query.result) return <QueryPlaceholder query={query} subject="your messages" />;
   const selectedMessage = query.result.find(({ id }) => id === selectedId);
 
   const renderItem = ({ item }: { item: ThreadItem }) =>
