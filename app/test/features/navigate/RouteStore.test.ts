@@ -201,6 +201,18 @@ describe('searching', () => {
     expect(store.outcome.status).toBe('ok');
   });
 
+  it('drops an active route that an updated chart blocks', async () => {
+    const { store, device, packs, setPlan, waitForSearch } = await createFixture();
+    await setPlan();
+    const getCell = (column: number) => (column === 120 ? DANGER_CELL : toDepthCell(8));
+    device.files.readBytes.mockResolvedValue(
+      chart.encodeGrid({ width: 192, height: 128, getCell }),
+    );
+    runInAction(() => (packs.regions = [{ ...REGION, paths: { grid: 'updated.grid' } }]));
+    await waitForSearch();
+    expect(store.outcome.status).toBe('no_passage');
+  });
+
   it('does not read a region that is out of range', async () => {
     const farRegion = { bounds: [167, -47, 168, -46] as Bounds, paths: { grid: 'far.grid' } };
     const { device, setPlan } = await createFixture({ regions: [REGION, farRegion] });
