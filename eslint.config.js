@@ -53,6 +53,13 @@ const iconBarrel = {
   message: 'Import lucide-react-native/icons/NAME: Metro would bundle every icon of the index.',
 };
 
+const tapCapturingList = {
+  selector:
+    'JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+  message:
+    'Set keyboardShouldPersistTaps="handled". Otherwise, on a phone, the first tap only closes the keyboard, even in a Sheet that is rendered inside this list.',
+};
+
 function restrictImports(files, patterns) {
   return { files: [files], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -93,6 +100,7 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  { files: ['app/src/**/*.tsx'], rules: { 'no-restricted-syntax': ['error', tapCapturingList] } },
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },
