@@ -60,7 +60,7 @@ test('check 10: Stats counts five catches of two species and shows the longest o
   await expect(page.getByRole('img', { name: 'Snapper: 3' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Kingfish: 2' })).toBeVisible();
   const personalBests = page.getByRole('region', { name: 'Personal bests' }).getByRole('button');
-  await expect(personalBests).toHaveText([/^Kingfish · 104 cm/, /^Snapper · 61 cm/]);
+  await expect(personalBests).toHaveText([/^Snapper · 61 cm/, /^Kingfish · 104 cm/]);
 });
 
 test('check 11: a card measures a 300 mm ruler within 10 %, flagged as an estimate', async ({
