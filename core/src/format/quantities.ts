@@ -39,7 +39,7 @@ export function formatDistance(distanceM: number): FormattedQuantity {
   return createQuantity(distanceNm.toFixed(distanceNm < 10 ? 2 : 1), 'nm');
 }
 
-export function convertSpeed(speedKn: number, unit: SpeedUnit): number {
+function convertSpeed(speedKn: number, unit: SpeedUnit): number {
   return unit === 'kn' ? speedKn : speedKn * KMH_PER_KNOT;
 }
 
