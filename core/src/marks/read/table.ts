@@ -69,7 +69,7 @@ function parseTables(text: string, firstHeader: TableHeader): Table[] {
 }
 
 /** Applies what a heading such as `Long (W)` or `Lat DD.MMmmm` says about its cells. */
-function applyHeading(text: string, column: Column | null | undefined): string {
+function applyHeading(text: string, column: Column | null): string {
   const angle = column?.hasPackedMinutes
     ? text.replace(
         /^(-?\d+)[.,](\d\d?)(\d*)$/,
@@ -87,27 +87,43 @@ function readPositionCell(text: string): MarkEntry['reading'] {
   return point ? readDecimalPosition(point[2], point[1]) : parsePosition(text);
 }
 
-function createEntry(
-  { line, cells }: Row,
+function getCells({ cells }: Row, indexes: number[]): string[] {
+  return indexes.map((index) => cells[index] ?? '');
+}
+
+function joinCells({ cells }: Row, indexes: number[]): string {
+  let text = '';
+  for (const index of indexes) text += (text && ' ') + (cells[index] ?? '');
+  return text.trim();
+}
+
+function getFirstColumn({ columns }: TableHeader, indexes: number[]): Column | null {
+  return indexes.length > 0 ? (columns[indexes[0]!] ?? null) : null;
+}
+
+function readRowPosition(
+  row: Row,
   fields: ColumnIndexes,
-  { columns }: TableHeader,
-): MarkEntry {
-  const getCells = (indexes: number[]) => indexes.map((index) => cells[index] ?? '');
-  const getText = (indexes: number[]) => getCells(indexes).join(' ').trim();
-  const getColumn = ([index]: number[]) => (index === undefined ? null : columns[index]);
-  const getAngleText = (indexes: number[]) => applyHeading(getText(indexes), getColumn(indexes));
+  header: TableHeader,
+): MarkEntry['reading'] {
+  if (fields.position.length > 0) return readPositionCell(joinCells(row, fields.position));
+  return parsePositionCells(
+    applyHeading(joinCells(row, fields.lat), getFirstColumn(header, fields.lat)),
+    applyHeading(joinCells(row, fields.lon), getFirstColumn(header, fields.lon)),
+  );
+}
+
+function createEntry(row: Row, fields: ColumnIndexes, header: TableHeader): MarkEntry {
+  const headingUnitM = getFirstColumn(header, fields.depth)?.unitM ?? 1;
   return {
-    line,
-    reading:
-      fields.position.length > 0
-        ? readPositionCell(getText(fields.position))
-        : parsePositionCells(getAngleText(fields.lat), getAngleText(fields.lon)),
-    name: getText(fields.name),
-    notes: getCells(fields.notes),
-    symbols: getCells(fields.symbols),
-    depthText: getText(fields.depth),
-    depthUnitM: findDepthUnitM(getText(fields.depthUnit)) ?? getColumn(fields.depth)?.unitM ?? 1,
-    timeText: getText(fields.time),
+    line: row.line,
+    reading: readRowPosition(row, fields, header),
+    name: joinCells(row, fields.name),
+    notes: getCells(row, fields.notes),
+    symbols: getCells(row, fields.symbols),
+    depthText: joinCells(row, fields.depth),
+    depthUnitM: findDepthUnitM(joinCells(row, fields.depthUnit)) ?? headingUnitM,
+    timeText: joinCells(row, fields.time),
   };
 }
 
