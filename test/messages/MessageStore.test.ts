@@ -14,7 +14,7 @@ import {
 } from '@fishing-chart/server/test-support/messages';
 import { startTestServer } from '@fishing-chart/server/test-support/testServer';
 import { randomUUID } from 'node:crypto';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openMessageClient, waitForAssertion } from '../support/messageClient';
 
 const server = await startTestServer();
@@ -244,4 +244,13 @@ describe('history on a new device', async () => {
     expect(isComplete).toBe(false);
     expect(messages).toHaveLength(MESSAGE_PAGE_SIZE);
   });
+});
+
+test('a round of record sync does not reload the conversations', async () => {
+  const { client } = await connectMember();
+  const listConversations = vi.spyOn(client.store.cache, 'listConversations');
+
+  await client.sync.flushRecords();
+
+  expect(listConversations).not.toHaveBeenCalled();
 });

@@ -15,6 +15,8 @@ interface CommitSummary {
   changeSets: { kind: string; changes: StateChange[] }[];
   /** The kinds that gained outbox entries. */
   enqueuedKinds: Set<string>;
+  /** The kinds of `OutboxQueue` that had an entry sent, rejected or cancelled. */
+  settledKinds: Set<string>;
 }
 
 export interface RecordTransaction extends SqlExecutor {
@@ -63,7 +65,11 @@ export class RecordStore {
   async runTransaction<Result>(
     work: (transaction: RecordTransaction) => Promise<Result>,
   ): Promise<Result> {
-    const summary: CommitSummary = { changeSets: [], enqueuedKinds: new Set() };
+    const summary: CommitSummary = {
+      changeSets: [],
+      enqueuedKinds: new Set(),
+      settledKinds: new Set(),
+    };
     const result = await this.database.runTransaction((executor) =>
       work({ execute: (sql, params) => executor.execute(sql, params), summary }),
     );

@@ -39,6 +39,7 @@ export class OutboxQueue<Payload, Reply = void> {
   async cancel(transaction: RecordTransaction, id: string): Promise<void> {
     const entry = (await findEntries(transaction, this.handler.kind, [id])).get(id);
     if (entry) await deleteEntries(transaction, [entry.sequence]);
+    transaction.summary.settledKinds.add(this.handler.kind);
   }
 
   /** Those of `ids` that are unsent. `RecordStore.watchCommits` reports when that may change. */
@@ -65,12 +66,14 @@ export class OutboxQueue<Payload, Reply = void> {
       await this.store.runTransaction(async (transaction) => {
         await deleteEntries(transaction, [sequence]);
         await this.handler.onSent?.(transaction, id, reply);
+        transaction.summary.settledKinds.add(this.handler.kind);
       });
     } catch (error) {
       if (!(error instanceof RefusedError) || error.isTransient) throw error;
-      await this.store.runTransaction((transaction) =>
-        rejectEntry(transaction, sequence, error.message),
-      );
+      await this.store.runTransaction(async (transaction) => {
+        await rejectEntry(transaction, sequence, error.message);
+        transaction.summary.settledKinds.add(this.handler.kind);
+      });
     }
   }
 }

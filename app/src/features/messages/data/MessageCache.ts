@@ -48,7 +48,11 @@ export class MessageCache {
     private readonly userId: string,
   ) {
     // A message's status is in the outbox, which changes in the record store's transactions.
-    records.watchCommits(() => this.changeAtom.reportChanged());
+    records.watchCommits(({ enqueuedKinds, settledKinds }) => {
+      if (enqueuedKinds.has(MESSAGE_QUEUE_KIND) || settledKinds.has(MESSAGE_QUEUE_KIND)) {
+        this.changeAtom.reportChanged();
+      }
+    });
   }
 
   static async open(records: RecordStore, userId: string): Promise<MessageCache> {
@@ -100,6 +104,15 @@ export class MessageCache {
       conversationId,
       limit,
     ]);
+  }
+
+  /** Stops counting at `limit`. */
+  async countMessages(conversationId: string, limit: number): Promise<number> {
+    const rows = await this.queryRows<{ count: number }>(
+      'SELECT count(*) AS count FROM (SELECT 1 FROM messages WHERE conversation_id = ? LIMIT ?)',
+      [conversationId, limit],
+    );
+    return rows[0]!.count;
   }
 
   listBlockedUsers(): Promise<Person[]> {

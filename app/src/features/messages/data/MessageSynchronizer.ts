@@ -107,8 +107,9 @@ export class MessageSynchronizer {
   }
 
   private async hasFullPage(conversationId: string): Promise<boolean> {
-    const messages = await this.cache.listMessages(conversationId, MESSAGE_PAGE_SIZE);
-    return messages.length === MESSAGE_PAGE_SIZE;
+    return (
+      (await this.cache.countMessages(conversationId, MESSAGE_PAGE_SIZE)) === MESSAGE_PAGE_SIZE
+    );
   }
 
   private fetchPage(conversationId: string, query: string): Promise<MessagePage> {
