@@ -5,10 +5,10 @@ import { getLength, interpolatePoint, type Point } from '../routing/point';
 /** The long edge of a bank card or licence (ISO/IEC 7810 ID-1). */
 export const CARD_LENGTH_MM = 85.6;
 
-export type Segment = readonly [Point, Point];
+type Segment = readonly [Point, Point];
 
 /** Coordinates are screen points on the displayed frame, the unit in which fingers err. */
-export interface Marking {
+interface Marking {
   frame: { width: number; height: number };
   reference: Segment;
   referenceMm: number;

@@ -1,5 +1,5 @@
 /** A rate from less time than this is mostly luck, so it is not given. */
-export const MIN_RATE_HOURS = 1;
+const MIN_RATE_HOURS = 1;
 /** Fewer catches than this show no pattern worth acting on. */
 export const MIN_SAMPLE_SIZE = 20;
 

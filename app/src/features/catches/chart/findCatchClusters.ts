@@ -3,7 +3,7 @@ import { groupByMarkerCell, type MarkerWindow } from '../../spots/chart/spotMark
 import type { CatchStore } from '../CatchStore';
 
 /** The catches that share a marker. `id` is that of one of them. */
-export interface CatchCluster extends Position {
+interface CatchCluster extends Position {
   id: string;
   catchCount: number;
   /** The marker is at a spot's position. */
