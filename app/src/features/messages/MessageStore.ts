@@ -41,7 +41,7 @@ export class MessageStore {
     this.conversations = new LiveQuery(() => cache.listConversations(), device.crashReporter);
     this.outbox = new MessageOutbox(records, sync, api, userId);
     this.crews = new CrewApi(api, () => this.refreshConversations());
-    this.synchronizer = new MessageSynchronizer(cache, api);
+    this.synchronizer = new MessageSynchronizer(cache, api, userId);
     this.catchUpLoop = new RetryLoop(device, () => this.synchronizer.catchUp());
     this.socket = new MessageSocket(device, session.getCredentials(userId), {
       onFrame: (frame) => void this.handleFrame(frame).catch(this.requestCatchUp),

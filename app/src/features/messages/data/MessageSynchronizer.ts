@@ -7,6 +7,7 @@ import {
 } from '@fishing-chart/core/api/messages';
 import type { ApiClient } from '../../../data/ApiClient';
 import { SerialQueue } from '../../../data/SerialQueue';
+import { listLostRemovals } from './lostRemovals';
 import type { MessageCache } from './MessageCache';
 import { advanceMarker, storeConversationList, storeMessages } from './messageWrites';
 
@@ -17,6 +18,7 @@ export class MessageSynchronizer {
   constructor(
     private readonly cache: MessageCache,
     private readonly api: ApiClient,
+    private readonly userId: string,
   ) {}
 
   refreshConversations(): Promise<Conversation[]> {
@@ -25,6 +27,8 @@ export class MessageSynchronizer {
         { method: 'GET', path: '/conversations' },
         conversationListSchema,
       );
+      // First, because storing the list overwrites the evidence that a retry would need.
+      await this.repeatLostRemovals(list.conversations);
       await this.cache.runTransaction((transaction) => storeConversationList(transaction, list));
       return list.conversations;
     });
@@ -78,6 +82,16 @@ export class MessageSynchronizer {
   sendReadMarker(conversationId: string, readUntilMs: number): Promise<void> {
     const path = `/conversations/${conversationId}/read-marker`;
     return this.api.sendRequest({ method: 'PUT', path, body: { readUntilMs } });
+  }
+
+  private async repeatLostRemovals(serverConversations: Conversation[]): Promise<void> {
+    const cached = await this.cache.listConversations();
+    for (const { crewId, memberId } of listLostRemovals(cached, serverConversations, this.userId)) {
+      await this.api.sendRequest({
+        method: 'DELETE',
+        path: `/crews/${crewId}/members/${memberId}`,
+      });
+    }
   }
 
   /** Resolves true if there is another page. */
