@@ -69,7 +69,7 @@ export async function createServer(
   registerSync(server, context);
   await registerMedia(server, context);
   registerCharts(server, dependencies);
-  registerMessages(server, context);
+  registerMessages(server, context, dependencies);
   registerLinks(server, context, dependencies);
   registerLegal(server, dependencies);
 

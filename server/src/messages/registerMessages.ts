@@ -2,7 +2,10 @@ import type { ServerContext } from '../context';
 import { registerCrewRoutes } from '../crews/crewRoutes';
 import { leaveAllCrews } from '../crews/crews';
 import type { Server } from '../http/server';
-import { registerModerationRoutes } from '../moderation/moderationRoutes';
+import {
+  registerModerationRoutes,
+  type ModerationDependencies,
+} from '../moderation/moderationRoutes';
 import { registerConversationRoutes } from './conversationRoutes';
 import { invalidateHistories } from './conversations';
 import { publishChange } from './push/events';
@@ -25,10 +28,14 @@ async function prepareAccountDeletion(transaction: MessageDatabase, userId: stri
   );
 }
 
-export function registerMessages(server: Server, context: ServerContext): void {
+export function registerMessages(
+  server: Server,
+  context: ServerContext,
+  dependencies: ModerationDependencies,
+): void {
   registerCrewRoutes(server, context);
   registerConversationRoutes(server, context);
-  registerModerationRoutes(server, context);
+  registerModerationRoutes(server, context, dependencies);
   registerSocketRoute(server, context);
 
   context.photoAccess.addCheck((request) =>

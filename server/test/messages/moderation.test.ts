@@ -86,6 +86,14 @@ describe('reports', () => {
     expect(report.content.spot).not.toHaveProperty('position');
   });
 
+  test('a report sends the operator an e-mail without its content', async () => {
+    server.inbox.messages.length = 0;
+    await createReport('Rude');
+    expect(server.inbox.messages).toMatchObject([
+      { to: 'support@example.com', text: expect.not.stringContaining('Rude') },
+    ]);
+  });
+
   test('dismissing closes the report and keeps the message', async () => {
     const { owner, crewId, report } = await createReport();
     await resolveReport(database, report.id, 'dismiss');
