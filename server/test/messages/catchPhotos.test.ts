@@ -1,5 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
-import { createCatchWithPhoto, getLinkPath } from '../support/catchPhotos';
+import {
+  createCatchWithPhoto,
+  createGeotaggedPhoto,
+  getLinkPath,
+  pushCatch,
+  uploadPhoto,
+} from '../support/catchPhotos';
 import {
   acceptInvite,
   createCatchCard,
@@ -20,6 +27,7 @@ async function createCrewWithPhoto() {
   const path = `/media/catches/${photo.catchId}/link?ownerId=${crew.owner.user.id}&photoId=${photo.photoId}`;
   return {
     ...crew,
+    ...photo,
     sendCard: (session) => postMessage(server, session, crew.crewId, createCatchCard(photo)),
     requestLink: (session) => server.sendRequest('GET', path, { session }),
   };
@@ -50,6 +58,21 @@ test('a member who joined after the card was sent cannot read the photo', async 
   await sendCard(owner);
   await acceptInvite(server, newMember, await getCrewCode(server, owner, crewId));
   expect((await requestLink(newMember)).status).toBe(404);
+});
+
+test('a card grants no access to a photo that later replaces its own', async () => {
+  const { owner, member, catchId, photoId, sendCard } = await createCrewWithPhoto();
+  await sendCard(owner);
+  const replacementId = randomUUID();
+  await pushCatch(server, owner, catchId, { photoId: replacementId });
+  expect((await uploadPhoto(server, owner, catchId, await createGeotaggedPhoto())).status).toBe(
+    204,
+  );
+
+  for (const query of ['', `&photoId=${photoId}`, `&photoId=${replacementId}`]) {
+    const path = `/media/catches/${catchId}?ownerId=${owner.user.id}${query}`;
+    expect((await server.sendRequest('GET', path, { session: member })).status).toBe(404);
+  }
 });
 
 test("a card that names another user's catch grants nothing", async () => {
