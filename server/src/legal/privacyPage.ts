@@ -36,8 +36,8 @@ export function renderPrivacy(operator: Operator): Html {
     </p>
     <h2>Your position</h2>
     <p>
-      Your live position, routes and anchor watch stay on your phone. A position reaches us only as
-      part of a spot, catch or trip that you save, or a message that you send.
+      Your live position, routes, anchor watch and man-overboard mark stay on your phone. A position
+      reaches us only as part of a spot, catch or trip that you save, or a message that you send.
     </p>
     <p>
       Requests for forecasts and charts name an area, but not your account. Our server’s logs hold
@@ -67,7 +67,8 @@ export function renderPrivacy(operator: Operator): Html {
     <h2>Exporting and deleting</h2>
     <p>
       Export everything from Settings at any time. Deleting a spot, catch or trip erases its content
-      from the server at the next sync; your phone can restore it for 30 days.
+      from the server at the next sync; your phone can restore it for 30 days. A spot or catch that
+      you sent in a message stays in that conversation.
     </p>
     <p>
       Delete your account in Settings or <a href="/account/delete">on this site</a>. Your account,
