@@ -64,6 +64,38 @@ test('a removed member loses the thread and keeps the spot that they saved', asy
   expect(await getSavedSpots(member)).toMatchObject([{ name: 'Reef edge', note: '' }]);
 });
 
+test('each set card is saved as a set, even if its spots are saved already', async ({
+  site,
+  openPhone,
+}) => {
+  const { owner, member } = await openCrewPhones({ site, openPhone });
+  await createSpots(owner, [
+    { name: 'Reef edge', position: DEFAULT_BOAT_POSITION },
+    { name: 'Gannet patch', position: DEFAULT_BOAT_POSITION },
+  ]);
+  const sendSet = (name: string) =>
+    owner.page.evaluate(async (name) => {
+      const { messages, spots } = window.phone.root.accountStores;
+      const { id } = messages.conversations.result.find(({ crew }) => crew);
+      const set = { name, spots: await spots.getAllSpots() };
+      await messages.outbox.sendMessage(id, { kind: 'set', set });
+    }, name);
+  await openThread(member, 'Weekend crew');
+
+  await sendSet('Saturday');
+  await member.pressButton('Save all 2');
+  await expect(member.page.getByText('In your spots')).toHaveCount(1);
+  await sendSet('Sunday');
+  await member.pressButton('Save as a set');
+  await expect(member.page.getByText('In your spots')).toHaveCount(2);
+
+  const sets = await member.page.evaluate(() => window.phone.root.accountStores.sets.listSets());
+  expect(sets).toMatchObject([
+    { name: 'Saturday', spotCount: 2 },
+    { name: 'Sunday', spotCount: 2 },
+  ]);
+});
+
 test('a shared catch shows its photo, and its place is not sent', async ({ site, openPhone }) => {
   const { owner, member } = await openCrewPhones({ site, openPhone });
   await owner.moveBoat(DEFAULT_BOAT_POSITION);

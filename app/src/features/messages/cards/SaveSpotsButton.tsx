@@ -2,8 +2,10 @@ import type { Message } from '@fishing-chart/core/api/messages';
 import type { SpotSnapshot } from '@fishing-chart/core/api/snapshots';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccountStores } from '../../../shell/storeContexts';
+import { useLiveQuery } from '../../../shell/useLiveQuery';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
@@ -12,6 +14,7 @@ import { sizes } from '../../../ui/theme';
 import { useSpotCopies } from './useSpotCopies';
 
 function formatSaveLabel(unsavedCount: number, totalCount: number): string {
+  if (unsavedCount === 0) return 'Save as a set';
   if (totalCount === 1) return 'Save a copy';
   return unsavedCount === totalCount ? `Save all ${totalCount}` : `Save ${unsavedCount} more`;
 }
@@ -24,13 +27,18 @@ interface SaveSpotsButtonProps {
 }
 
 export const SaveSpotsButton = observer(function SaveSpotsButton({
-  message: { id, content },
+  message: { id, content, senderId },
   snapshots,
   variant,
 }: SaveSpotsButtonProps) {
-  const { sets } = useAccountStores();
+  const { sets, userId } = useAccountStores();
   const { savedIds, saveCopies } = useSpotCopies(snapshots);
-  if (!savedIds) return <Row style={styles.status} />;
+  const isReceivedSet = content.kind === 'set' && senderId !== userId;
+  // A saved set takes the message's id, so that saving on two devices makes one set.
+  const { result: isSetUnsaved } = useLiveQuery(
+    useCallback(async () => isReceivedSet && !(await sets.getSet(id)), [isReceivedSet, sets, id]),
+  );
+  if (!savedIds || isSetUnsaved === null) return <Row style={styles.status} />;
 
   async function saveAll() {
     const spotIds = await saveCopies(snapshots);
@@ -38,7 +46,7 @@ export const SaveSpotsButton = observer(function SaveSpotsButton({
   }
 
   const unsavedCount = savedIds.filter((savedId) => savedId === null).length;
-  if (unsavedCount > 0) {
+  if (unsavedCount > 0 || isSetUnsaved) {
     return (
       <Button
         variant={variant}
