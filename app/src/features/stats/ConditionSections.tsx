@@ -6,8 +6,8 @@ import { observer } from 'mobx-react-lite';
 import { useCallback } from 'react';
 import { useAccountStores } from '../../shell/storeContexts';
 import { useLiveQuery } from '../../shell/useLiveQuery';
+import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { useDataColors } from '../../ui/useDataColors';
-import { CatchesFallback } from '../catches/CatchesFallback';
 import { TIDE_PHASE_LABELS } from '../catches/catchText';
 import { describeBreakdown, describeRow } from './describeBreakdown';
 import { ColumnGraph } from './graphs';
@@ -52,7 +52,8 @@ export const ConditionSections = observer(function ConditionSections({
     useCallback(() => conditionStats.loadBreakdowns(range), [conditionStats, range]),
     useIsFocused(),
   );
-  if (!query.result || query.hasFailed) return <CatchesFallback query={query} />;
+  if (!query.result || query.hasFailed)
+    return <QueryPlaceholder query={query} subject="your catches" />;
 
   return (
     <>

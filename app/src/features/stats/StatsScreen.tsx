@@ -9,9 +9,9 @@ import { useLiveQuery } from '../../shell/useLiveQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/layout';
+import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { TabScreen } from '../../ui/TabScreen';
 import { spacing } from '../../ui/theme';
-import { CatchesFallback } from '../catches/CatchesFallback';
 import { LogCatchButton } from '../catches/log/LogCatchButton';
 import { SettingsButton } from '../settings/SettingsButton';
 import { loadCatchStats } from './loadCatchStats';
@@ -29,7 +29,7 @@ const StatsContent = observer(function StatsContent() {
   );
 
   const stats = query.result;
-  if (!stats || query.hasFailed) return <CatchesFallback query={query} />;
+  if (!stats || query.hasFailed) return <QueryPlaceholder query={query} subject="your catches" />;
   if (!stats.hasCatches) {
     return (
       <EmptyState icon={Fish} title="No catches yet" message="Log your first catch to see stats.">

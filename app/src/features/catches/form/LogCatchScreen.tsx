@@ -3,8 +3,8 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { LiveQuery } from '../../../data/LiveQuery';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
+import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { useToaster } from '../../../ui/Toast';
-import { CatchesFallback } from '../CatchesFallback';
 import type { CatchInput } from '../CatchStore';
 import { loadCatchDraft } from './catchDraft';
 import { CatchForm, type CameraResult } from './CatchForm';
@@ -35,7 +35,7 @@ export const LogCatchScreen = observer(function LogCatchScreen({
   }, [catchId, navigation]);
 
   const draft = draftQuery.result;
-  if (!draft) return <CatchesFallback query={draftQuery} />;
+  if (!draft) return <QueryPlaceholder query={draftQuery} subject="your catches" />;
 
   const saveCatch = async (input: CatchInput) => {
     if (catchId)

@@ -9,9 +9,9 @@ import { useAccountStores } from '../../../shell/storeContexts';
 import { useLiveQuery } from '../../../shell/useLiveQuery';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Column } from '../../../ui/layout';
+import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { Screen } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
-import { CatchesFallback } from '../CatchesFallback';
 import { CatchRow } from './CatchRow';
 import { findCatchPage, type CatchFilter } from './findCatchPage';
 import { LogCatchButton } from './LogCatchButton';
@@ -35,7 +35,8 @@ export const CatchLogScreen = observer(function CatchLogScreen({
       [catches, params, searchText, rowLimit],
     ),
   );
-  if (!query.result || query.hasFailed) return <CatchesFallback query={query} />;
+  if (!query.result || query.hasFailed)
+    return <QueryPlaceholder query={query} subject="your catches" />;
 
   // Doubling keeps the cost of scrolling linear, although each load starts from the first row.
   function loadMore() {

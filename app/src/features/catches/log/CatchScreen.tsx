@@ -13,9 +13,9 @@ import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { EmptyState } from '../../../ui/EmptyState';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
+import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { Screen } from '../../../ui/Screen';
 import { useToaster } from '../../../ui/Toast';
-import { CatchesFallback } from '../CatchesFallback';
 import { CatchDetails } from './CatchDetails';
 
 interface CatchScreenProps {
@@ -38,7 +38,8 @@ export const CatchScreen = observer(function CatchScreen({
     useCallback(() => catches.findCatches('WHERE id = ?', [catchId]), [catches, catchId]),
   );
 
-  if (!query.result || query.hasFailed) return <CatchesFallback query={query} />;
+  if (!query.result || query.hasFailed)
+    return <QueryPlaceholder query={query} subject="your catches" />;
   const [fish] = query.result;
   if (!fish)
     return <EmptyState icon={FishOff} title="This catch was deleted" message={RESTORE_HINT} />;
