@@ -8,6 +8,8 @@ export const MAX_METHOD_LENGTH = 60;
 export const MAX_CATCH_NOTE_LENGTH = 1000;
 export const MAX_CATCH_LENGTH_CM = 600;
 export const MAX_CATCH_WEIGHT_KG = 1000;
+/** A catch within this distance of a spot counts as made there. */
+export const SPOT_RADIUS_M = 100;
 
 export const catchSchema = z.object({
   species: z.string().trim().min(1).max(MAX_SPECIES_LENGTH),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { catchSchema, type Catch } from './catch';
+import { getDistanceM } from '../geo/greatCircle';
+import { catchSchema, SPOT_RADIUS_M, type Catch } from './catch';
 import { positionSchema, spotSchema, type Spot } from './spot';
 
 export const MAX_SET_NAME_LENGTH = 60;
@@ -75,8 +76,12 @@ export function createCatchSnapshot(
     isKept,
   };
   if (options.includeNote && fish.note) snapshot.note = fish.note;
-  if (options.includePlace && fish.place) snapshot.position = fish.place.position;
-  if (options.includePlace && spot)
+  if (!options.includePlace || !fish.place) return snapshot;
+
+  snapshot.position = fish.place.position;
+  // A spot that has since been moved is a second position, which the sender did not choose to send.
+  if (spot && getDistanceM(spot.position, fish.place.position) <= SPOT_RADIUS_M) {
     snapshot.spot = createSpotSnapshot(spot, { includeNote: false });
+  }
   return snapshot;
 }

@@ -31,3 +31,10 @@ test("including the place adds the position and the spot, without the spot's not
   });
   expect(snapshot.spot).not.toHaveProperty('note');
 });
+
+test('including the place leaves out a spot that has since been moved', () => {
+  const movedSpot = { ...spot, position: { lat: -36.7, lon: 174.9 } };
+  const snapshot = createCatchSnapshot(fish, movedSpot, { includeNote: false, includePlace: true });
+  expect(snapshot.position).toEqual(spot.position);
+  expect(snapshot).not.toHaveProperty('spot');
+});

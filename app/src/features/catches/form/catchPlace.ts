@@ -1,11 +1,9 @@
-import type { CatchPlace } from '@fishing-chart/core/api/catch';
+import { SPOT_RADIUS_M, type CatchPlace } from '@fishing-chart/core/api/catch';
 import type { Spot } from '@fishing-chart/core/api/spot';
 import { getDistanceM } from '@fishing-chart/core/geo/greatCircle';
 import type { Position } from '@fishing-chart/core/geo/position';
 import { METERS_PER_DEGREE_LAT } from '@fishing-chart/core/geo/units';
 import type { SpotStore } from '../../spots/SpotStore';
-
-const SPOT_RADIUS_M = 100;
 
 export function getSpotPlace({ id, position }: Spot): CatchPlace {
   return { position, spotId: id };

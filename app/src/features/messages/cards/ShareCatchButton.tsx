@@ -47,6 +47,7 @@ const ShareCatchSheet = observer(function ShareCatchSheet({
           <Checkbox label="Include my note" isChecked={includeNote} onChange={setIncludeNote} />
         )}
         <Text variant="caption" color="textMuted">
+          {snapshot.spot && `They also get your spot “${snapshot.spot.name}”. `}
           {includePlace
             ? 'Once sent, the place can’t be taken back.'
             : 'No position or spot is sent.'}
