@@ -78,7 +78,8 @@ export async function openMessageClient(serverUrl: string, serverSession: Sessio
   await session.startSession(serverSession);
   const database = await Database.open(device.sql, 'account.db');
   const records = await RecordStore.open(database, device.clock);
-  const sync = new SyncEngine(device, records, session.createApiClient(userId), session);
+  const api = session.createApiClient(userId);
+  const sync = new SyncEngine(device, records, api, session);
   const store = await MessageStore.open({ device, session, records, sync, userId });
   sync.start();
   onTestFinished(async () => {
@@ -94,6 +95,7 @@ export async function openMessageClient(serverUrl: string, serverSession: Sessio
   const readMessages = async (id: string) => (await store.cache.listMessages(id)).reverse();
   return {
     ...device,
+    api,
     store,
     sync,
     readMessages,

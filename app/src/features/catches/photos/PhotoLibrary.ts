@@ -33,9 +33,14 @@ export class PhotoLibrary {
     return photoId;
   }
 
-  /** The user's own photos that are on this phone. */
-  async listPhotoIds(size: PhotoSize): Promise<Set<string>> {
-    const names = await this.files.listDirectory(this.getDirectory(size));
+  /** The other users whose photos are on this phone. */
+  async listSenderIds(): Promise<string[]> {
+    const ownerIds = await this.files.listDirectory(this.rootDirectory);
+    return ownerIds.filter((ownerId) => ownerId !== this.userId);
+  }
+
+  async listPhotoIds(size: PhotoSize, ownerId = this.userId): Promise<Set<string>> {
+    const names = await this.files.listDirectory(this.getDirectory(size, ownerId));
     return new Set(names.map((name) => name.replace('.jpg', '')));
   }
 
@@ -45,8 +50,8 @@ export class PhotoLibrary {
     return (await this.files.exists(path)) ? this.files.readBytes(path) : null;
   }
 
-  async removePhoto(photoId: string): Promise<void> {
-    for (const size of PHOTO_SIZES) await this.files.remove(this.getPath(photoId, size));
+  async removePhoto(photoId: string, ownerId = this.userId): Promise<void> {
+    for (const size of PHOTO_SIZES) await this.files.remove(this.getPath(photoId, size, ownerId));
   }
 
   async loadUrl(key: PhotoKey, size: PhotoSize): Promise<string> {
@@ -79,8 +84,12 @@ export class PhotoLibrary {
     await this.files.move(`${path}.partial`, path);
   }
 
+  private get rootDirectory(): string {
+    return `${getAccountDirectory(this.userId)}/photos`;
+  }
+
   private getDirectory(size: PhotoSize, ownerId = this.userId): string {
-    return `${getAccountDirectory(this.userId)}/photos/${ownerId}/${size}`;
+    return `${this.rootDirectory}/${ownerId}/${size}`;
   }
 
   private getPath(photoId: string, size: PhotoSize, ownerId?: string): string {

@@ -115,6 +115,14 @@ export class MessageCache {
     return rows[0]!.count;
   }
 
+  /** The photos that the stored catch cards show. */
+  async listPhotoIds(): Promise<Set<string>> {
+    const rows = await this.queryRows<{ photoId: string }>(
+      `SELECT content ->> '$.catch.photoId' AS photoId FROM messages WHERE photoId IS NOT NULL`,
+    );
+    return new Set(rows.map(({ photoId }) => photoId));
+  }
+
   listBlockedUsers(): Promise<Person[]> {
     return this.queryRows('SELECT id, name FROM blocked_users ORDER BY name');
   }
