@@ -34,20 +34,22 @@ export async function openCatchStores() {
     findPhase: async (_position, timeMs) =>
       tides.findTides()?.table.getState(timeMs)?.phase ?? null,
   };
+  const crashReporter = {
+    reportError(error) {
+      throw error;
+    },
+  };
   const catches = new CatchStore(
     records,
     await records.openCollection(CATCH_TABLE),
     { enqueueUpload: async () => {} },
     tides,
-    {
-      reportError(error) {
-        throw error;
-      },
-    },
+    crashReporter,
   );
   return {
     catches,
     clock,
+    crashReporter,
     tides,
     spots: await SpotStore.open(records),
     trips: await TripStore.open(records),

@@ -33,7 +33,7 @@ export class CatchStore {
     readonly collection: Collection<'catch'>,
     private readonly photoSync: Pick<PhotoSync, 'enqueueUpload'>,
     private readonly tides: Pick<TideStore, 'atlas' | 'findPhase'>,
-    crashReporter: CrashReporter,
+    private readonly crashReporter: CrashReporter,
   ) {
     collection.watchChanges((changes) => {
       this.changeAtom.reportChanged();
@@ -98,10 +98,14 @@ export class CatchStore {
 
   private async findConditions({ place, caughtAtMs }: CatchInput): Promise<Conditions> {
     if (!place) return { tidePhase: null, biteRating: null };
-    return {
-      tidePhase: await this.tides.findPhase(place.position, caughtAtMs),
-      biteRating: getBiteRating(place.position, caughtAtMs),
-    };
+    // An unreadable tides file must not prevent saving the catch.
+    const tidePhase = await this.tides
+      .findPhase(place.position, caughtAtMs)
+      .catch((error: unknown) => {
+        this.crashReporter.reportError(error);
+        return null;
+      });
+    return { tidePhase, biteRating: getBiteRating(place.position, caughtAtMs) };
   }
 
   private async refreshConditions(clause: string, params: SqlValue[] = []): Promise<void> {

@@ -2,7 +2,7 @@ import { getBiteRating, listBitePeriods } from '@fishing-chart/core/bite/bitePer
 import { createCatchFields } from '@fishing-chart/core/test-support/catchFields';
 import { createSpotFields } from '@fishing-chart/core/test-support/spotFields';
 import { DAY_MS, HOUR_MS } from '@fishing-chart/core/time/durations';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { findCatchClusters } from '../../../src/features/catches/chart/findCatchClusters';
 import { findCatchPage } from '../../../src/features/catches/log/findCatchPage';
 import { LOW_WATER_MS, openCatchStores } from '../../support/catchStores';
@@ -11,9 +11,9 @@ const place = { position: { lat: -36.8, lon: 174.8 }, spotId: null };
 const RISING_MS = LOW_WATER_MS + 3 * HOUR_MS;
 const FALLING_MS = LOW_WATER_MS + 9 * HOUR_MS;
 
-let catches, spots, tides;
+let catches, crashReporter, spots, tides;
 beforeEach(async () => {
-  ({ catches, spots, tides } = await openCatchStores());
+  ({ catches, crashReporter, spots, tides } = await openCatchStores());
 });
 
 function createCatch(overrides = {}) {
@@ -26,6 +26,14 @@ describe('tide phase and bite rating', () => {
       tidePhase: 'rising',
       biteRating: getBiteRating(place.position, RISING_MS),
     });
+  });
+
+  test('do not prevent a save when the tides file is unreadable', async () => {
+    tides.findPhase = () => Promise.reject(new Error('EIO'));
+    crashReporter.reportError = vi.fn();
+
+    expect(await createCatch()).toMatchObject({ place, tidePhase: null });
+    expect(crashReporter.reportError).toHaveBeenCalledWith(new Error('EIO'));
   });
 
   test('follow an edit of the time', async () => {
