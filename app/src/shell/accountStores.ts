@@ -8,6 +8,7 @@ import { Exporter } from '../features/export/Exporter';
 import { ImportStore } from '../features/import/ImportStore';
 import { createMessageArchiveSource } from '../features/messages/messageArchive';
 import { MessageStore } from '../features/messages/MessageStore';
+import { removeOrphanedPhotos } from '../features/messages/removeOrphanedPhotos';
 import { RouteStore } from '../features/navigate/RouteStore';
 import { PreferencesStore } from '../features/preferences/PreferencesStore';
 import { createSetArchiveSource } from '../features/sets/setArchive';
@@ -45,6 +46,9 @@ export async function openAccountStores(
   const messages = await MessageStore.open({ device, session, records, sync, userId });
   const { tides } = deviceStores.conditions;
   const catchLog = await openCatchLog({ api, device, packs, records, sync, tides, userId });
+  removeOrphanedPhotos(messages.cache, catchLog.photoLibrary).catch((error: unknown) =>
+    device.crashReporter.reportError(error),
+  );
 
   // Last, because only the collections and queues that are open by now take part.
   sync.start();
