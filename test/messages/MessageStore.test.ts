@@ -3,6 +3,7 @@ import { Thread } from '@fishing-chart/app/features/messages/thread/Thread';
 import { HEARTBEAT_INTERVAL_MS, MESSAGE_PAGE_SIZE } from '@fishing-chart/core/api/messages';
 import { createSpotFields } from '@fishing-chart/core/test-support/spotFields';
 import { HOUR_MS, SECOND_MS } from '@fishing-chart/core/time/durations';
+import { sendMessage } from '@fishing-chart/server/messages/sendMessage';
 import { addMessageTables } from '@fishing-chart/server/messages/tables';
 import {
   createCrew,
@@ -73,6 +74,21 @@ describe('receiving', () => {
     const { client, owner, member } = await connectMember();
     const crewId = await createCrew(server, owner, member);
     await client.waitForTexts(crewId, await postTexts({ owner, crewId }, 2));
+  });
+
+  test('a kind of message from a newer app shows as a request to update', async () => {
+    const { client, owner, crewId } = await connectMember();
+    await sendMessage(
+      addMessageTables(server.context.database),
+      {
+        id: randomUUID(),
+        conversationId: crewId,
+        senderId: owner.user.id,
+        content: { kind: 'poll' },
+      },
+      server.context.now(),
+    );
+    await client.waitForTexts(crewId, ['Update the app to see this message.']);
   });
 
   test('a reconnect fetches every page that was missed', async () => {

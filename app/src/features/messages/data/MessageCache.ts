@@ -1,5 +1,9 @@
 import type { Conversation, Person } from '@fishing-chart/core/api/conversations';
-import type { Message, MessageContent } from '@fishing-chart/core/api/messages';
+import {
+  messageContentSchema,
+  type Message,
+  type MessageContent,
+} from '@fishing-chart/core/api/messages';
 import { createAtom } from 'mobx';
 import { IN_JSON_ARRAY } from '../../../data/bulkSql';
 import type { SqlExecutor } from '../../../data/Database';
@@ -38,6 +42,16 @@ interface SyncState {
 }
 
 const NEWEST_FIRST = 'ORDER BY is_unsent DESC, sent_at_ms DESC, messages.rowid DESC';
+
+const KNOWN_KINDS = messageContentSchema.options.map(({ shape }) => shape.kind.value);
+
+/** A kind that a newer app sent stays stored as it is, and shows once this app is updated. */
+function parseStoredContent(json: string): MessageContent {
+  const content = JSON.parse(json) as MessageContent;
+  return KNOWN_KINDS.includes(content.kind)
+    ? content
+    : { kind: 'text', text: 'Update the app to see this message.' };
+}
 
 /** The device's copy of the user's conversations. A reaction that reads here reruns on a change. */
 export class MessageCache {
@@ -155,7 +169,7 @@ export class MessageCache {
        FROM messages LEFT JOIN outbox ON outbox.kind = ? AND outbox.id = messages.id ${clause}`,
       [MESSAGE_QUEUE_KIND, ...params],
     );
-    return rows.map((row) => ({ ...row, content: JSON.parse(row.content) as MessageContent }));
+    return rows.map((row) => ({ ...row, content: parseStoredContent(row.content) }));
   }
 
   private queryRows<Row>(sql: string, params: SqlValue[] = []): Promise<Row[]> {
