@@ -110,7 +110,7 @@ export class PhotoStorage {
   /** For an account that has been deleted. */
   async removeAccountPhotos(ownerId: string): Promise<void> {
     await rm(this.getDirectory(ownerId), { recursive: true, force: true });
-    await this.removeUnusedPhotos(ownerId);
+    await this.database.deleteFrom('catch_photos').where('user_id', '=', ownerId).execute();
   }
 
   private selectRows(ownerId: string) {
