@@ -8,6 +8,7 @@ import { useAccountStores } from '../../shell/storeContexts';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { TabScreen } from '../../ui/TabScreen';
 import { NewCrewSheet } from '../crews/NewCrewSheet';
@@ -62,6 +63,7 @@ export const MessagesScreen = observer(function MessagesScreen() {
         keyboardShouldPersistTaps="handled"
         data={omitIdleCrewMates(conversations.result ?? [])}
         keyExtractor={({ id }) => id}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         contentContainerStyle={styles.content}
         ListEmptyComponent={

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
@@ -62,6 +63,7 @@ export const ChooseSetSpotsScreen = observer(function ChooseSetSpotsScreen({
       <FlatList
         data={spotList.page.result.spots}
         extraData={query.result}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={renderRow}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { ShareSheet } from '../sharing/ShareSheet';
@@ -95,6 +96,7 @@ export const SetScreen = observer(function SetScreen({
       <FlatList
         keyboardShouldPersistTaps="handled"
         data={set.spots}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <MemberRow spot={item} />}
         ListHeaderComponent={<SetHeader set={set} />}
         ListEmptyComponent={

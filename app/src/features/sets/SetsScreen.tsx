@@ -7,6 +7,7 @@ import { FlatList } from 'react-native';
 import { useAccountStores } from '../../shell/storeContexts';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { SetNameSheet } from './SetNameSheet';
@@ -29,6 +30,7 @@ const SetList = observer(function SetList({ onOpen }: { onOpen: (setId: string) 
     <FlatList
       keyboardShouldPersistTaps="handled"
       data={query.result}
+      windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => <SetRow set={item} onPress={() => onOpen(item.id)} />}
     />
   );

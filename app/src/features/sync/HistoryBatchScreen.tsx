@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { FlatList } from 'react-native';
 import { useAccountStores } from '../../shell/storeContexts';
 import { Button } from '../../ui/Button';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { useToaster } from '../../ui/Toast';
@@ -34,6 +35,7 @@ export function HistoryBatchScreen({ route: { params: batch } }: StaticScreenPro
         keyboardShouldPersistTaps="handled"
         data={items}
         keyExtractor={({ sequence }) => String(sequence)}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <VersionRow version={item} />}
         onEndReached={loadMore}
         ListEmptyComponent={items ? undefined : <LoadingState message="Looking…" />}

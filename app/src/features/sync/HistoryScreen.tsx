@@ -8,6 +8,7 @@ import { useAccountStores } from '../../shell/storeContexts';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -68,6 +69,7 @@ export function HistoryScreen() {
         keyboardShouldPersistTaps="handled"
         data={items}
         keyExtractor={({ firstVersion }) => String(firstVersion.sequence)}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <BatchRow {...item} />}
         onEndReached={loadMore}
         contentContainerStyle={styles.listContent}

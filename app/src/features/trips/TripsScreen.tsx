@@ -11,6 +11,7 @@ import { useLiveQuery } from '../../shell/useLiveQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -71,6 +72,7 @@ const TripList = observer(function TripList() {
       keyboardShouldPersistTaps="handled"
       data={query.result.filter(({ id }) => id !== liveTrack?.tripId)}
       ListHeaderComponent={liveTrack ? <LiveTripRow track={liveTrack} /> : undefined}
+      windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => <TripRow trip={item} />}
     />
   );

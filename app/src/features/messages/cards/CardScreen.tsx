@@ -9,6 +9,7 @@ import { useAccountStores } from '../../../shell/storeContexts';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/layout';
+import { LIST_WINDOW_SIZE } from '../../../ui/listWindow';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
@@ -135,6 +136,7 @@ export function CardScreen({ route }: StaticScreenProps<{ message: CardMessage }
         data={snapshots}
         keyExtractor={(_, index) => String(index)}
         ListHeaderComponent={<CardOverview message={message} snapshots={snapshots} />}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <SpotRow snapshot={item} canSave={snapshots.length > 1} />}
       />
       {isReporting && <ReportSheet message={message} onClose={() => setIsReporting(false)} />}

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
+import { LIST_WINDOW_SIZE } from '../../../ui/listWindow';
 import { LoadingState } from '../../../ui/LoadingState';
 import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { Text } from '../../../ui/Text';
@@ -89,6 +90,7 @@ export const MessageList = observer(function MessageList({
         ref={listRef}
         inverted
         data={buildThreadItems(conversation, query.result, { userId, hasOlderMessages })}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={renderItem}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{
