@@ -6,6 +6,7 @@ import { useDeviceStores } from '../../shell/storeContexts';
 import { Banner } from '../../ui/Banner';
 import { useToaster } from '../../ui/Toast';
 import { ChartBanner, ChartOverlay, useChartPalette } from '../chart/extensions/chartExtensions';
+import { observeDerived } from '../chart/observeDerived';
 import { createClosedAreaFeatures, createClosedAreaLayers } from './closedAreaLayers';
 import { ClosedAreaPanel } from './ClosedAreaPanel';
 import { describeEntry } from './describeClosedArea';
@@ -37,7 +38,9 @@ export const ClosedAreasOverlay = observer(function ClosedAreasOverlay() {
 
 const EntryWarnings = observer(function EntryWarnings({ onSelect }: { onSelect: SelectArea }) {
   const { closedAreas, position } = useDeviceStores();
-  const areas = position.lastFix ? closedAreas.findAreasAt(position.lastFix) : [];
+  const areas = observeDerived(() =>
+    position.lastFix ? closedAreas.findAreasAt(position.lastFix) : [],
+  );
   return areas.map((area) => <EntryWarning key={area.name} area={area} onSelect={onSelect} />);
 });
 

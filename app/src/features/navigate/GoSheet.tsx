@@ -15,6 +15,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useAction } from '../../ui/useAction';
 import { createSafeDepthSchema } from '../settings/safeDepthSchema';
+import { observeDerived } from '../chart/observeDerived';
 import { OriginSheet } from './OriginSheet';
 
 export const GoSheet = observer(function GoSheet({
@@ -33,9 +34,10 @@ export const GoSheet = observer(function GoSheet({
     resolver: zodResolver(z.object({ safeDepth: createSafeDepthSchema(preferences.depthUnit) })),
     defaultValues: { safeDepth: lastDepth.value },
   });
-  const from = origin?.position ?? position.currentFix;
+  const hasStart = origin !== null || observeDerived(() => position.currentFix !== null);
 
   const findRoute = form.handleSubmit(async ({ safeDepth }) => {
+    const from = origin?.position ?? position.currentFix;
     if (!from) return;
     // 2 m is shown as 6.6 ft, which converts back to just over 2 m and would close 2 m channels.
     const isUnchanged = form.getValues('safeDepth') === lastDepth.value;
@@ -60,7 +62,7 @@ export const GoSheet = observer(function GoSheet({
         <Button
           label={origin ? 'Plan route' : 'Find route'}
           size="large"
-          disabled={!from}
+          disabled={!hasStart}
           onPress={findRoute}
         />
       }
@@ -88,7 +90,7 @@ export const GoSheet = observer(function GoSheet({
           onPress={() => setIsChoosingOrigin(true)}
         />
       </Row>
-      {!from && <Banner message="Waiting for GPS. You can plan from a saved spot meanwhile." />}
+      {!hasStart && <Banner message="Waiting for GPS. You can plan from a saved spot meanwhile." />}
       {isChoosingOrigin && (
         <OriginSheet
           excludedSpotId={spot.id}

@@ -29,7 +29,7 @@ function createClusterLoader(catches: CatchStore, camera: ChartCamera) {
   };
 }
 
-export const CatchesOverlay = observer(function CatchesOverlay() {
+const ClusterMarkers = observer(function ClusterMarkers() {
   const navigation = useNavigation();
   const { chartCamera } = useDeviceStores();
   const { catches } = useAccountStores().catchLog;
@@ -49,9 +49,14 @@ export const CatchesOverlay = observer(function CatchesOverlay() {
     else navigation.navigate('CatchLog', { bounds: [west, south, east, north] });
   }
 
+  return <CatchMarkers data={data} onPress={openCluster} />;
+});
+
+export function CatchesOverlay() {
+  const navigation = useNavigation();
   return (
     <>
-      <CatchMarkers data={data} onPress={openCluster} />
+      <ClusterMarkers />
       <ChartButton
         slot="primary"
         icon={Fish}
@@ -60,4 +65,4 @@ export const CatchesOverlay = observer(function CatchesOverlay() {
       />
     </>
   );
-});
+}

@@ -21,6 +21,17 @@ interface PlaceSheetProps {
   onClose: () => void;
 }
 
+/** A component of its own, so that a fix does not render the list of spots. */
+const CurrentPositionRow = observer(function CurrentPositionRow({
+  onChoose,
+}: {
+  onChoose: (fix: Position) => unknown;
+}) {
+  const { currentFix } = useDeviceStores().position;
+  if (!currentFix) return null;
+  return <ListRow icon={Locate} title="Where I am now" onPress={() => onChoose(currentFix)} />;
+});
+
 export const PlaceSheet = observer(function PlaceSheet({
   savedPlace,
   caughtAtMs,
@@ -29,7 +40,6 @@ export const PlaceSheet = observer(function PlaceSheet({
 }: PlaceSheetProps) {
   const { closedAreas, device, position } = useDeviceStores();
   const { spots } = useAccountStores();
-  const { currentFix } = position;
   const [spotList] = useState(() => {
     const list = new SpotListStore(spots, closedAreas, device.crashReporter);
     list.setOrigin(position.lastFix);
@@ -64,9 +74,7 @@ export const PlaceSheet = observer(function PlaceSheet({
           onPress={() => onChoose({ place: savedPlace, fixTimeMs: caughtAtMs })}
         />
       )}
-      {currentFix && (
-        <ListRow icon={Locate} title="Where I am now" onPress={() => choosePosition(currentFix)} />
-      )}
+      <CurrentPositionRow onChoose={choosePosition} />
       {spotList.page.result?.spots.map((spot) => (
         <ListRow
           key={spot.id}
