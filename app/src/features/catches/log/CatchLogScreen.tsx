@@ -9,6 +9,7 @@ import { useAccountStores } from '../../../shell/storeContexts';
 import { useLiveQuery } from '../../../shell/useLiveQuery';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Column } from '../../../ui/layout';
+import { LIST_WINDOW_SIZE } from '../../../ui/listWindow';
 import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { Screen } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
@@ -17,8 +18,6 @@ import { findCatchPage, type CatchFilter } from './findCatchPage';
 import { LogCatchButton } from './LogCatchButton';
 
 const PAGE_SIZE = 30;
-/** In screen heights. */
-const RENDER_WINDOW_SIZE = 5;
 
 function renderRow({ item }: { item: Catch }) {
   return <CatchRow fish={item} />;
@@ -64,7 +63,7 @@ export const CatchLogScreen = observer(function CatchLogScreen({
       <FlatList
         data={query.result}
         renderItem={renderRow}
-        windowSize={RENDER_WINDOW_SIZE}
+        windowSize={LIST_WINDOW_SIZE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={emptyState}
