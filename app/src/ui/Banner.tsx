@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radii, spacing } from './theme';
+import { radii, sizes, spacing } from './theme';
 import { useTheme } from './useTheme';
 
 const TONES = {
@@ -33,9 +33,13 @@ interface BannerProps {
   action?: { label: string; onPress: () => unknown };
 }
 
+/** Beside a longer message, the action would squeeze it into a narrow column. */
+const MAX_INLINE_MESSAGE_LENGTH = 100;
+
 export function Banner({ tone = 'info', title, message, action }: BannerProps) {
   const { colors } = useTheme();
   const { icon, foreground, background, role } = TONES[tone];
+  const isActionInline = message.length <= MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View role={role} style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />
@@ -46,8 +50,13 @@ export function Banner({ tone = 'info', title, message, action }: BannerProps) {
           </Text>
         )}
         <Text variant="caption">{message}</Text>
+        {action && !isActionInline && (
+          <Button variant="plain" style={styles.actionBelow} {...action} />
+        )}
       </View>
-      {action && <Button variant="plain" style={styles.action} {...action} />}
+      {action && isActionInline && (
+        <Button variant="plain" style={styles.inlineAction} {...action} />
+      )}
     </View>
   );
 }
@@ -61,5 +70,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   texts: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '40%', paddingHorizontal: spacing.xs },
+  actionBelow: {
+    alignSelf: 'flex-start',
+    minWidth: sizes.target,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: 0,
+  },
+  inlineAction: { maxWidth: '40%', paddingHorizontal: spacing.xs },
 });

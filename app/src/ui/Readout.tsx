@@ -1,7 +1,7 @@
 import type { FormattedQuantity } from '@fishing-chart/core/format/quantities';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { spacing, type ColorName } from './theme';
+import { compactFontScale, spacing, type ColorName } from './theme';
 
 interface ReadoutProps {
   label: string;
@@ -13,9 +13,6 @@ interface ReadoutProps {
   color?: ColorName;
   labelColor?: ColorName;
 }
-
-/** The figures are already large; scaling them further would push them off the screen. */
-const MAX_FONT_SCALE = 1.2;
 
 /** An instrument figure. Its accessible label is `label` and the quantity, such as `Bearing 045°T`. */
 export function Readout({
@@ -33,7 +30,7 @@ export function Readout({
         variant="small"
         color={labelColor}
         style={styles.label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={compactFontScale}
       >
         {label}
       </Text>
@@ -42,11 +39,11 @@ export function Readout({
           variant={variant}
           color={color}
           style={styles.tabular}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={compactFontScale}
         >
           {quantity?.value ?? '–'}
         </Text>
-        <Text variant="label" color={labelColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="label" color={labelColor} maxFontSizeMultiplier={compactFontScale}>
           {quantity?.unit}
         </Text>
       </View>
@@ -55,7 +52,7 @@ export function Readout({
           variant="caption"
           color={labelColor}
           style={styles.tabular}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={compactFontScale}
         >
           {detail}
         </Text>

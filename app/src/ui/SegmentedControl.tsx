@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { radii, sizes, spacing } from './theme';
+import { compactFontScale, radii, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
 import { useAction } from './useAction';
 import { createStyleHook } from './useTheme';
@@ -44,7 +44,12 @@ export function SegmentedControl<Value>({
               onPress={() => runAction(option.value)}
             >
               {option.icon && <Icon icon={option.icon} color={color} />}
-              <Text variant="label" color={color} align="center">
+              <Text
+                variant="label"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={compactFontScale}
+              >
                 {option.label}
               </Text>
             </Touchable>
@@ -63,7 +68,9 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flex: 1,
+    // Sized by its label, so that a long word is never broken.
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

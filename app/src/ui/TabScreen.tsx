@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
-import { sizes, spacing } from './theme';
+import { compactFontScale, sizes, spacing } from './theme';
 import { createStyleHook } from './useTheme';
 
 interface TabScreenProps {
@@ -26,7 +26,14 @@ export function TabScreen({ title, actions, children }: TabScreenProps) {
     <View style={[styles.screen, safePadding]}>
       <View style={styles.column}>
         <View style={styles.header}>
-          <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={compactFontScale}
+            style={styles.title}
+          >
             {title}
           </Text>
           {actions}

@@ -76,6 +76,9 @@ export const textStyles = {
   small: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 15 },
 };
 
+/** The largest font scale for text that is already large, or that shares a row and cannot wrap. */
+export const compactFontScale = 1.2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 };
 
 export const radii = { control: 8, panel: 16, round: 999 };

@@ -13,13 +13,13 @@ export const AnchorReadouts = observer(function AnchorReadouts({ anchor }: { anc
   // Within the fix's accuracy, a bearing would be noise.
   const hasBearing = fix !== null && getDistanceM(fix, anchor) > fix.accuracyM;
   return (
-    <Row style={styles.readouts}>
+    <Row wrap style={styles.readouts}>
       <Readout label="From anchor" quantity={fix && formatMeters(getDistanceM(fix, anchor))} />
       <Readout
         label="Anchor bears"
         quantity={hasBearing ? formatBearing(getBearingDeg(fix, anchor)) : null}
       />
-      <Readout label="GPS accuracy" quantity={fix && formatMeters(fix.accuracyM)} />
+      <Readout label="Accuracy" quantity={fix && formatMeters(fix.accuracyM)} />
     </Row>
   );
 });

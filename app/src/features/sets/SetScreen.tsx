@@ -50,7 +50,7 @@ function SetActions({ set }: { set: SetWithSpots }) {
   }
 
   return (
-    <Row gap="sm">
+    <Row wrap gap="sm">
       <Button
         variant="secondary"
         label="Show on chart"

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { sizes, spacing } from '../../../ui/theme';
+import { compactFontScale, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useAction } from '../../../ui/useAction';
 
@@ -19,7 +19,7 @@ export function BulkActionButton({ icon, label, isDestructive, onPress }: BulkAc
   return (
     <Touchable style={styles.button} onPress={() => runAction()}>
       <Icon icon={icon} color={color} />
-      <Text variant="label" color={color} align="center">
+      <Text variant="label" color={color} align="center" maxFontSizeMultiplier={compactFontScale}>
         {label}
       </Text>
     </Touchable>
