@@ -25,7 +25,6 @@ export function ChartTab() {
       <AnchorWatchOverlay />
       <TripsOverlay />
       <ChartSignInBanner />
-      <SettingsChartButton />
       <ForecastOverlay />
       <NavigateOverlay />
       <CatchesOverlay />
@@ -47,6 +46,7 @@ export function ChartTab() {
       <ClosedAreasOverlay />
       <SetOverlay />
       <DownloadsOverlay />
+      <SettingsChartButton />
       <IncomingLinkOverlay />
     </ChartScreen>
   );

@@ -44,6 +44,7 @@ export const NavigatePanel = observer(function NavigatePanel({ plan }: { plan: R
           title="End this route?"
           message={`The route to ${plan.spotName} will be taken off the chart.`}
           confirmLabel="End"
+          cancelLabel="Keep going"
           onConfirm={() => activeRoute.endRoute()}
           onCancel={() => setIsConfirmingEnd(false)}
         />

@@ -58,7 +58,7 @@ export function CatchesOverlay() {
     <>
       <ClusterMarkers />
       <ChartButton
-        slot="primary"
+        slot="secondary"
         icon={Fish}
         label="Log a catch"
         onPress={() => navigation.navigate('LogCatch', {})}

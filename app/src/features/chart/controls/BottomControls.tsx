@@ -35,37 +35,59 @@ const FollowButton = observer(function FollowButton() {
   );
 });
 
-const PrimaryButtons = observer(function PrimaryButtons() {
-  const buttons = useChartContext().registry.listButtons('primary');
-  return buttons.map(({ icon, label, onPress }) => (
-    <IconButton
-      key={label}
-      icon={icon}
-      label={label}
-      size="large"
-      color="onAccent"
-      background="accent"
-      onPress={onPress}
-    />
-  ));
+const ActionButtons = observer(function ActionButtons() {
+  const { registry } = useChartContext();
+  return (
+    <>
+      {registry.listButtons('secondary').map(({ icon, label, onPress }) => (
+        <ChartControl key={label} icon={icon} label={label} color="accent" onPress={onPress} />
+      ))}
+      {registry.listButtons('primary').map(({ icon, label, onPress }) => (
+        <IconButton
+          key={label}
+          icon={icon}
+          label={label}
+          size="large"
+          color="onAccent"
+          background="accent"
+          style={styles.primaryButton}
+          onPress={onPress}
+        />
+      ))}
+    </>
+  );
 });
 
-/** Hugs the bottom corners, which leaves the middle of the chart clear above an open panel. */
-export function BottomControls() {
+function ZoomButtons() {
   const { chartCamera } = useDeviceStores();
   return (
+    <View>
+      <ChartControl icon={ZoomIn} label="Zoom in" onPress={() => chartCamera.zoomBy(1)} />
+      <ChartControl icon={ZoomOut} label="Zoom out" onPress={() => chartCamera.zoomBy(-1)} />
+    </View>
+  );
+}
+
+/**
+ * Occupies the bottom corners, which leaves the middle of the chart clear above an open panel.
+ * `isCompact` makes it one row high, without the zoom buttons and the scale.
+ */
+export function BottomControls({ isCompact }: { isCompact: boolean }) {
+  return (
     <View style={styles.row}>
-      <View>
-        <ChartControl icon={ZoomIn} label="Zoom in" onPress={() => chartCamera.zoomBy(1)} />
-        <ChartControl icon={ZoomOut} label="Zoom out" onPress={() => chartCamera.zoomBy(-1)} />
-      </View>
-      <View style={styles.scale}>
-        <ScaleBar />
-      </View>
+      {!isCompact && (
+        <>
+          <ZoomButtons />
+          <View style={styles.gap}>
+            <ScaleBar />
+          </View>
+        </>
+      )}
       <ToolsButton />
-      <View>
+      <View style={[styles.corner, isCompact && styles.compactCorner]}>
         <FollowButton />
-        <PrimaryButtons />
+        {isCompact && <View style={styles.gap} />}
+        <ActionButtons />
       </View>
     </View>
   );
@@ -73,11 +95,14 @@ export function BottomControls() {
 
 const styles = StyleSheet.create({
   row: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    padding: CONTROL_INSET,
-    paddingTop: 0,
+    paddingHorizontal: CONTROL_INSET,
     pointerEvents: 'box-none',
   },
-  scale: { flex: 1, padding: CONTROL_INSET, pointerEvents: 'none' },
+  corner: { alignItems: 'center', pointerEvents: 'box-none' },
+  compactCorner: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
+  primaryButton: { margin: CONTROL_INSET },
+  gap: { flex: 1, padding: CONTROL_INSET, pointerEvents: 'none' },
 });

@@ -1,14 +1,23 @@
+import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceStores } from '../../../shell/storeContexts';
-import { sizes, spacing } from '../../../ui/theme';
+import { radii, sizes, spacing } from '../../../ui/theme';
+import { useChartContext } from '../extensions/chartContext';
+import { observeDerived } from '../observeDerived';
 import { BottomControls } from './BottomControls';
+import { CONTROL_INSET } from './ChartControl';
 import { ChartCredit } from './ChartCredit';
 import { PanelHost } from './PanelHost';
 import { TopControls } from './TopControls';
 
-const MAX_PANEL_HEIGHT_RATIO = 0.46;
+const BOTTOM_PANEL_MAX_HEIGHT_RATIO = 0.46;
+const SIDE_PANEL_WIDTH = 360;
+/** From this window width, a panel beside the chart leaves at least as much again in view. */
+const SIDE_PANEL_MIN_WINDOW_WIDTH = 2 * SIDE_PANEL_WIDTH;
+/** Below this window height, stacked buttons do not fit between a banner and a panel. */
+const STACKED_CONTROLS_MIN_WINDOW_HEIGHT = 760;
 const SIDE_PADDING = sizes.largeTarget + spacing.md;
 
 function useMeasuredHeight() {
@@ -21,42 +30,75 @@ function useMeasuredHeight() {
 }
 
 /** Everything that floats over the map. It keeps the camera's target in the part left clear. */
-export function ChartControls() {
+export const ChartControls = observer(function ChartControls() {
   const { chartCamera } = useDeviceStores();
+  const { registry } = useChartContext();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [topHeight, handleTopLayout] = useMeasuredHeight();
   const [bottomHeight, handleBottomLayout] = useMeasuredHeight();
+
+  const hasPanel = observeDerived(() => registry.panels.size > 0);
+  const isWide = width > height && width >= SIDE_PANEL_MIN_WINDOW_WIDTH;
+  const isCompact = hasPanel && !isWide && height < STACKED_CONTROLS_MIN_WINDOW_HEIGHT;
+  const coveredWidth = hasPanel && isWide ? insets.left + SIDE_PANEL_WIDTH : 0;
 
   useEffect(() => {
     chartCamera.setPadding({
       top: topHeight + spacing.xl,
       right: SIDE_PADDING,
-      bottom: bottomHeight + spacing.xl,
-      left: SIDE_PADDING,
+      bottom: bottomHeight + (isCompact ? sizes.target : spacing.xl),
+      left: coveredWidth + SIDE_PADDING,
     });
-  }, [chartCamera, topHeight, bottomHeight]);
+  }, [chartCamera, topHeight, bottomHeight, coveredWidth, isCompact]);
 
   return (
-    <View style={[styles.container, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View
         style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
         onLayout={handleTopLayout}
       >
         <TopControls />
       </View>
-      <View style={styles.spacer} />
-      <BottomControls />
-      <View onLayout={handleBottomLayout}>
-        <PanelHost maxHeight={windowHeight * MAX_PANEL_HEIGHT_RATIO} />
+      <View style={[styles.middle, isWide && styles.fill]}>
+        {isWide && <PanelHost style={styles.sidePanel} />}
+        <BottomControls isCompact={isCompact} />
+      </View>
+      <View style={styles.bottom} onLayout={handleBottomLayout}>
+        {!isWide && (
+          <PanelHost
+            style={[styles.bottomPanel, { maxHeight: height * BOTTOM_PANEL_MAX_HEIGHT_RATIO }]}
+          />
+        )}
         <ChartCredit />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  container: { flex: 1, pointerEvents: 'box-none' },
+  fill: { flex: 1, pointerEvents: 'box-none' },
   top: { flexShrink: 1, pointerEvents: 'box-none' },
-  spacer: { flex: 1, pointerEvents: 'none' },
+  middle: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingBottom: CONTROL_INSET,
+    pointerEvents: 'box-none',
+  },
+  bottom: { pointerEvents: 'box-none' },
+  sidePanel: {
+    width: SIDE_PANEL_WIDTH,
+    maxHeight: '100%',
+    marginLeft: spacing.md,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.panel,
+  },
+  bottomPanel: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+  },
 });

@@ -2,12 +2,22 @@ import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
-import { floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
+import { compactFontScale, floatingShadow, spacing } from '../../../ui/theme';
 import { createStyleHook } from '../../../ui/useTheme';
 import { useChartContext } from '../extensions/chartContext';
+
+/** The header does not scroll, so unbounded text would leave no room for the content. */
+const HEADER_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: compactFontScale };
 
 function useBackButton(onPress: (() => unknown) | undefined): void {
   const isFocused = useIsFocused();
@@ -21,7 +31,7 @@ function useBackButton(onPress: (() => unknown) | undefined): void {
   }, [onPress, isFocused]);
 }
 
-export const PanelHost = observer(function PanelHost({ maxHeight }: { maxHeight: number }) {
+export const PanelHost = observer(function PanelHost({ style }: { style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const { registry } = useChartContext();
   const panel = registry.topPanel;
@@ -33,14 +43,14 @@ export const PanelHost = observer(function PanelHost({ maxHeight }: { maxHeight:
   if (!panel) return null;
   const { title, subtitle, onClose, closeLabel = 'Close', footer } = panel;
   return (
-    <View key={panelKey} role="region" aria-label={title} style={[styles.panel, { maxHeight }]}>
+    <View key={panelKey} role="region" aria-label={title} style={[styles.panel, style]}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text role="heading" variant="heading" {...HEADER_TEXT_PROPS}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
+            <Text variant="caption" color="textMuted" {...HEADER_TEXT_PROPS}>
               {subtitle}
             </Text>
           )}
@@ -60,22 +70,14 @@ export const PanelHost = observer(function PanelHost({ maxHeight }: { maxHeight:
 });
 
 const useStyles = createStyleHook((colors) => ({
-  panel: {
-    ...floatingShadow,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    borderTopLeftRadius: radii.panel,
-    borderTopRightRadius: radii.panel,
-    backgroundColor: colors.surface,
-  },
+  panel: { ...floatingShadow, backgroundColor: colors.surface },
   header: { flexDirection: 'row', padding: spacing.xs, paddingBottom: 0, paddingLeft: spacing.lg },
   titles: { flex: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   footer: {
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
-    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopWidth: 1,
     borderColor: colors.divider,
   },
 }));

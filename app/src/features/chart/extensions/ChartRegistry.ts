@@ -21,8 +21,11 @@ export interface ChartOverlayProps {
 }
 
 export interface ChartButtonProps {
-  /** `primary` is at the thumb and `emergency` at the top; each `tool` is a tile in the tools menu. */
-  slot: 'primary' | 'emergency' | 'tool';
+  /**
+   * `primary` is at the thumb, `secondary` next to it and `emergency` at the top. Each `tool` is a
+   * tile in the tools menu.
+   */
+  slot: 'primary' | 'secondary' | 'emergency' | 'tool';
   icon: IconComponent;
   label: string;
   /** Marks a tool that is switched on. */
