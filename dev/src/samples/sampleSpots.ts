@@ -39,7 +39,7 @@ const SAMPLE_ROWS: SampleRow[] = [
   [
     'Islington Bay',
     'anchorage',
-    { lat: -36.785, lon: 174.9 },
+    { lat: -36.795, lon: 174.902 },
     4,
     'Good holding in mud. Open to the south-east.',
   ],
