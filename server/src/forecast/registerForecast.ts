@@ -3,7 +3,6 @@ import {
   cellQuerySchema,
   MAX_AREA_CELL_COUNT,
 } from '@fishing-chart/core/api/forecast';
-import { encodeAreaFile } from '@fishing-chart/core/forecast/areaFile';
 import {
   countCells,
   FORECAST_BOUNDS,
@@ -20,6 +19,7 @@ import { HttpError } from '../http/HttpError';
 import type { Server } from '../http/server';
 import { getClientKey } from '../rateLimits/clientKey';
 import type { RateLimit } from '../rateLimits/RateLimiter';
+import { createAreaFileEncoder } from './areaFileEncoder';
 import { createCellForecast } from './cellForecast';
 import { startForecastJob } from './forecastJob';
 import { findGrid } from './forecastQueries';
@@ -63,6 +63,7 @@ export function registerForecast(
   { forecastSource, packsDirectory }: ForecastDependencies,
 ): void {
   const readTideAtlas = packsDirectory ? createTideAtlasReader(packsDirectory) : () => null;
+  const encodeAreaFile = createAreaFileEncoder();
 
   server.get(
     '/forecast',
