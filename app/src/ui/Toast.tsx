@@ -28,6 +28,8 @@ interface Toaster {
   showError: (error: unknown) => void;
 }
 
+/** Below the headers, and the chart's readouts and Emergency button. */
+const TOP_OFFSET = sizes.largeTarget + spacing.lg;
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 9000;
 const UNEXPECTED_ERROR_MESSAGE =
@@ -92,7 +94,7 @@ export function ToastOutlet({ errorsOnly = false }: { errorsOnly?: boolean }) {
   const { message, isError, action } = toast;
   const textColor = isError ? 'onAccent' : 'onInstrument';
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
         <Text color={textColor} style={styles.message}>
           {message}
