@@ -16,8 +16,11 @@ const BOTTOM_PANEL_MAX_HEIGHT_RATIO = 0.46;
 const SIDE_PANEL_WIDTH = 360;
 /** From this window width, a panel beside the chart leaves at least as much again in view. */
 const SIDE_PANEL_MIN_WINDOW_WIDTH = 2 * SIDE_PANEL_WIDTH;
-/** Below this window height, stacked buttons do not fit between a banner and a panel. */
-const STACKED_CONTROLS_MIN_WINDOW_HEIGHT = 760;
+/**
+ * More than the three stacked buttons need. Banners shrink to leave them exactly that, so a clipped
+ * banner always measures below this.
+ */
+const STACKED_CONTROLS_MIN_HEIGHT = 3 * sizes.largeTarget + spacing.xl;
 const SIDE_PADDING = sizes.largeTarget + spacing.md;
 
 function useMeasuredHeight() {
@@ -36,11 +39,12 @@ export const ChartControls = observer(function ChartControls() {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [topHeight, handleTopLayout] = useMeasuredHeight();
+  const [middleHeight, handleMiddleLayout] = useMeasuredHeight();
   const [bottomHeight, handleBottomLayout] = useMeasuredHeight();
 
   const hasPanel = observeDerived(() => registry.panels.size > 0);
   const isWide = width > height && width >= SIDE_PANEL_MIN_WINDOW_WIDTH;
-  const isCompact = hasPanel && !isWide && height < STACKED_CONTROLS_MIN_WINDOW_HEIGHT;
+  const isCompact = middleHeight > 0 && middleHeight < STACKED_CONTROLS_MIN_HEIGHT;
   const coveredWidth = hasPanel && isWide ? insets.left + SIDE_PANEL_WIDTH : 0;
 
   useEffect(() => {
@@ -60,7 +64,7 @@ export const ChartControls = observer(function ChartControls() {
       >
         <TopControls />
       </View>
-      <View style={[styles.middle, isWide && styles.fill]}>
+      <View style={[styles.middle, isWide && styles.fill]} onLayout={handleMiddleLayout}>
         {isWide && <PanelHost style={styles.sidePanel} />}
         <BottomControls isCompact={isCompact} />
       </View>
