@@ -37,7 +37,13 @@ function ThumbnailImage({ photo }: { photo: PhotoKey }) {
   const uri = usePhotoUrl(photo, 'thumbnail');
   if (!uri) return null;
   return (
-    <Image accessible aria-label="Catch photo" source={{ uri }} style={StyleSheet.absoluteFill} />
+    <Image
+      accessible
+      role="img"
+      aria-label="Catch photo"
+      source={{ uri }}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
@@ -56,6 +62,7 @@ function FullImage({ photo }: { photo: PhotoKey }) {
       />
       <Image
         accessible
+        role="img"
         aria-label="Catch photo"
         source={{ uri }}
         resizeMode="contain"
