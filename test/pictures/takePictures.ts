@@ -15,7 +15,8 @@ import { openSpot } from '../support/spots';
 
 const MORNING_OFFSET_MS = 7.5 * HOUR_MS;
 const CHANNEL_POSITION = { lat: -36.791, lon: 174.816 };
-const ANCHORAGE_POSITION = { lat: -36.785, lon: 174.9 };
+const HEADLAND_POSITION = { lat: -36.861, lon: 174.909 };
+const ANCHORAGE_POSITION = { lat: -36.795, lon: 174.902 };
 
 async function savePicture({ page }: Phone, name: string) {
   await sharp(await page.screenshot())
@@ -45,10 +46,11 @@ test('chart and navigation', async ({ phone }) => {
   await waitForChart(page);
   await savePicture(phone, 'spot');
 
+  await phone.simulate({ courseDeg: 316 });
   await phone.moveBoat(HEADLAND_PASSAGE.start);
   const panel = await goToSpot(phone, 'Behind Musick Point', '2');
   await panel.getByText('Steer').waitFor();
-  await waitForChart(page);
+  await flyChartTo(page, HEADLAND_POSITION, 11.9);
   await phone.simulate({ speedKn: 8, isFollowingRoute: true });
   await page.getByText('COG').waitFor();
   await savePicture(phone, 'navigate');
@@ -61,7 +63,7 @@ test('tabs and anchor watch', async ({ phone }) => {
   await savePicture(phone, 'conditions');
 
   await phone.openTab('Stats');
-  await page.getByText('Best baits').waitFor();
+  await page.getByLabel('Catch photo').locator('img').nth(1).waitFor({ state: 'attached' });
   await savePicture(phone, 'stats');
 
   await phone.openTab('Chart');
