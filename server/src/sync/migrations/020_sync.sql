@@ -27,4 +27,6 @@ CREATE TABLE records (
   signature text,
   PRIMARY KEY (user_id, kind, id)
 );
-CREATE INDEX ON records (user_id, version);
+-- Every row meets the predicate, which reserves this index for queries on version. Otherwise the
+-- planner also picks it for a lookup by key in a new account, and scans that account for each one.
+CREATE INDEX ON records (user_id, version) WHERE version > 0;
