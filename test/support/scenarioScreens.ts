@@ -42,6 +42,10 @@ async function openOwnSpotLink(phone: Phone) {
   await openLink(phone, url);
 }
 
+function openTruncatedLink(phone: Phone) {
+  return openLink(phone, new URL('/spot#truncated', phone.page.url()).href);
+}
+
 async function openCrewInvite(phone: Phone) {
   await phone.openTab('Messages');
   await pressButtons(/^Saturday crew/, 'Crew details', 'Invite by link')(phone);
@@ -90,6 +94,7 @@ const IMPORT = defineState('Import marks', openImport, 'Choose a file', [
 ]);
 
 const LINKS = defineState('Received spot', openOwnSpotLink, 'Open my spot', [
+  defineOverlay('Link problem', openTruncatedLink, 'Couldn’t open this link'),
   defineState('Invite', openCrewInvite, /already/i),
 ]);
 

@@ -90,6 +90,9 @@ const MESSAGES_TAB = defineTab('Messages', 'Saturday crew', [
       defineOverlay('Member', /^Sample Crew/, 'Remove from crew'),
     ]),
   ]),
+  defineScreen('Direct thread', /^(SC )?Sample Crew/, 'landing net', [
+    defineOverlay('Contact options', 'Options', 'Block Sample Crew'),
+  ]),
   defineScreen('Contacts', 'Crews and contacts', 'Sample Crew', [
     defineOverlay('New crew', /^Start a crew/, 'Start a crew'),
   ]),
