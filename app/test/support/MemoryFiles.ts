@@ -45,7 +45,7 @@ export class MemoryFiles implements Files {
   async copyAsset(assetPath: string, destinationPath: string) {
     await this.writeBytes(
       destinationPath,
-      await readFile(join(__dirname, '../../assets', assetPath)),
+      await readFile(join(__filename, '../../../assets', assetPath)),
     );
   }
 
