@@ -35,27 +35,27 @@ const FollowButton = observer(function FollowButton() {
   );
 });
 
-const ActionButtons = observer(function ActionButtons() {
-  const { registry } = useChartContext();
-  return (
-    <>
-      {registry.listButtons('secondary').map(({ icon, label, onPress }) => (
-        <ChartControl key={label} icon={icon} label={label} color="accent" onPress={onPress} />
-      ))}
-      {registry.listButtons('primary').map(({ icon, label, onPress }) => (
-        <IconButton
-          key={label}
-          icon={icon}
-          label={label}
-          size="large"
-          color="onAccent"
-          background="accent"
-          style={styles.primaryButton}
-          onPress={onPress}
-        />
-      ))}
-    </>
-  );
+const SecondaryButtons = observer(function SecondaryButtons() {
+  const buttons = useChartContext().registry.listButtons('secondary');
+  return buttons.map(({ icon, label, onPress }) => (
+    <ChartControl key={label} icon={icon} label={label} color="accent" onPress={onPress} />
+  ));
+});
+
+const PrimaryButtons = observer(function PrimaryButtons() {
+  const buttons = useChartContext().registry.listButtons('primary');
+  return buttons.map(({ icon, label, onPress }) => (
+    <IconButton
+      key={label}
+      icon={icon}
+      label={label}
+      size="large"
+      color="onAccent"
+      background="accent"
+      style={styles.primaryButton}
+      onPress={onPress}
+    />
+  ));
 });
 
 function ZoomButtons() {
@@ -70,24 +70,24 @@ function ZoomButtons() {
 
 /**
  * Occupies the bottom corners, which leaves the middle of the chart clear above an open panel.
- * `isCompact` makes it one row high, without the zoom buttons and the scale.
+ * `isCompact` makes it one row high, without the zoom buttons and the scale. Tools and the
+ * primary button keep their positions, so that a second tap hits the same button.
  */
 export function BottomControls({ isCompact }: { isCompact: boolean }) {
+  const movableButtons = (
+    <>
+      <FollowButton />
+      <SecondaryButtons />
+    </>
+  );
   return (
     <View style={styles.row}>
-      {!isCompact && (
-        <>
-          <ZoomButtons />
-          <View style={styles.gap}>
-            <ScaleBar />
-          </View>
-        </>
-      )}
+      {isCompact ? movableButtons : <ZoomButtons />}
+      <View style={styles.gap}>{!isCompact && <ScaleBar />}</View>
       <ToolsButton />
-      <View style={[styles.corner, isCompact && styles.compactCorner]}>
-        <FollowButton />
-        {isCompact && <View style={styles.gap} />}
-        <ActionButtons />
+      <View style={styles.corner}>
+        {!isCompact && movableButtons}
+        <PrimaryButtons />
       </View>
     </View>
   );
@@ -102,7 +102,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   corner: { alignItems: 'center', pointerEvents: 'box-none' },
-  compactCorner: { flex: 1, flexDirection: 'row', alignItems: 'flex-end' },
   primaryButton: { margin: CONTROL_INSET },
   gap: { flex: 1, padding: CONTROL_INSET, pointerEvents: 'none' },
 });
