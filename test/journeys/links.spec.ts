@@ -112,3 +112,16 @@ test('an invite link waits through sign-in', async ({ openPhone, site }) => {
 
   await expect(recipient.page.getByText('Add Test Sender?')).toBeVisible();
 });
+
+test('a link opens while a screen covers another tab', async ({ phone }) => {
+  await openShareSheet(phone);
+  const { url } = await sendLink(phone);
+  await phone.launchApp();
+  await phone.openTab('Spots');
+  await phone.pressButton('Settings');
+  await expect(phone.getButton('Sign out')).toBeVisible();
+
+  await openLink(phone, url);
+
+  await expect(phone.page.getByRole('region', { name: SHARED_SPOT.name })).toBeVisible();
+});

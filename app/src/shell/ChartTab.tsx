@@ -3,20 +3,19 @@ import { AnchorWatchOverlay } from '../features/anchorWatch/AnchorOverlays';
 import { CatchesOverlay } from '../features/catches/chart/CatchesOverlay';
 import { SpotCatches } from '../features/catches/chart/SpotCatches';
 import { ChartScreen } from '../features/chart/ChartScreen';
+import { ClosedAreasOverlay } from '../features/closedAreas/ClosedAreasOverlay';
 import { ForecastOverlay } from '../features/conditions/chart/ForecastOverlay';
 import { SpotConditions } from '../features/conditions/SpotConditions';
+import { DownloadsOverlay } from '../features/downloads/DownloadsOverlay';
 import { EmergencyOverlay } from '../features/emergency/EmergencyOverlay';
-import { TripsOverlay } from '../features/trips/TripsOverlay';
-import { SettingsChartButton } from '../features/settings/SettingsButton';
-import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
 import { GoButton } from '../features/navigate/GoButton';
 import { NavigateOverlay } from '../features/navigate/NavigateOverlay';
 import { SetOverlay } from '../features/sets/SetOverlay';
+import { SettingsChartButton } from '../features/settings/SettingsButton';
 import { IncomingLinkOverlay } from '../features/sharing/IncomingLinkOverlay';
 import { ShareSpotButton } from '../features/sharing/shareButtons';
 import { SpotsOverlay } from '../features/spots/chart/SpotsOverlay';
-import { ClosedAreasOverlay } from '../features/closedAreas/ClosedAreasOverlay';
-import { DownloadsOverlay } from '../features/downloads/DownloadsOverlay';
+import { TripsOverlay } from '../features/trips/TripsOverlay';
 
 export function ChartTab() {
   return (
@@ -42,7 +41,6 @@ export function ChartTab() {
           </>
         )}
       />
-      <IncomingDocumentOpener />
       <ClosedAreasOverlay />
       <SetOverlay />
       <DownloadsOverlay />

@@ -8,8 +8,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Wind from 'lucide-react-native/icons/wind';
 import { ConditionsScreen } from '../features/conditions/screen/ConditionsScreen';
+import { FirstRunOpener } from '../features/downloads/FirstRunOpener';
+import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
 import { MessagesScreen } from '../features/messages/MessagesScreen';
 import { MessagesTabBadge } from '../features/messages/UnreadBadge';
+import { IncomingLinkOpener } from '../features/sharing/IncomingLinkOverlay';
 import { StatsScreen } from '../features/stats/StatsScreen';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { ChartTab } from './ChartTab';
@@ -25,6 +28,15 @@ function createTabOptions(icon: IconComponent): MaterialTopTabNavigationOptions 
 export const Tabs = createMaterialTopTabNavigator({
   tabBarPosition: 'bottom',
   tabBar: (props) => <TabBar {...props} />,
+  // Of openers that navigate at the same moment, the last one's screen is shown.
+  layout: ({ children }) => (
+    <>
+      {children}
+      <FirstRunOpener />
+      <IncomingDocumentOpener />
+      <IncomingLinkOpener />
+    </>
+  ),
   screenOptions: { swipeEnabled: false, animationEnabled: false, lazy: true },
   screens: {
     Chart: { screen: ChartTab, options: createTabOptions(MapIcon) },

@@ -8,7 +8,6 @@ import { useEffect } from 'react';
 import type { DeviceStores } from '../../shell/deviceStores';
 import { useDeviceStores } from '../../shell/storeContexts';
 import { Banner } from '../../ui/Banner';
-import { useToaster } from '../../ui/Toast';
 import { ChartBanner, ChartButton } from '../chart/extensions/chartExtensions';
 import { observeDerived } from '../chart/observeDerived';
 import { describePackStatus, getPackStatus, listRegions } from './packStatus';
@@ -17,17 +16,11 @@ import { describePackStatus, getPackStatus, listRegions } from './packStatus';
 const MIN_BANNER_ZOOM = 8;
 
 export function DownloadsOverlay() {
-  const { downloads, firstRun } = useDeviceStores();
+  const { downloads } = useDeviceStores();
   const navigation = useNavigation();
-  const { showError } = useToaster();
   const openAreaDownload = () => navigation.navigate('AreaDownload');
 
   useEffect(() => void downloads.catalogueUpdater.refreshCatalogue(), [downloads]);
-  useEffect(() => {
-    if (!firstRun.isFirstRun) return;
-    firstRun.completeFirstRun().catch(showError);
-    navigation.navigate('AreaDownload');
-  }, [firstRun, navigation, showError]);
 
   return (
     <>

@@ -33,25 +33,35 @@ const SpotLinkPanel = observer(function SpotLinkPanel({ link, onClose }: SpotLin
   );
 });
 
-/** Opens the pending link. Mount it after `DownloadsOverlay`, whose first-run screen it replaces. */
-export const IncomingLinkOverlay = observer(function IncomingLinkOverlay() {
+function isValidInvite({ kind, fragment }: IncomingLink): boolean {
+  return kind === 'invite' && inviteCodeSchema.safeParse(fragment).success;
+}
+
+/** Navigates to where the pending link is shown: the Invite screen, or the chart. */
+export const IncomingLinkOpener = observer(function IncomingLinkOpener() {
   const navigation = useNavigation();
   const { incomingLinks } = useDeviceStores();
   const link = incomingLinks.pendingLink;
-  const isValidInvite =
-    link?.kind === 'invite' && inviteCodeSchema.safeParse(link.fragment).success;
-  const dismissLink = () => incomingLinks.dismissLink();
 
   useEffect(() => {
-    if (isValidInvite) {
+    if (!link) return;
+    if (isValidInvite(link)) {
       navigation.navigate('Invite', { code: link.fragment });
       incomingLinks.dismissLink();
-    } else if (link) {
+    } else {
       navigation.navigate('Tabs', { screen: 'Chart' }, { pop: true });
     }
-  }, [incomingLinks, isValidInvite, link, navigation]);
+  }, [incomingLinks, link, navigation]);
 
-  if (!link || isValidInvite) return null;
+  return null;
+});
+
+export const IncomingLinkOverlay = observer(function IncomingLinkOverlay() {
+  const { incomingLinks } = useDeviceStores();
+  const link = incomingLinks.pendingLink;
+  const dismissLink = () => incomingLinks.dismissLink();
+
+  if (!link || isValidInvite(link)) return null;
   if (link.kind === 'invite') return <LinkProblemPanel problem="altered" onClose={dismissLink} />;
   return <SpotLinkPanel link={link} onClose={dismissLink} />;
 });
