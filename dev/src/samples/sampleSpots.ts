@@ -35,7 +35,7 @@ const SAMPLE_ROWS: SampleRow[] = [
     10,
     'The bar on the way in is charted at 3 m.',
   ],
-  ['Takapuna ramp', 'ramp', { lat: -36.7832, lon: 174.7775 }, null, 'Exposed in an easterly.'],
+  ['Takapuna ramp', 'ramp', { lat: -36.7829, lon: 174.7779 }, null, 'Exposed in an easterly.'],
   [
     'Islington Bay',
     'anchorage',
@@ -51,7 +51,7 @@ const SAMPLE_ROWS: SampleRow[] = [
   ['Tiri pinnacle', 'fishing', { lat: -36.668, lon: 174.865 }, 9, 'Kingfish on live bait.'],
   ['Oneroa Bay', 'anchorage', { lat: -36.777, lon: 175.017 }, 5],
   ['Worm beds', 'fishing', { lat: -36.64, lon: 175.08 }, 17],
-  ['Ōkahu Bay ramp', 'ramp', { lat: -36.8478, lon: 174.8105 }, null],
+  ['Ōkahu Bay ramp', 'ramp', { lat: -36.8474, lon: 174.8105 }, null],
 ];
 
 /** Sample Skipper's spots, all on the practice chart. Their ids are fixed for other samples to use. */
