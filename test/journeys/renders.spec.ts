@@ -60,11 +60,13 @@ test('with every tab and overlay mounted, a fix renders only the readouts and th
 }) => {
   await publishForecast(site);
   await installRegion(phone);
-  for (const name of ['Conditions', 'Messages', 'Stats']) await phone.openTab(name);
   await goToSpot(phone, 'Reef', '2');
   await getReadout(phone, 'Steer').waitFor();
   await armAnchorWatch(phone);
   await phone.page.getByLabel(/\bback$/i).click();
+  // Only now, because in a browser a pushed screen unmounts the tabs that are not focused.
+  for (const name of ['Spots', 'Conditions', 'Messages', 'Stats', 'Chart'])
+    await phone.openTab(name);
   await moveBoatNorth(phone, 0);
   await showForecastOnChart(phone);
   await expect
