@@ -9,6 +9,7 @@ import {
   getCellAt,
   getCellRange,
   intersectCellRanges,
+  type CellRange,
 } from '@fishing-chart/core/forecast/cells';
 import type { ForecastGrid } from '@fishing-chart/core/forecast/ForecastGrid';
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
@@ -36,14 +37,15 @@ export interface ForecastDependencies {
 const ROUTE_CONFIG = { isPublic: true, isUnlogged: true };
 /** A CDN may keep a reply; the phone may not, because it dates a forecast by its arrival. */
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=600';
+/** Counts cells, because the time to compress an area grows with them. */
 const AREA_RATE_LIMIT: RateLimit = {
   name: 'forecast_area',
-  maxCount: 240,
+  maxCount: 50_000,
   windowMs: MINUTE_MS,
   message: 'Too many forecast requests.',
 };
 
-async function requireGrid(database: Database, bounds: Bounds): Promise<ForecastGrid> {
+function requireCellRange(bounds: Bounds): CellRange {
   const range = intersectCellRanges(getCellRange(bounds), getCellRange(FORECAST_BOUNDS));
   if (!range) {
     throw new HttpError(404, 'outside_forecast', 'The forecast covers New Zealand’s waters only.');
@@ -52,6 +54,10 @@ async function requireGrid(database: Database, bounds: Bounds): Promise<Forecast
     const message = `bounds: covers ${countCells(range)} cells; the limit is ${MAX_AREA_CELL_COUNT}.`;
     throw new HttpError(400, 'invalid_request', message);
   }
+  return range;
+}
+
+async function requireGrid(database: Database, range: CellRange): Promise<ForecastGrid> {
   const grid = await findGrid(database, range);
   if (!grid) throw new HttpError(503, 'no_forecast', 'There is no forecast yet. Try again later.');
   return grid;
@@ -70,7 +76,7 @@ export function registerForecast(
     { config: ROUTE_CONFIG, schema: { querystring: cellQuerySchema } },
     async (request, reply) => {
       const [lat, lon] = request.query.cell;
-      const grid = await requireGrid(database, [lon, lat, lon, lat]);
+      const grid = await requireGrid(database, requireCellRange([lon, lat, lon, lat]));
       const forecast = createCellForecast(getCellAt({ lat, lon }), grid, await readTideAtlas());
       return reply.header('cache-control', CACHE_CONTROL).send(forecast);
     },
@@ -80,8 +86,9 @@ export function registerForecast(
     '/forecast/area',
     { config: ROUTE_CONFIG, schema: { querystring: areaQuerySchema } },
     async (request, reply) => {
-      await rateLimiter.countRequest(AREA_RATE_LIMIT, getClientKey(request));
-      const file = encodeAreaFile(await requireGrid(database, request.query.bounds));
+      const range = requireCellRange(request.query.bounds);
+      await rateLimiter.countRequest(AREA_RATE_LIMIT, getClientKey(request), countCells(range));
+      const file = encodeAreaFile(await requireGrid(database, range));
       return reply.header('cache-control', CACHE_CONTROL).type('application/zip').send(file);
     },
   );

@@ -42,8 +42,8 @@ export class RateLimiter {
     this.hashKey = deriveKey(secret, 'rate limits');
   }
 
-  /** Counts one request for `key`, and throws a 429 if that exceeds `limit`. */
-  async countRequest(limit: RateLimit, key: string): Promise<void> {
+  /** Counts a request for `key` `weight` times, and throws a 429 if that exceeds `limit`. */
+  async countRequest(limit: RateLimit, key: string, weight = 1): Promise<void> {
     const nowMs = this.now();
     const isExpired = sql`rate_limits.resets_at <= ${new Date(nowMs)}`;
     const counter = await this.database
@@ -51,12 +51,12 @@ export class RateLimiter {
       .values({
         name: limit.name,
         key_hash: computeHmac(this.hashKey, key),
-        request_count: 1,
+        request_count: weight,
         resets_at: new Date(nowMs + limit.windowMs),
       })
       .onConflict((conflict) =>
         conflict.columns(['name', 'key_hash']).doUpdateSet({
-          request_count: sql`CASE WHEN ${isExpired} THEN 1 ELSE rate_limits.request_count + 1 END`,
+          request_count: sql`excluded.request_count + CASE WHEN ${isExpired} THEN 0 ELSE rate_limits.request_count END`,
           resets_at: sql`CASE WHEN ${isExpired} THEN excluded.resets_at ELSE rate_limits.resets_at END`,
         }),
       )

@@ -37,6 +37,17 @@ it('answers 503 before the first run is stored', async () => {
   expect(reply).toMatchObject({ status: 503, body: { code: 'no_forecast' } });
 });
 
+it('refuses a client that asks for more than 50,000 cells in a minute', async () => {
+  const server = await startTestServer();
+  const largestAreaPath = '/forecast/area?bounds=168,-46,180,-34';
+  const statuses = [];
+  for (let count = 0; count < 21; count++) {
+    statuses.push((await server.sendRequest('GET', largestAreaPath)).status);
+  }
+  await server.stop();
+  expect(statuses.indexOf(429)).toBe(20);
+});
+
 describe('with a stored run', () => {
   let server, packsDirectory;
 
