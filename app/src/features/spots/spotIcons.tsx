@@ -1,5 +1,6 @@
 import { SPOT_TYPES, type SpotType } from '@fishing-chart/core/api/spot';
 import Anchor from 'lucide-react-native/icons/anchor';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconComponent } from '../../ui/Icon';
@@ -34,13 +35,13 @@ export const SPOT_TYPE_OPTIONS = SPOT_TYPES.map((type) => ({
 }));
 
 /** A type's icon on a disc in the color of its chart marker. */
-export function SpotSymbol({ type }: { type: SpotType }) {
+export const SpotSymbol = memo(function SpotSymbol({ type }: { type: SpotType }) {
   const palette = useTheme().palette === 'night' ? NIGHT_PALETTE : DAY_PALETTE;
   return (
     <View style={[styles.disc, { backgroundColor: palette[`${type}Spot`] }]}>
       <Icon icon={SPOT_TYPE_ICONS[type]} color="onAccent" />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ disc: { padding: spacing.sm, borderRadius: radii.round } });

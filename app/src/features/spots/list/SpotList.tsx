@@ -85,7 +85,8 @@ export const SpotList = observer(function SpotList() {
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={filter.isNoFishingOnly ? noFishingNotice : undefined}
         ListEmptyComponent={noMatches}
-        onEndReachedThreshold={0.5}
+        // Any higher, and the first page would load the second at once, on every keystroke.
+        onEndReachedThreshold={0.2}
         onEndReached={() => spotList.loadMore()}
       />
     </>
