@@ -51,6 +51,7 @@ export class ForecastCache {
 
   private readonly areasByBounds = observable.map<string, CachedArea>([], { deep: false });
   private readonly viewBounds = new Set<Bounds>();
+  private isRefreshQueued = false;
 
   private constructor(private readonly dependencies: Dependencies) {
     makeObservable(this, {
@@ -99,6 +100,8 @@ export class ForecastCache {
 
   /** Fetches each area that is missing or due, and stops at the first failure. Never rejects. */
   async refreshAreas(): Promise<void> {
+    // The running refresh may yet fail, for an old view or a lost signal, so another follows it.
+    this.isRefreshQueued = this.isRefreshing;
     if (this.isRefreshing) return;
     runInAction(() => (this.isRefreshing = true));
     let failureMessage: string | null = null;
@@ -116,6 +119,7 @@ export class ForecastCache {
       this.isRefreshing = false;
       this.failureMessage = failureMessage;
     });
+    if (this.isRefreshQueued) await this.refreshAreas();
   }
 
   private findDueBounds(): string | undefined {

@@ -118,6 +118,15 @@ describe('the forecast cache', () => {
     expect(createOutlook(BLUFF).hours).toHaveLength(121);
   });
 
+  it('fetches a view that opened during a refresh that then failed', async () => {
+    await launchApp();
+    reply = (url) => (url.includes('bounds=168,') ? replyWithArea(url) : failWithoutSignal());
+    const closeFirstView = conditions.forecasts.watchBounds([178, -40, 178, -40]);
+    closeFirstView();
+    conditions.forecasts.watchBounds([BLUFF.lon, BLUFF.lat, BLUFF.lon, BLUFF.lat]);
+    await expect.poll(() => createOutlook(BLUFF).hours, { timeout: 10_000 }).toHaveLength(121);
+  });
+
   it('asks for a fixed block, not the position, outside the regions', async () => {
     await launchApp();
     conditions.forecasts.watchBounds([BLUFF.lon, BLUFF.lat, BLUFF.lon, BLUFF.lat]);
