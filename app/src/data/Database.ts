@@ -7,6 +7,9 @@ export interface SqlExecutor {
   execute<Row = SqlRow>(sql: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
+/** Ends work that was still in progress when its account signed out. */
+export class DatabaseClosedError extends Error {}
+
 /** Serializes all access to one connection, so no statement joins another caller's transaction. */
 export class Database implements SqlExecutor {
   private readonly queue = new SerialQueue();
@@ -60,7 +63,7 @@ export class Database implements SqlExecutor {
   private readonly directExecutor: SqlExecutor = {
     execute: <Row>(sql: string, params: SqlValue[] = []) =>
       this.isClosed
-        ? Promise.reject(new Error('The database is closed.'))
+        ? Promise.reject(new DatabaseClosedError('The database is closed.'))
         : (this.connection.execute(sql, params) as Promise<Row[]>),
   };
 }

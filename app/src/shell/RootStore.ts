@@ -1,5 +1,5 @@
 import { action, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
-import { Database } from '../data/Database';
+import { Database, DatabaseClosedError } from '../data/Database';
 import { SerialQueue } from '../data/SerialQueue';
 import type { Device } from '../device/device';
 import { eraseAccountStorage, getAccountDatabaseName } from '../features/account/accountStorage';
@@ -24,7 +24,11 @@ export class RootStore {
   }
 
   static start(device: Device): RootStore {
-    const root = new RootStore(device);
+    // Work that a sign-out cuts short is cancelled, not crashed.
+    function reportError(error: unknown): void {
+      if (!(error instanceof DatabaseClosedError)) device.crashReporter.reportError(error);
+    }
+    const root = new RootStore({ ...device, crashReporter: { reportError } });
     reaction(
       () => root.deviceStores?.session.user?.id,
       () => void root.openStores(),
