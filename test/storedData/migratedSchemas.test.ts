@@ -4,7 +4,7 @@ import { createTemporaryDirectory } from '@fishing-chart/charts/test-support/tem
 import { listSchemaDefinitions } from '@fishing-chart/server/test-support/schemaDefinitions';
 import { createTestDatabase } from '@fishing-chart/server/test-support/testDatabase';
 import { expect, onTestFinished, test } from 'vitest';
-import { NodePhone } from './NodePhone';
+import { NodePhone } from '../support/NodePhone';
 import { launchSnapshotPhone, readSnapshotFile, restoreSnapshotDatabase } from './openSnapshot';
 
 const SNAPSHOT_NAMES = ['version1'];

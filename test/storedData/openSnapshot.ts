@@ -7,7 +7,7 @@ import { startTestServer } from '@fishing-chart/server/test-support/testServer';
 import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
-import { NodePhone } from './NodePhone';
+import { NodePhone } from '../support/NodePhone';
 import { SNAPSHOT_SERVER_KEYS, SNAPSHOT_TIME_MS } from './snapshotSettings';
 
 /** After the access token has expired, so that the stored refresh token is needed. */

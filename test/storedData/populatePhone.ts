@@ -9,7 +9,7 @@ import type { TestServer } from '@fishing-chart/server/test-support/testServer';
 import { when } from 'mobx';
 import sharp from 'sharp';
 import { SyncClient } from '../support/SyncClient';
-import type { NodePhone } from './NodePhone';
+import type { NodePhone } from '../support/NodePhone';
 import { SNAPSHOT_TIME_MS } from './snapshotSettings';
 
 const REEF = createSpotFields({

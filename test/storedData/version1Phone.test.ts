@@ -7,7 +7,7 @@ import { getCellAt } from '@fishing-chart/core/forecast/cells';
 import { inspectPhoto } from '@fishing-chart/server/test-support/catchPhotos';
 import { when } from 'mobx';
 import { beforeEach, describe, expect, test } from 'vitest';
-import type { NodePhone } from './NodePhone';
+import type { NodePhone } from '../support/NodePhone';
 import { launchSnapshotPhone, readSnapshotFile } from './openSnapshot';
 import { SNAPSHOT_TIME_MS } from './snapshotSettings';
 

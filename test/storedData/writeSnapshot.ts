@@ -8,7 +8,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildTinyPacks } from './buildTinyPacks';
-import { NodePhone } from './NodePhone';
+import { NodePhone } from '../support/NodePhone';
 import { populatePhone } from './populatePhone';
 import { SNAPSHOT_SERVER_KEYS, SNAPSHOT_TIME_MS } from './snapshotSettings';
 
