@@ -43,3 +43,26 @@ test('a set is made from a selection, edited, shown on the chart and deleted', a
   await expect(phone.page.getByText('No sets yet')).toBeVisible();
   expect(await getSavedSpots(phone)).toHaveLength(SPOTS.length);
 });
+
+test('a rename form outlives the deletion of its set, and saving restores the set', async ({
+  phone,
+}) => {
+  await phone.signIn();
+  const setId = await phone.page.evaluate(() =>
+    window.phone.root.accountStores.sets.createSet('Winter', []),
+  );
+  await phone.openTab('Spots');
+  await phone.pressButton('Sets');
+  await phone.pressButton(/^Winter/);
+  await phone.pressButton('Rename set');
+  await phone.fillField('Set name', 'Summer');
+
+  await phone.page.evaluate(
+    (id) => window.phone.root.accountStores.sets.collection.delete(id),
+    setId,
+  );
+  await expect(phone.page.getByText(/deleted on another device/)).toBeVisible();
+  await phone.pressButton('Save');
+
+  await expect(phone.page.getByRole('heading', { name: 'Summer' })).toBeVisible();
+});

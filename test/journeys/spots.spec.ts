@@ -2,7 +2,7 @@ import { getDestination, getDistanceM } from '@fishing-chart/core/geo/greatCircl
 import { DEFAULT_BOAT_POSITION } from '@fishing-chart/dev/practice/practicePositions';
 import { flyChartTo, getDrawnFeatures, longPressChart, tapChart } from '../support/chart';
 import { expect, test } from '../support/fixtures';
-import { createSpots, getSavedSpots, getSpotRow } from '../support/spots';
+import { createSpots, getSavedSpots, getSpotRow, openSpot } from '../support/spots';
 
 const NEARBY_POSITION = getDestination(DEFAULT_BOAT_POSITION, 0, 300);
 
@@ -87,4 +87,24 @@ test('an old fix is shown as old before it can be saved', async ({ phone }) => {
 
   await expect(phone.page.getByText(/The last GPS fix was \d+ s ago/)).toBeVisible();
   await expect(phone.getButton('Save anyway')).toBeVisible();
+});
+
+test('an edit form outlives the deletion of its spot, and saving restores the spot', async ({
+  phone,
+}) => {
+  const [spotId] = await createSpots(phone, [{ name: 'Reef', position: NEARBY_POSITION }]);
+  await openSpot(phone, 'Reef');
+  await phone.pressButton('Edit');
+  await phone.fillField('Note', 'Best at dusk');
+
+  await phone.page.evaluate(async (id) => {
+    const { collection } = window.phone.root.accountStores.spots;
+    await collection.update(id, { name: 'North reef' });
+    await collection.delete(id);
+  }, spotId);
+  await phone.pressButton('Restore and save');
+
+  await expect
+    .poll(() => getSavedSpots(phone))
+    .toMatchObject([{ id: spotId, name: 'North reef', note: 'Best at dusk' }]);
 });

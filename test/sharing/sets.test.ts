@@ -86,6 +86,14 @@ test('a restored set has the spots that it had when it was deleted', async () =>
   await expectMembers(['Reef']);
 });
 
+test('renaming a set that another device deleted restores it with its spots', async () => {
+  await tablet.sets.collection.delete(setId);
+  await syncDevices();
+  await phone.sets.renameSet(setId, 'Summer');
+  await expectMembers(['Bank']);
+  expect(await tablet.sets.getSet(setId)).toMatchObject({ name: 'Summer' });
+});
+
 test('the archive lists every set, with names that stay text', async () => {
   await phone.sets.createSet('=Empty', []);
   const addFile = vi.fn();

@@ -13,15 +13,13 @@ import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { useToaster } from '../../ui/Toast';
 import { MarksPreview } from '../import/MarksPreview';
-import { SetNameSheet } from './SetNameSheet';
 import type { SetWithSpots } from './SetStore';
 
-export function SetHeader({ set }: { set: SetWithSpots }) {
+export function SetHeader({ set, onRename }: { set: SetWithSpots; onRename: () => void }) {
   const navigation = useNavigation();
   const { collection } = useAccountStores().sets;
   const { showToast } = useToaster();
-  const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   async function deleteSet() {
     await collection.delete(set.id);
@@ -44,12 +42,12 @@ export function SetHeader({ set }: { set: SetWithSpots }) {
               {formatCount(set.spots.length, 'spot')}
             </Text>
           </View>
-          <IconButton icon={Pencil} label="Rename set" onPress={() => setSheet('rename')} />
+          <IconButton icon={Pencil} label="Rename set" onPress={onRename} />
           <IconButton
             icon={Trash}
             label="Delete set"
             color="danger"
-            onPress={() => setSheet('delete')}
+            onPress={() => setIsConfirmingDelete(true)}
           />
         </Row>
         {set.spots.length > 0 && <MarksPreview marks={set.spots} />}
@@ -59,21 +57,14 @@ export function SetHeader({ set }: { set: SetWithSpots }) {
         title="Add or remove spots"
         onPress={() => navigation.navigate('ChooseSetSpots', { setId: set.id })}
       />
-      {sheet === 'rename' && (
-        <SetNameSheet
-          currentName={set.name}
-          onSave={(name) => collection.update(set.id, { name })}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet === 'delete' && (
+      {isConfirmingDelete && (
         <ConfirmDialog
           title={`Delete ${set.name}?`}
           message="Its spots stay in your list and on the chart."
           confirmLabel="Delete"
           isDestructive
           onConfirm={deleteSet}
-          onCancel={closeSheet}
+          onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
     </View>

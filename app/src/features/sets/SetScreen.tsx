@@ -20,6 +20,7 @@ import { SpotSymbol } from '../spots/spotIcons';
 import { formatSpotSummary } from '../spots/spotTypes';
 import { useShowSpot } from '../spots/useShowSpot';
 import { SetHeader } from './SetHeader';
+import { SetNameSheet } from './SetNameSheet';
 import { useSetQuery } from './setQueries';
 import type { SetWithSpots } from './SetStore';
 
@@ -76,21 +77,7 @@ function SetActions({ set }: { set: SetWithSpots }) {
   );
 }
 
-export const SetScreen = observer(function SetScreen({
-  route,
-}: StaticScreenProps<{ setId: string }>) {
-  const query = useSetQuery(route.params.setId);
-  if (!query.result) return <QueryPlaceholder query={query} subject="this set" />;
-  const { set } = query.result;
-  if (!set) {
-    return (
-      <EmptyState
-        icon={Layers}
-        title="This set was deleted"
-        message="You can restore it in Settings for 30 days."
-      />
-    );
-  }
+function SetDetails({ set, onRename }: { set: SetWithSpots; onRename: () => void }) {
   return (
     <Screen layout="fixed" footer={set.spots.length > 0 && <SetActions set={set} />}>
       <FlatList
@@ -98,7 +85,7 @@ export const SetScreen = observer(function SetScreen({
         data={set.spots}
         windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => <MemberRow spot={item} />}
-        ListHeaderComponent={<SetHeader set={set} />}
+        ListHeaderComponent={<SetHeader set={set} onRename={onRename} />}
         ListEmptyComponent={
           <EmptyState
             icon={Layers}
@@ -108,6 +95,40 @@ export const SetScreen = observer(function SetScreen({
         }
       />
     </Screen>
+  );
+}
+
+export const SetScreen = observer(function SetScreen({
+  route,
+}: StaticScreenProps<{ setId: string }>) {
+  const { setId } = route.params;
+  const { sets } = useAccountStores();
+  const query = useSetQuery(setId);
+  // Held outside `SetDetails`, which unmounts when sync deletes the set.
+  const [editedName, setEditedName] = useState<string | null>(null);
+  if (!query.result) return <QueryPlaceholder query={query} subject="this set" />;
+  const { set } = query.result;
+
+  return (
+    <>
+      {set ? (
+        <SetDetails set={set} onRename={() => setEditedName(set.name)} />
+      ) : (
+        <EmptyState
+          icon={Layers}
+          title="This set was deleted"
+          message="You can restore it in Settings for 30 days."
+        />
+      )}
+      {editedName !== null && (
+        <SetNameSheet
+          currentName={editedName}
+          hint={set ? undefined : 'This set was deleted on another device. Saving brings it back.'}
+          onSave={(name) => sets.renameSet(setId, name)}
+          onClose={() => setEditedName(null)}
+        />
+      )}
+    </>
   );
 });
 
