@@ -7,7 +7,7 @@ import { useDeviceStores } from '../../shell/storeContexts';
 import { EditValueSheet } from '../../ui/EditValueSheet';
 import { ListRow } from '../../ui/ListRow';
 import { updateProfile } from './accountActions';
-import { NAME_FIELD_PROPS } from './signIn/fields';
+import { NAME_FIELD_PROPS } from './signIn/fieldProps';
 
 export const ProfileRow = observer(function ProfileRow() {
   const { session } = useDeviceStores();

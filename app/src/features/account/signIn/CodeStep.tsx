@@ -10,39 +10,32 @@ import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { useToaster } from '../../../ui/Toast';
 import { SubmitFooter } from './SubmitFooter';
+import type { SentCode } from './useCodeRequest';
 import { useSignInRequest } from './useSignInRequest';
 
 interface CodeStepProps {
   title: string;
   recipient: string;
   submitLabel: string;
+  sentCode: SentCode<unknown>;
   onSubmit: (code: string) => Promise<void>;
-  onResend: () => Promise<void>;
-  /** Going back returns to the form, with its text, instead of leaving the screen. */
-  onBack: () => void;
 }
 
 const codeFormSchema = z.object({ code: codeSchema });
 
-export function CodeStep({
-  title,
-  recipient,
-  submitLabel,
-  onSubmit,
-  onResend,
-  onBack,
-}: CodeStepProps) {
+export function CodeStep({ title, recipient, submitLabel, sentCode, onSubmit }: CodeStepProps) {
   const { showToast } = useToaster();
   const { runRequest, errorMessage } = useSignInRequest();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
-  usePreventRemove(!formState.isSubmitting, onBack);
+  // Going back returns to the form instead of leaving the screen.
+  usePreventRemove(!formState.isSubmitting, sentCode.discard);
   const submitCode = handleSubmit(({ code }) => runRequest(() => onSubmit(code)));
 
   async function resendCode() {
-    await onResend();
+    await sentCode.resend();
     showToast({ message: 'A new code is on its way.' });
   }
 

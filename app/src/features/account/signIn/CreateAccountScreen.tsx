@@ -1,7 +1,6 @@
 import { signUpSchema } from '@fishing-chart/core/api/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDeviceStores } from '../../../shell/storeContexts';
 import { DiscardGuard } from '../../../ui/DiscardGuard';
@@ -12,49 +11,40 @@ import { LegalButtons } from '../../legal/legalLinks';
 import { TermsField } from '../../legal/TermsField';
 import { requestSignUpCode, signUp } from '../accountActions';
 import { CodeStep } from './CodeStep';
-import {
-  EMAIL_FIELD_PROPS,
-  NAME_FIELD_PROPS,
-  NEXT_KEY_PROPS,
-  usePasswordFieldProps,
-} from './fields';
+import { CredentialFields } from './CredentialFields';
+import { NAME_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
 import { SubmitFooter } from './SubmitFooter';
-import { useSignInRequest } from './useSignInRequest';
+import { useCodeRequest } from './useCodeRequest';
 
 const detailsSchema = signUpSchema.omit({ code: true });
+type Details = z.infer<typeof detailsSchema>;
 
 export function CreateAccountScreen() {
   const { session } = useDeviceStores();
-  const [details, setDetails] = useState<z.infer<typeof detailsSchema> | null>(null);
-  const passwordFieldProps = usePasswordFieldProps('new-password');
-  const { runRequest, errorMessage } = useSignInRequest();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const { sendCode, sentCode, errorMessage } = useCodeRequest(({ email }: Details) =>
+    requestSignUpCode(session, email),
+  );
+  const form = useForm({
     resolver: zodResolver(detailsSchema),
     defaultValues: { displayName: '', email: '', password: '', hasAcceptedTerms: false },
   });
-  const sendCode = handleSubmit((values) =>
-    runRequest(async () => {
-      await requestSignUpCode(session, values.email);
-      setDetails(values);
-    }),
-  );
+  const submitForm = form.handleSubmit(sendCode);
 
-  if (details) {
+  if (sentCode) {
     return (
       <CodeStep
         title="Check your e-mail"
-        recipient={details.email}
+        recipient={sentCode.details.email}
         submitLabel="Create account"
-        onSubmit={(code) => signUp(session, { ...details, code })}
-        onResend={() => requestSignUpCode(session, details.email)}
-        onBack={() => setDetails(null)}
+        sentCode={sentCode}
+        onSubmit={(code) => signUp(session, { ...sentCode.details, code })}
       />
     );
   }
   const footer = (
     <>
-      <TermsField control={control} name="hasAcceptedTerms" />
-      <SubmitFooter label="Send code" errorMessage={errorMessage} onPress={sendCode} />
+      <TermsField control={form.control} name="hasAcceptedTerms" />
+      <SubmitFooter label="Send code" errorMessage={errorMessage} onPress={submitForm} />
     </>
   );
   return (
@@ -64,27 +54,16 @@ export function CreateAccountScreen() {
         share them.
       </Text>
       <FormField
-        control={control}
+        control={form.control}
         name="displayName"
         {...NAME_FIELD_PROPS}
         {...NEXT_KEY_PROPS}
-        onSubmitEditing={() => setFocus('email')}
+        onSubmitEditing={() => form.setFocus('email')}
       />
-      <FormField
-        control={control}
-        name="email"
-        {...EMAIL_FIELD_PROPS}
-        {...NEXT_KEY_PROPS}
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormField
-        control={control}
-        name="password"
-        {...passwordFieldProps}
-        enterKeyHint="send"
-        onSubmitEditing={() => void sendCode()}
-      />
-      <DiscardGuard hasUnsavedChanges={formState.isDirty} />
+      <FormProvider {...form}>
+        <CredentialFields isNewPassword onSubmit={submitForm} />
+      </FormProvider>
+      <DiscardGuard hasUnsavedChanges={form.formState.isDirty} />
       <LegalButtons />
     </Screen>
   );

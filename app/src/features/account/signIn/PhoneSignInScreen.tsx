@@ -1,7 +1,6 @@
 import { phoneSignInSchema } from '@fishing-chart/core/api/accounts';
 import { formatPhone } from '@fishing-chart/core/format/phone';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDeviceStores } from '../../../shell/storeContexts';
@@ -12,43 +11,39 @@ import { LegalButtons } from '../../legal/legalLinks';
 import { TermsField } from '../../legal/TermsField';
 import { requestPhoneCode, signIn } from '../accountActions';
 import { CodeStep } from './CodeStep';
-import { NAME_FIELD_PROPS } from './fields';
+import { NAME_FIELD_PROPS } from './fieldProps';
 import { SubmitFooter } from './SubmitFooter';
-import { useSignInRequest } from './useSignInRequest';
+import { useCodeRequest } from './useCodeRequest';
 
 const detailsSchema = phoneSignInSchema.omit({ code: true }).required();
+type Details = z.infer<typeof detailsSchema>;
 
 export function PhoneSignInScreen() {
   const { session } = useDeviceStores();
-  const [details, setDetails] = useState<z.infer<typeof detailsSchema> | null>(null);
-  const { runRequest, errorMessage } = useSignInRequest();
-  const { control, handleSubmit } = useForm({
+  const { sendCode, sentCode, errorMessage } = useCodeRequest(({ phone }: Details) =>
+    requestPhoneCode(session, phone),
+  );
+  const form = useForm({
     resolver: zodResolver(detailsSchema),
     defaultValues: { phone: '', displayName: '', hasAcceptedTerms: false },
   });
-  const sendCode = handleSubmit((values) =>
-    runRequest(async () => {
-      await requestPhoneCode(session, values.phone);
-      setDetails(values);
-    }),
-  );
+  const submitForm = form.handleSubmit(sendCode);
 
-  if (details) {
+  if (sentCode) {
     return (
       <CodeStep
         title="Check your texts"
-        recipient={formatPhone(details.phone)}
+        recipient={formatPhone(sentCode.details.phone)}
         submitLabel="Sign in"
-        onSubmit={(code) => signIn(session, { ...details, code })}
-        onResend={() => requestPhoneCode(session, details.phone)}
-        onBack={() => setDetails(null)}
+        sentCode={sentCode}
+        onSubmit={(code) => signIn(session, { ...sentCode.details, code })}
       />
     );
   }
   const footer = (
     <>
-      <TermsField control={control} name="hasAcceptedTerms" />
-      <SubmitFooter label="Send code" errorMessage={errorMessage} onPress={sendCode} />
+      <TermsField control={form.control} name="hasAcceptedTerms" />
+      <SubmitFooter label="Send code" errorMessage={errorMessage} onPress={submitForm} />
     </>
   );
   return (
@@ -58,21 +53,21 @@ export function PhoneSignInScreen() {
         e-mail, go back and use that.
       </Text>
       <FormField
-        control={control}
+        control={form.control}
         name="phone"
         label="Mobile number"
         inputMode="tel"
         autoComplete="tel"
         autoFocus
-        onSubmitEditing={() => void sendCode()}
+        onSubmitEditing={() => void submitForm()}
       />
       <FormField
-        control={control}
+        control={form.control}
         name="displayName"
         {...NAME_FIELD_PROPS}
         label="Your name, if you’re new here"
         enterKeyHint="send"
-        onSubmitEditing={() => void sendCode()}
+        onSubmitEditing={() => void submitForm()}
       />
       <LegalButtons />
     </Screen>

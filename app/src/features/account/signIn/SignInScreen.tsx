@@ -3,12 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeviceStores } from '../../../shell/storeContexts';
 import { Button } from '../../../ui/Button';
-import { FormField } from '../../../ui/FormField';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -17,7 +16,7 @@ import { createStyleHook } from '../../../ui/useTheme';
 import { LegalButtons } from '../../legal/legalLinks';
 import { PendingLinkBanner } from '../../sharing/PendingLinkBanner';
 import { signIn } from '../accountActions';
-import { EMAIL_FIELD_PROPS, NEXT_KEY_PROPS, usePasswordFieldProps } from './fields';
+import { CredentialFields } from './CredentialFields';
 import { Seascape } from './Seascape';
 import { SubmitFooter } from './SubmitFooter';
 import { useIsKeyboardOpen } from './useIsKeyboardOpen';
@@ -59,13 +58,12 @@ export const SignInScreen = observer(function SignInScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isKeyboardOpen = useIsKeyboardOpen();
-  const passwordFieldProps = usePasswordFieldProps('current-password');
   const { runRequest, errorMessage } = useSignInRequest();
-  const { control, handleSubmit, setFocus, getValues } = useForm({
+  const form = useForm({
     resolver: zodResolver(passwordSignInSchema),
     defaultValues: { email: session.user?.email ?? '', password: '' },
   });
-  const submitForm = handleSubmit((values) => runRequest(() => signIn(session, values)));
+  const submitForm = form.handleSubmit((values) => runRequest(() => signIn(session, values)));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -81,20 +79,9 @@ export const SignInScreen = observer(function SignInScreen() {
         )}
         <Column style={styles.form}>
           <PendingLinkBanner />
-          <FormField
-            control={control}
-            name="email"
-            {...EMAIL_FIELD_PROPS}
-            {...NEXT_KEY_PROPS}
-            onSubmitEditing={() => setFocus('password')}
-          />
-          <FormField
-            control={control}
-            name="password"
-            {...passwordFieldProps}
-            enterKeyHint="go"
-            onSubmitEditing={() => void submitForm()}
-          />
+          <FormProvider {...form}>
+            <CredentialFields onSubmit={submitForm} />
+          </FormProvider>
           <Column gap="xs" style={styles.actions}>
             <Column>
               <SubmitFooter
@@ -108,7 +95,9 @@ export const SignInScreen = observer(function SignInScreen() {
                 label="Forgot password?"
                 variant="plain"
                 style={styles.link}
-                onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+                onPress={() =>
+                  navigation.navigate('ResetPassword', { email: form.getValues('email') })
+                }
               />
               <Button
                 label="Use mobile number"
