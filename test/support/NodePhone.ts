@@ -37,7 +37,7 @@ export class NodePhone {
   readonly reportedErrors: unknown[] = [];
 
   private readonly secrets = new Map<string, Uint8Array>();
-  private readonly connections = [];
+  private readonly openConnections = new Set();
   private readonly linkListeners = [];
 
   private constructor(
@@ -73,7 +73,7 @@ export class NodePhone {
   /** One list for each open database. */
   listSchemaDefinitions() {
     return Promise.all(
-      this.connections.map((connection) =>
+      [...this.openConnections].map((connection) =>
         connection.execute('SELECT name, sql FROM sqlite_schema ORDER BY name', []),
       ),
     );
@@ -81,10 +81,10 @@ export class NodePhone {
 
   /** Leaves `directory` as a killed app would: a trip stays in progress and a watch stays armed. */
   async killApp() {
-    this.root.accountStores.sync.stop();
-    this.root.accountStores.messages.close();
+    this.root.accountStores?.sync.stop();
+    this.root.accountStores?.messages.close();
     await this.clock.advance(0);
-    for (const connection of this.connections) await connection.close();
+    for (const connection of this.openConnections) await connection.close();
     await saveFiles(join(this.directory, 'files'), this.files.contents);
     await saveFiles(join(this.directory, 'keychain'), this.secrets);
   }
@@ -92,6 +92,18 @@ export class NodePhone {
   private sendRequest(path: string, init?: RequestInit) {
     if (!this.serverUrl) return Promise.reject(new TypeError('Network request failed'));
     return fetch(this.serverUrl + path, init);
+  }
+
+  private async openDatabase(fileName: string) {
+    const connection = await createFileSql(this.directory).openDatabase(fileName);
+    this.openConnections.add(connection);
+    return {
+      execute: connection.execute,
+      close: () => {
+        this.openConnections.delete(connection);
+        return connection.close();
+      },
+    };
   }
 
   private createDevice() {
@@ -122,12 +134,7 @@ export class NodePhone {
       },
       notifier: noOpNotifier,
       screen: { setKeepAwake() {} },
-      sql: {
-        openDatabase: async (fileName) => {
-          this.connections.push(await createFileSql(this.directory).openDatabase(fileName));
-          return this.connections.at(-1);
-        },
-      },
+      sql: { openDatabase: (fileName) => this.openDatabase(fileName) },
     };
   }
 }

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DatabaseClosedError } from '../data/Database';
 import { UserFacingError } from '../data/UserFacingError';
 import { Text } from './Text';
 import { floatingShadow, radii, sizes, spacing } from './theme';
@@ -24,7 +25,10 @@ interface Toast {
 interface Toaster {
   showToast: (toast: Toast) => void;
   hideToast: () => void;
-  /** Shows a `UserFacingError`'s message. Any other error is reported and shown generically. */
+  /**
+   * Shows a `UserFacingError`'s message, and nothing for work that sign-out cancelled. Any other
+   * error is reported and shown generically.
+   */
   showError: (error: unknown) => void;
 }
 
@@ -62,6 +66,7 @@ export function ToastProvider({ onUnexpectedError, children }: ToastProviderProp
 
   const showError = useCallback(
     (error: unknown) => {
+      if (error instanceof DatabaseClosedError) return;
       const isExpected = error instanceof UserFacingError;
       if (!isExpected) onUnexpectedError(error);
       setToast({ message: isExpected ? error.message : UNEXPECTED_ERROR_MESSAGE, isError: true });
