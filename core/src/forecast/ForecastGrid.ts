@@ -52,13 +52,22 @@ const QUANTIZERS: Record<keyof Weather, Quantizer> = {
 
 export const WEATHER_FIELDS = Object.keys(QUANTIZERS) as (keyof Weather)[];
 
+/** A long swell under a short wind sea is what breaks on a bar. No other primary swell is shown. */
+export function isLongerSwell(primaryPeriodS: number | null, seaPeriodS: number | null): boolean {
+  return (primaryPeriodS ?? 0) > (seaPeriodS ?? 0) + 1;
+}
+
+function decodeValue(field: keyof Weather, code: number): number | null {
+  return code === MISSING_CODE ? null : QUANTIZERS[field].decode(code);
+}
+
 function countCodes({ range, hourCount }: ForecastHeader): number {
   return WEATHER_FIELDS.length * countCells(range) * hourCount;
 }
 
 /** Hourly weather for a rectangle of cells. */
 export class ForecastGrid {
-  private readonly codesPerField: number;
+  readonly codesPerField: number;
 
   /** `codes` is ordered by field, then by cell as in `listCells`, then by hour. */
   constructor(
@@ -80,8 +89,7 @@ export class ForecastGrid {
     const weather = {} as Weather;
     let offset = getCellIndex(range, cell) * hourCount + hourIndex;
     for (const field of WEATHER_FIELDS) {
-      const code = this.codes[offset]!;
-      weather[field] = code === MISSING_CODE ? null : QUANTIZERS[field].decode(code);
+      weather[field] = decodeValue(field, this.codes[offset]!);
       offset += this.codesPerField;
     }
     return weather;
@@ -90,6 +98,27 @@ export class ForecastGrid {
   /** False where the wave model treats the cell as land. */
   hasWaves(cell: ForecastCell): boolean {
     return typeof this.getWeather(cell, this.header.runMs)?.swellM === 'number';
+  }
+
+  /** A view of `codes`, not a copy. */
+  private getFieldCodes(field: keyof Weather): Uint8Array {
+    const offset = WEATHER_FIELDS.indexOf(field) * this.codesPerField;
+    return this.codes.subarray(offset, offset + this.codesPerField);
+  }
+
+  /** Returns a copy whose primary swell is missing wherever `isLongerSwell` is false. */
+  omitHiddenSwell(): ForecastGrid {
+    const grid = new ForecastGrid(this.header, new Uint8Array(this.codes));
+    const seaPeriods = grid.getFieldCodes('swellPeriodS');
+    const heights = grid.getFieldCodes('primarySwellM');
+    const periods = grid.getFieldCodes('primarySwellPeriodS');
+    const directions = grid.getFieldCodes('primarySwellDirDeg');
+    for (let index = 0; index < this.codesPerField; index++) {
+      const periodS = decodeValue('primarySwellPeriodS', periods[index]!);
+      if (isLongerSwell(periodS, decodeValue('swellPeriodS', seaPeriods[index]!))) continue;
+      heights[index] = periods[index] = directions[index] = MISSING_CODE;
+    }
+    return grid;
   }
 
   /** Sets one hour of every cell. `weatherByCell` is in the order of `listCells`. */

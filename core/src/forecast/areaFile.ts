@@ -1,39 +1,64 @@
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import { z } from 'zod';
+import {
+  AREA_FORMAT_VERSION,
+  areaFormatVersionSchema,
+  type AreaFormatVersion,
+} from '../api/forecast';
 import { readZipEntry } from '../zipEntry';
-import { ForecastGrid, type ForecastHeader } from './ForecastGrid';
+import { ForecastGrid, WEATHER_FIELDS, type ForecastHeader } from './ForecastGrid';
+import {
+  addPredictions,
+  choosePredictors,
+  PREDICTOR_NAMES,
+  subtractPredictions,
+  type PredictorName,
+} from './predictors';
 
-// An area file is a zip of the grid's header and of the differences between successive codes.
-// Weather changes little in an hour, so the differences deflate far better than the codes.
+// An area file is a zip of the grid's header and of each code's difference from its prediction.
 
-const FORMAT_VERSION = 1;
 const HEADER_ENTRY_NAME = 'header.json';
 const DIFFERENCES_ENTRY_NAME = 'differences.bin';
+const VERSION_1_PREDICTORS = WEATHER_FIELDS.map((): PredictorName => 'temporal');
 
 const headerSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: areaFormatVersionSchema,
+  /** In the order of `WEATHER_FIELDS`. */
+  predictors: z
+    .array(z.enum(PREDICTOR_NAMES))
+    .length(WEATHER_FIELDS.length)
+    .default(VERSION_1_PREDICTORS),
   model: z.string(),
   runMs: z.int(),
   hourCount: z.int().positive(),
   range: z.object({ minRow: z.int(), maxRow: z.int(), minColumn: z.int(), maxColumn: z.int() }),
 });
 
-export function encodeAreaFile({ header, codes }: ForecastGrid): Uint8Array {
+export function encodeAreaFile(
+  grid: ForecastGrid,
+  formatVersion: AreaFormatVersion = AREA_FORMAT_VERSION,
+): Uint8Array {
+  const predictors = formatVersion === 1 ? VERSION_1_PREDICTORS : choosePredictors(grid);
   return zipSync({
-    [HEADER_ENTRY_NAME]: strToU8(JSON.stringify({ formatVersion: FORMAT_VERSION, ...header })),
-    [DIFFERENCES_ENTRY_NAME]: codes.map((code, index) => code - (codes[index - 1] ?? 0)),
+    [HEADER_ENTRY_NAME]: strToU8(JSON.stringify({ formatVersion, predictors, ...grid.header })),
+    [DIFFERENCES_ENTRY_NAME]: subtractPredictions(grid, predictors),
   });
 }
 
-/** Throws unless `file` is a whole area file of this format version. */
-export function readAreaHeader(file: Uint8Array): ForecastHeader {
+function parseHeaderEntry(file: Uint8Array) {
   const json = strFromU8(readZipEntry(file, HEADER_ENTRY_NAME));
-  const { formatVersion, ...header } = headerSchema.parse(JSON.parse(json));
-  return header;
+  const { formatVersion, predictors, ...header } = headerSchema.parse(JSON.parse(json));
+  return { predictors, header };
+}
+
+/** Throws unless `file` is a whole area file of a known format version. */
+export function readAreaHeader(file: Uint8Array): ForecastHeader {
+  return parseHeaderEntry(file).header;
 }
 
 export function decodeAreaFile(file: Uint8Array): ForecastGrid {
-  const codes = readZipEntry(file, DIFFERENCES_ENTRY_NAME);
-  for (let index = 1; index < codes.length; index++) codes[index]! += codes[index - 1]!;
-  return new ForecastGrid(readAreaHeader(file), codes);
+  const { predictors, header } = parseHeaderEntry(file);
+  const grid = new ForecastGrid(header, readZipEntry(file, DIFFERENCES_ENTRY_NAME));
+  addPredictions(grid, predictors);
+  return grid;
 }

@@ -1,6 +1,9 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { decodeAreaFile, encodeAreaFile, readAreaHeader } from '../../src/forecast/areaFile';
 import { formatCellKey, getCellAt } from '../../src/forecast/cells';
+import { ForecastGrid } from '../../src/forecast/ForecastGrid';
+import { choosePredictors } from '../../src/forecast/predictors';
 import { HOUR_MS } from '../../src/time/durations';
 import { createTestGrid } from '../support/forecastGrid';
 
@@ -32,6 +35,35 @@ it.each([
   ['rainMm', 62.4, 62],
 ])('stores %s of %s as %s', (field, value, expected) => {
   expect(createDecodedGrid(() => ({ [field]: value })).getWeather(CELL, 0)[field]).toBe(expected);
+});
+
+it.each([1, 2])('format version %i returns any codes unchanged', (formatVersion) => {
+  const range = { minRow: 0, maxRow: 2, minColumn: 0, maxColumn: 3 };
+  const header = { model: 'Test model', runMs: 0, hourCount: 2, range };
+  const { length } = new ForecastGrid(header).codes;
+  // Few distinct codes, so that each predictor is sometimes the better one.
+  const codeLists = fc.array(fc.constantFrom(0, 1, 2, 254, 255), {
+    minLength: length,
+    maxLength: length,
+  });
+  fc.assert(
+    fc.property(codeLists, (codes) => {
+      const grid = new ForecastGrid(header, Uint8Array.from(codes));
+      expect(decodeAreaFile(encodeAreaFile(grid, formatVersion))).toEqual(grid);
+    }),
+  );
+});
+
+it.each([
+  ['spatial', 'every cell has the same wind', (_, hour) => ({ windKn: (hour * 7) % 30 })],
+  [
+    'temporal',
+    'each cell has a constant wind',
+    ({ lat, lon }) => ({ windKn: Math.abs(lat * lon * 16) % 30 }),
+  ],
+])('chooses the %s predictor when %s', (expected, _, getChanges) => {
+  const [windPredictor] = choosePredictors(createTestGrid(BOUNDS, 0, getChanges));
+  expect(windPredictor).toBe(expected);
 });
 
 it('has no weather after the last hour', () => {

@@ -1,3 +1,4 @@
+import { AREA_FORMAT_VERSION } from '@fishing-chart/core/api/forecast';
 import {
   containsCell,
   getRangeBounds,
@@ -34,7 +35,7 @@ const MIGRATIONS = [
   ],
 ];
 
-/** Returns null for a captive portal's page, or a file of another format version. */
+/** Returns null for a captive portal's page, or a file of an unknown format version. */
 function parseArea(file: Uint8Array, fetchedAtMs: number): CachedArea | null {
   try {
     return new CachedArea(file, fetchedAtMs);
@@ -132,7 +133,8 @@ export class ForecastCache {
 
   private async fetchArea(bounds: string): Promise<void> {
     const { api, database, device } = this.dependencies;
-    const file = await api.requestBytes({ method: 'GET', path: `/forecast/area?bounds=${bounds}` });
+    const path = `/forecast/area?bounds=${bounds}&format=${AREA_FORMAT_VERSION}`;
+    const file = await api.requestBytes({ method: 'GET', path });
     const nowMs = device.clock.now();
     const area = parseArea(file, nowMs);
     if (!area) throw new UnreachableError('The reply is not a forecast area file');

@@ -1,6 +1,7 @@
 import type { Weather } from '@fishing-chart/core/api/forecast';
 import type { Preferences } from '@fishing-chart/core/api/preferences';
 import { MAX_BITE_RATING, type BitePeriod } from '@fishing-chart/core/bite/bitePeriods';
+import { isLongerSwell } from '@fishing-chart/core/forecast/ForecastGrid';
 import {
   convertDepth,
   formatCompassPoint,
@@ -71,8 +72,7 @@ function describeSwell(weather: Weather | null | undefined, units: Units): Descr
   if (!weather || weather.swellM === null) return MISSING;
   const { primarySwellM, primarySwellPeriodS, swellPeriodS } = weather;
   const details = [formatWaveTrain(swellPeriodS, weather.swellDirDeg)];
-  // A long swell under a short wind sea is what breaks on a bar.
-  if (primarySwellM !== null && (primarySwellPeriodS ?? 0) > (swellPeriodS ?? 0) + 1) {
+  if (primarySwellM !== null && isLongerSwell(primarySwellPeriodS, swellPeriodS)) {
     const train = formatWaveTrain(primarySwellPeriodS, weather.primarySwellDirDeg);
     details.push(`with ${formatHeight(primarySwellM, units)} ${train}`);
   }
