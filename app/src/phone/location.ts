@@ -10,8 +10,11 @@ const WATCH_OPTIONS = {
   distanceFilter: 0,
   interval: 1000,
   fastestInterval: 1000,
-  // Uses Android's own LocationManager instead of Google Play services.
-  forceLocationManager: true,
+  // From Android 12, the library's LocationManager request is low-power and leaves the GPS off.
+  forceLocationManager: false,
+  // Play services would otherwise require network location, which the GPS does not need.
+  showLocationDialog: false,
+  forceRequestLocation: true,
   showsBackgroundLocationIndicator: true,
 } as const;
 

@@ -19,6 +19,26 @@ function receiveFixes(platform, coords) {
   return fixes;
 }
 
+function getWatchOptions() {
+  const geolocation = { watchPosition: vi.fn() };
+  createLocation(geolocation, 'android', {}).watchFixes(vi.fn(), vi.fn());
+  return geolocation.watchPosition.mock.lastCall[2];
+}
+
+test('Android asks Play services for high accuracy', () => {
+  expect(getWatchOptions()).toMatchObject({
+    accuracy: { android: 'high' },
+    forceLocationManager: false,
+  });
+});
+
+test('Android starts the watch without a dialog when network location is off', () => {
+  expect(getWatchOptions()).toMatchObject({
+    showLocationDialog: false,
+    forceRequestLocation: true,
+  });
+});
+
 test('a position becomes a fix in knots', () => {
   expect(receiveFixes('ios', {})).toEqual([
     {
