@@ -106,6 +106,8 @@ export function createNotifier(
   const notifee = library.default;
   const channelRegistration = registerChannels(library);
   const dismissalListeners = new Set<() => void>();
+  /** Pending from the service's start to its stop; otherwise null. */
+  let serviceTask: Promise<void> | null = null;
   let finishServiceTask: (() => void) | undefined;
 
   function handleEvent({ type, detail }: NotifyKit.Event): void {
@@ -116,8 +118,9 @@ export function createNotifier(
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
-  // JavaScript timers run in the background only while this task is pending.
-  notifee.registerForegroundService(() => new Promise((resolve) => (finishServiceTask = resolve)));
+  // While this task is pending, timers run in the background and `HeadlessTaskWakeLock` is held.
+  // The library can start it after the service has already been stopped.
+  notifee.registerForegroundService(() => serviceTask ?? Promise.resolve());
 
   return {
     async showWarning(notification) {
@@ -150,11 +153,13 @@ export function createNotifier(
       // On iOS, the location background mode keeps the process alive.
       if (platform === 'ios') return;
       await channelRegistration;
+      serviceTask ??= new Promise((resolve) => (finishServiceTask = resolve));
       await notifee.displayNotification(toServiceNotification(library, title));
     },
     async stopService() {
       await notifee.stopForegroundService();
       finishServiceTask?.();
+      serviceTask = null;
     },
     listRestrictions: () => channelRegistration.then(() => listRestrictions(library)),
     openSettings(restriction) {

@@ -76,13 +76,24 @@ test('on Android, the service is a foreground service of the location type', asy
 test('the service task is pending until the service is stopped', async () => {
   const { notifee, notifier } = createAdapter();
   const onFinish = vi.fn();
-  const task = notifee.registerForegroundService.mock.lastCall[0]().then(onFinish);
   await notifier.startService('Armed');
+  const task = notifee.registerForegroundService.mock.lastCall[0]().then(onFinish);
+  await notifier.startService('Armed · Recording');
   expect(onFinish).not.toHaveBeenCalled();
 
   await notifier.stopService();
   await task;
   expect(onFinish).toHaveBeenCalled();
+});
+
+test('a service task that starts after the service was stopped finishes at once', async () => {
+  const { notifee, notifier } = createAdapter();
+  await notifier.startService('Armed');
+  await notifier.stopService();
+
+  const task = notifee.registerForegroundService.mock.lastCall[0]();
+
+  expect(await Promise.race([task, 'pending'])).not.toBe('pending');
 });
 
 test('on iOS, starting the service shows nothing', async () => {

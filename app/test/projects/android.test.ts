@@ -93,6 +93,12 @@ it('creates the alarm channel that the notifier uses', () => {
   );
 });
 
+it('registers the wake lock that keeps timers running with the screen off', () => {
+  expect(readAppFile(SOURCE_DIRECTORY, 'MainApplication.kt')).toContain(
+    'addReactInstanceEventListener(HeadlessTaskWakeLock(this))',
+  );
+});
+
 it("claims spot links and invites on the server's host", () => {
   const filter = manifest.application.activity['intent-filter'].find((each) => each.autoVerify);
   expect(filter.data).toEqual([
