@@ -9,11 +9,7 @@ export function useCameraPermission() {
 
   useEffect(() => {
     async function refreshStatus() {
-      const checked = await permissions.checkPermission('camera');
-      // Android reports `blocked` only to a request, and `denied` to every check after it.
-      setStatus((previous) =>
-        previous === 'blocked' && checked === 'denied' ? previous : checked,
-      );
+      setStatus(await permissions.checkPermission('camera'));
     }
     void refreshStatus();
     // The user may have changed it in the system settings.
