@@ -9,6 +9,7 @@ import type { Camera, ViewfinderProps } from '../device/camera';
 
 /** High, because the app encodes the photo once more. */
 const CAPTURE_JPEG_QUALITY = 95;
+const ANDROID_PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** `toImageAsync` applies the orientation. Both buffers are native, so they are freed at once. */
 export async function capturePhoto(output: VisionCamera.CameraPhotoOutput): Promise<Uint8Array> {
@@ -64,6 +65,17 @@ export function createCamera(
       return toByteArray(await fileSystem.readFile(path, 'base64'));
     } finally {
       if (isTemporaryCopy(path)) await fileSystem.unlink(path);
+      await removeUnreportedCopies();
+    }
+  }
+
+  /** On Android, the picker also caches a full-size copy whose path it does not return. */
+  async function removeUnreportedCopies(): Promise<void> {
+    const directory = fileSystem.CachesDirectoryPath;
+    for (const name of await fileSystem.readdir(directory)) {
+      if (name.startsWith(ANDROID_PICKER_FILE_PREFIX)) {
+        await fileSystem.unlink(`${directory}/${name}`);
+      }
     }
   }
 

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { UserFacingError } from '../../src/data/UserFacingError';
 import { capturePhoto, createCamera } from '../../src/phone/camera';
+import { readConstant } from '../support/appFiles';
 
 test('a capture returns the oriented image and frees the native buffers', async () => {
   const image = {
@@ -15,9 +16,11 @@ test('a capture returns the oriented image and frees the native buffers', async 
 });
 
 describe('pickPhoto', () => {
-  function pickPhoto(response) {
+  function pickPhoto(response, cachedFileNames = []) {
     const fileSystem = {
+      CachesDirectoryPath: '/cache',
       TemporaryDirectoryPath: '/private/var/app/tmp/',
+      readdir: async () => cachedFileNames,
       readFile: async () => 'AQI=',
       unlink: vi.fn(),
     };
@@ -30,6 +33,21 @@ describe('pickPhoto', () => {
 
     expect(await result).toEqual(Uint8Array.of(1, 2));
     expect(unlink).toHaveBeenCalledWith('/var/app/tmp/a b.jpg');
+  });
+
+  test('removes the unreported copy that the Android picker leaves in the cache', async () => {
+    const prefix = readConstant(
+      '../node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+      'fileNamePrefix',
+    );
+    const { result, unlink } = pickPhoto({ assets: [{ uri: 'file:///var/app/tmp/a.jpg' }] }, [
+      `${prefix}1.jpg`,
+      'shared',
+    ]);
+
+    await result;
+
+    expect(unlink.mock.calls.flat()).toEqual(['/var/app/tmp/a.jpg', `/cache/${prefix}1.jpg`]);
   });
 
   test('never removes the user’s original', async () => {
