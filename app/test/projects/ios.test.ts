@@ -101,6 +101,20 @@ it('starts the component that the entry registers', () => {
   expect(source).toContain(`withModuleName: "${settings.name}"`);
 });
 
+it("has the usage description that each of the Podfile's permission handlers requires", () => {
+  const [handlerNames] = extractAll(podfile, /setup_permissions\(%w\[(.+)]/g);
+  const handlerSource = handlerNames
+    .split(' ')
+    .map((name) =>
+      readAppFile(
+        `../node_modules/react-native-permissions/ios/${name}/RNPermissionHandler${name}.mm`,
+      ),
+    )
+    .join('\n');
+  const requiredKeys = extractAll(handlerSource, /@"(NS\w+UsageDescription\w*)"/g);
+  expect(Object.keys(info)).toEqual(expect.arrayContaining(requiredKeys));
+});
+
 it('runs in the background for location only', () => {
   expect(info.UIBackgroundModes).toEqual(['location']);
 });
