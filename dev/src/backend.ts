@@ -7,13 +7,11 @@ interface BackendOptions extends Omit<
   ServerDependencies,
   'secret' | 'now' | 'mailer' | 'sms' | 'mediaDirectory' | 'linkSigningKeys' | 'operator'
 > {
-  /** 0 picks a free port. */
-  port: number;
   mediaDirectory?: string;
 }
 
-/** Starts the real server on loopback, with a fake in place of each outside service. */
-export async function startBackend({ port, ...options }: BackendOptions) {
+/** Starts the real server on a free loopback port, with a fake in place of each outside service. */
+export async function startBackend(options: BackendOptions) {
   const inbox = new Inbox();
   const { server, context } = await createServer({
     mediaDirectory: join(CACHE_DIRECTORY, 'media'),
@@ -28,6 +26,6 @@ export async function startBackend({ port, ...options }: BackendOptions) {
     sms: inbox,
   });
   inbox.registerRoute(server);
-  const url = await server.listen({ host: '127.0.0.1', port });
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
   return { url, context, inbox, stop: () => server.close() };
 }

@@ -39,7 +39,6 @@ await runCommand(async () => {
   const backend = await startBackend({
     databaseUrl,
     publicUrl,
-    port: 0,
     forecastSource: createPracticeWeather(),
     packsDirectory: await preparePacks({ referenceDirectory: findReferenceData() }),
     logStream: { write: printWarningsOnly },
@@ -47,7 +46,7 @@ await runCommand(async () => {
   await seedSamples(backend.context);
   const vite = await createViteServer({
     ...createViteConfig(),
-    server: { port, strictPort: true, proxy: createServerProxy(backend.url) },
+    server: { port, strictPort: true, proxy: createServerProxy(new URL(backend.url)) },
   });
   await vite.listen().catch((error: Error) => {
     throw new Error(`${error.message}. Set PORT to another one.`);

@@ -9,7 +9,7 @@ const PAGES_DIRECTORY = join(ROOT_DIRECTORY, 'dev/src/browser');
 const EXTENSIONS = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 /** The pages live under `/dev/`, so every other path of the origin can go to the server. */
-export function createServerProxy(serverUrl: string): Record<string, ProxyOptions> {
+export function createServerProxy(serverUrl: URL): Record<string, ProxyOptions> {
   return { '^/(?!dev/|$)': { target: serverUrl, ws: true } };
 }
 

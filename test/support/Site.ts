@@ -3,7 +3,6 @@ import { preparePacks } from '@fishing-chart/dev/practice/preparePacks';
 import { createServerProxy, createViteConfig } from '@fishing-chart/dev/viteConfig';
 import { insertUser } from '@fishing-chart/server/accounts/users';
 import { createTestDatabase } from '@fishing-chart/server/test-support/testDatabase';
-import getPort from 'get-port';
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -18,23 +17,23 @@ export class Site {
 
   private constructor(
     readonly url: string,
-    private readonly serverPort: number,
+    /** The proxy reads it on each request, so it can follow the server to a new port. */
+    private readonly proxyTarget: URL,
     private readonly database: Awaited<ReturnType<typeof createTestDatabase>>,
     private readonly pageServer: Awaited<ReturnType<typeof preview>>,
   ) {}
 
   static async start() {
     const database = await createTestDatabase();
-    const serverPort = await getPort({ host: '127.0.0.1' });
-    const proxy = createServerProxy(`http://127.0.0.1:${serverPort}`);
+    const proxyTarget = new URL('http://127.0.0.1:0');
     const pageServer = await preview({
       ...createViteConfig(),
       logLevel: 'silent',
-      preview: { host: '127.0.0.1', port: 0, proxy },
+      preview: { host: '127.0.0.1', port: 0, proxy: createServerProxy(proxyTarget) },
     });
     const site = new Site(
       new URL(pageServer.resolvedUrls!.local[0]!).origin,
-      serverPort,
+      proxyTarget,
       database,
       pageServer,
     );
@@ -46,12 +45,12 @@ export class Site {
     this.backend = await startBackend({
       databaseUrl: this.database.url,
       publicUrl: this.url,
-      port: this.serverPort,
       logStream: { write: (line) => this.logLines.push(line) },
       packsDirectory: await preparePacks(),
       mediaDirectory: this.mediaDirectory,
       ...overrides,
     });
+    this.proxyTarget.href = this.backend.url;
   }
 
   /** The app's own files stay available, as they do once installed on a phone. */
