@@ -81,3 +81,21 @@ test('the archive of everything can be imported again', async ({ phone }) => {
   );
   expect(marks).toEqual([CHANNEL_MARK]);
 });
+
+test('the preview can show all that is left out of every long note', async ({ phone }) => {
+  const rows = Array.from(
+    { length: 21 },
+    (_, index) => `-36.7,175.03,${'foul '.repeat(500)}end ${index + 1}`,
+  );
+  await phone.signIn();
+  await phone.openTab('Spots');
+  await phone.pressButton('Import marks');
+  await phone.fillField('Or paste marks', ['Lat,Lon,Note', ...rows].join('\n'));
+  await phone.pressButton('Preview pasted marks');
+
+  await expect(phone.page.getByText('21 notes too long to keep whole')).toBeVisible();
+  await phone.pressButton('Show more (1 left)');
+  await phone.getButton('More').last().click();
+
+  await expect(phone.page.getByText('end 21”')).toBeVisible();
+});

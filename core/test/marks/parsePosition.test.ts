@@ -71,6 +71,10 @@ describe('a position with one plain meaning', () => {
     'https://www.google.com/maps?q=loc:-36.70583,175.03',
     'https://www.openstreetmap.org/?mlat=-36.70583&mlon=175.03#map=12/-36.6/175.1',
     'https://maps.apple.com/?ll=-36.70583%2C175.03&q=Pin',
+    'https://maps.google.com/maps?ll=-36.6,175.1&q=-36.70583,175.03',
+    'https://www.google.com/maps/place/B/data=!2sA!8m2!3d-36.1!4d174.1!8m2!3d-36.70583!4d175.03',
+    'https://www.openstreetmap.org/#map=14/-36.70583/175.03',
+    '\u202a-36.70583, 175.03\u202c',
     'S36 42.350 E175 01.800 (WGS84)',
     'Mark 12: S36 42.350 E175 01.800, 18 m',
     "Bob's reef 36 42.350S 175 01.800E",
@@ -94,6 +98,10 @@ describe('a position with one plain meaning', () => {
     expect(parsePosition('-43.9-176.5').position).toEqual({ lat: -43.9, lon: -176.5 });
   });
 
+  test.each(['-43.9,\u200e-176.5', '-43.9, - 176.5'])('keeps the west longitude of %j', (text) => {
+    expect(parsePosition(text).position).toEqual({ lat: -43.9, lon: -176.5 });
+  });
+
   test('accepts signed decimals from another country', () => {
     expect(parsePosition('44.1, -68.25')).toMatchObject({
       position: { lat: 44.1, lon: -68.25 },
@@ -108,6 +116,7 @@ describe('a doubtful position', () => {
     ['36.70583, 175.03', /south is assumed/],
     ['-36.70583 N, 175.03 E', /minus sign/],
     ['175.03, -36.70583', /before the latitude/],
+    ['36 42.350 S 175 01.800 E (NZGD49)', /200 m out/],
     ['36 42.35 S 175.03 E', /different ways/],
   ])('asks about %j', (text, doubt) => {
     expect(parsePosition(text)).toMatchObject({
@@ -159,6 +168,9 @@ test.each([
   ['S36 42.350 E195 01.800', /longitude cannot be more than 180/],
   ['S36 42.350 S175 01.800', /one latitude .* one longitude/],
   ['S36 42.35 E175 .35', /not one position/],
+  ['36 42 point 35 S 175 01 point 8 E', /not one position/],
+  ['36 42.350 S 175 0l.800 E', /not one position/],
+  ['https://www.google.com/maps/dir/Ramp/Reef/@-36.75,174.86,11z', /link holds no position/],
   ['1757000 5920000', /grid reference/],
   ['https://maps.app.goo.gl/a1b2c3', /link holds no position/],
   ['-36.7, 175.03, -36.8, 175.04', /not one position/],

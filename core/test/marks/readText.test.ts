@@ -43,6 +43,16 @@ describe('a table', () => {
       'minutes after the point',
       'Name,Lat DD.MMmmm,Lon DDD.MMmmm,Depth\nReef,-36.4235,175.018,18.5',
     ],
+    ['names under another heading', 'Ground,Lat,Lon,Depth\nReef,-36.70583,175.03,18.5'],
+    ['names under no heading', ',Lat,Lon,Depth\nReef,-36.70583,175.03,18.5'],
+    ['names under Long name', 'Long name,Lat,Long,Depth\nReef,-36.70583,175.03,18.5'],
+    ['spaces before quoted cells', 'Depth, Lat, Lon, Name\n18.5, "-36.70583", "175.03", "Reef"'],
+    ['a position under a merged heading', 'Name,GPS,,Depth\nReef,S36 42.350,E175 01.800,18.5'],
+    [
+      'map links',
+      'Title,Depth,URL\nReef,18.5,"https://www.google.com/maps/search/-36.70583,175.03"',
+    ],
+    ['a row of units', 'Name,Lat,,Lon,,Depth\n,S,Min,E,Min,cm\nReef,36,42.35,175,1.8,1850'],
     ['a description for a name', 'Description,Lat,Lon,Depth\nReef,-36.70583,175.03,18.5'],
   ])('with %s gives the same mark', (_description, text) => {
     expect(readMarkText(text)).toMatchObject({
@@ -54,6 +64,8 @@ describe('a table', () => {
 
   test.each([
     ['Depth (ft)', '100', 30.48],
+    ["Depth (')", '100', 30.48],
+    ['Depth,Unit', '100,ft.', 30.48],
     ['Depth', '10 fathoms', 18.288],
     ['Depth', '"1,250.5"', 1250.5],
     ['Depth', '"1.250,5"', 1250.5],
@@ -68,6 +80,54 @@ describe('a table', () => {
       marks: [{ depthM: null, note: `Depth: ${depth}` }],
       warnings: [{ line: 2 }],
     });
+  });
+
+  test('takes the unit of depth from the title', () => {
+    expect(readMarkText('Depths in feet\nLat,Lon,Depth\n-36.7,175.03,100').marks[0].depthM).toBe(
+      30.48,
+    );
+  });
+
+  test('moves a depth in an unclear unit into the note', () => {
+    expect(readMarkText('Lat,Lon,Depth (F)\n-36.7,175.03,18').marks).toMatchObject([
+      { depthM: null, note: 'Depth: 18 F' },
+    ]);
+  });
+
+  test.each([
+    'Lat,Hemisphere,Lon,Hemisphere\n43 30.0,S,176 30.0,W',
+    ',Lat,,Lon\nS,43 30.0,W,176 30.0',
+    'Lat,Lon,E/W\n-43.5,176.5,W',
+  ])('finds the hemisphere columns of %j', (text) => {
+    expect(readMarkText(text).marks).toMatchObject([{ position: { lat: -43.5, lon: -176.5 } }]);
+  });
+
+  test.each([
+    ['thousandths', 'Lat,,,Lon,,\n-36,42,50,175,1,800'],
+    ['hundredths', 'Lat,,,Lon,,\n-36,42,5,175,1,80'],
+    ['headed decimals', 'Lat,Min,Dec,Lon,Min,Dec\n-36,42,50,175,1,800'],
+  ])('reads a column of %s of a minute that lost its leading zeros', (_description, text) => {
+    expect(readMarkText(text)).toMatchObject({
+      marks: [{ position: { lat: expect.closeTo(-36.70083, 4), lon: POSITION.lon } }],
+      warnings: [{ line: 1, message: expect.stringContaining('decimals of a minute') }],
+    });
+  });
+
+  test('reads seconds that only some rows have', () => {
+    const text = `Lat,Min,Sec,Lon,Min,Sec\n${'-36,42.35,,175,1.8,\n'.repeat(2)}-36,42,21,175,1,48`;
+    expect(readMarkText(text).marks[2].position).toEqual(POSITION);
+  });
+
+  test('does not take the column after decimal degrees for minutes', () => {
+    expect(readMarkText('Lat,Sector,Lon\n-36.70583,3,175.03').marks).toMatchObject([
+      { position: POSITION },
+    ]);
+  });
+
+  test("prefers the mark's name to the boat's", () => {
+    expect(readMarkText('Boat name,Spot,Lat,Lon\nTern,Reef,-36.7,175.03').marks[0].name).toBe(
+      'Reef',
+    );
   });
 
   test('takes the hemisphere from the heading', () => {
@@ -125,9 +185,13 @@ describe('a table', () => {
     ]);
   });
 
-  test('names the columns that it leaves out', () => {
-    expect(readMarkText('Lat,Lon,Colour\n-36.7,175.03,red').warnings).toEqual([
-      { line: 1, message: 'Columns not imported: Colour.' },
+  test.each([
+    ['Colour', 'Colour'],
+    ['Bottom type', 'Bottom type'],
+    ['', 'column 3'],
+  ])('names the column %j that it leaves out', (heading, expectedName) => {
+    expect(readMarkText(`Lat,Lon,${heading}\n-36.7,175.03,sand`).warnings).toEqual([
+      { line: 1, message: `Columns not imported: ${expectedName}.` },
     ]);
   });
 
@@ -172,6 +236,7 @@ describe('pasted lines', () => {
     ['"Reef","-36.70583","175.03"', 'Reef'],
     ['Reef 2;-36,70583;175,03', 'Reef 2'],
     ['Reef\nS36 42.350 E175 01.800', 'Reef'],
+    ['Name: Reef\nGPS: S36 42.350 E175 01.800', 'Reef'],
     ['Reef\nLat 36 42.350 S\nLong 175 01.800 E', 'Reef'],
     ['Reef https://maps.google.com/?q=-36.70583,175.03', 'Reef'],
   ])('reads %j', (text, name) => {
@@ -185,6 +250,41 @@ describe('pasted lines', () => {
   test('reads a depth and a note after the position', () => {
     expect(readMarkText('Reef S36 42.350 E175 01.800 18m, best at dusk').marks).toMatchObject([
       { name: 'Reef', depthM: 18, note: 'best at dusk' },
+    ]);
+  });
+
+  test('keeps a range of depths in the note', () => {
+    expect(readMarkText('Reef S36 42.350 E175 01.800 20m-25m').marks).toMatchObject([
+      { depthM: null, note: '20m-25m' },
+    ]);
+  });
+
+  test.each([
+    ['above', 'Reef\n-36.7, 175.1\nPin\n-36.8, 175.1'],
+    ['above, double-spaced', 'Reef\n\n-36.7, 175.1\n\nPin\n\n-36.8, 175.1'],
+    ['below', '-36.7, 175.1\nReef\n-36.8, 175.1\nPin'],
+    ['below, after a title', 'My marks\n\n-36.7, 175.1\nReef\n\n-36.8, 175.1\nPin'],
+  ])('pairs positions with names on the line %s', (_description, text) => {
+    expect(readMarkText(text).marks).toMatchObject([
+      { name: 'Reef', position: { lat: -36.7 } },
+      { name: 'Pin', position: { lat: -36.8 } },
+    ]);
+  });
+
+  test("does not name a mark after the previous mark's last line", () => {
+    const { marks } = readMarkText('Reef\n-36.7, 175.1\nBest at dusk\n\n-36.8, 175.1');
+    expect(marks.map(({ name }) => name)).toEqual(['Reef', 'Mark 1']);
+  });
+
+  test('warns of two bare numbers that only resemble a position', () => {
+    expect(readMarkText('Caught 2.5, 3.5 kg').warnings).toEqual([
+      { line: 1, message: 'This is far from New Zealand.' },
+    ]);
+  });
+
+  test('warns of a title that names the old datum', () => {
+    expect(readMarkText("Datum\tGeodetic Datum '49\nReef -36.7, 175.03").warnings).toEqual([
+      { line: 1, message: expect.stringContaining('200 m out') },
     ]);
   });
 

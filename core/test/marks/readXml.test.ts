@@ -91,14 +91,20 @@ describe('GPX', () => {
   });
 
   test('reports an over-long note', () => {
-    const { marks, warnings } = readWaypoint(`<desc>${'x'.repeat(1200)}</desc>`);
+    const { marks, cutNotes } = readWaypoint(`<desc>${'x'.repeat(1200)}</desc>`);
     expect(marks[0].note).toHaveLength(1000);
-    expect(warnings).toEqual([{ line: 3, message: expect.stringContaining('1200 characters') }]);
+    expect(cutNotes).toEqual([{ line: 3, message: expect.stringContaining('1200 characters') }]);
   });
 
-  test('quotes the part of an over-long note that is left out', () => {
-    const { warnings } = readWaypoint(`<desc>${'x'.repeat(999)}Best at dusk</desc>`);
-    expect(warnings[0].message).toContain('“Best at dusk”');
+  test('quotes all that is left out of an over-long note', () => {
+    const omittedText = 'Best at dusk.'.repeat(200);
+    const { cutNotes } = readWaypoint(`<desc>${'x'.repeat(999)}${omittedText}</desc>`);
+    expect(cutNotes[0].message).toContain(`“${omittedText}”`);
+  });
+
+  test('keeps an unclear depth in a note that is cut', () => {
+    const { marks } = readWaypoint(`<desc>${'x'.repeat(1200)}</desc><depth>18-20</depth>`);
+    expect(marks[0].note).toContain('Depth: 18-20');
   });
 
   test('reports each unreadable waypoint with its line and reads the rest', () => {
@@ -148,12 +154,26 @@ describe('KML', () => {
     expect(readMarkText(kml).marks[0].depthM).toBe(30.48);
   });
 
-  test('names the data fields that it leaves out', () => {
+  test('applies a data field that holds the unit of depth', () => {
     const kml = createKml(
-      '<ExtendedData><Data name="Bait"><value>Squid</value></Data></ExtendedData>',
+      '<SimpleData name="Depth">100</SimpleData><SimpleData name="Units">ft</SimpleData>',
+    );
+    expect(readMarkText(kml).marks[0].depthM).toBe(30.48);
+  });
+
+  test('leaves the script of a description out of the note', () => {
+    const kml = createKml(
+      '<description><![CDATA[<script>function f() {}</script>Foul]]></description>',
+    );
+    expect(readMarkText(kml).marks[0].note).toBe('Foul');
+  });
+
+  test.each(['Bait', 'Location'])('names the data field %j that it leaves out', (fieldName) => {
+    const kml = createKml(
+      `<ExtendedData><Data name="${fieldName}"><value>Squid</value></Data></ExtendedData>`,
     );
     expect(readMarkText(kml).warnings).toEqual([
-      { line: 1, message: 'Fields not imported: Bait.' },
+      { line: 1, message: `Fields not imported: ${fieldName}.` },
     ]);
   });
 
@@ -200,10 +220,21 @@ test.each([
   ['many.gpx', createGpx('<wpt/>'.repeat(100_001)), /more than 100,000 marks/],
   ['marks.usr', '\x03\0', /export your marks as GPX/],
   ['ARCHIVE.FSH', 'RL90', /export your marks as GPX/],
+  [
+    'marks.wpt',
+    'OziExplorer Waypoint File Version 1.1\n1,A,-36.7,175.03',
+    /export your marks as GPX/,
+  ],
+  ['log.txt', '$GPWPL,3642.350,S,17501.800,E,A*00', /export your marks as GPX/],
   ['marks.gdb', 'MsRc', /export your marks as GPX/],
   ['marks.xlsx', 'PK', /Save the sheet as “CSV UTF-8”/],
 ])('refuses %s and names the cause', (fileName, text, message) => {
   expect(() => readMarkFile(fileName, strToU8(text))).toThrow(message);
+});
+
+test('refuses a zip that holds no GPX or KML file', () => {
+  const zip = zipSync({ 'marks.csv': strToU8('Lat,Lon') });
+  expect(() => readMarkFile('marks.zip', zip)).toThrow(/no GPX or KML/);
 });
 
 test('refuses a file over 50 MB', () => {

@@ -1,12 +1,16 @@
-import { formatCount } from '@fishing-chart/core/format/quantities';
 import type { LineMessage } from '@fishing-chart/core/marks/read/markFile';
-import { useMemo } from 'react';
+import { truncateText } from '@fishing-chart/core/marks/truncateText';
+import { useMemo, useState } from 'react';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
-const MAX_MESSAGE_COUNT = 20;
-const MAX_LINE_COUNT = 12;
+const MESSAGES_PER_PAGE = 20;
+const INITIAL_LINE_COUNT = 12;
+const INITIAL_MESSAGE_LENGTH = 400;
+/** A file may hold megabytes of either, which must not be laid out at one tap. */
+const EXPANSION_FACTOR = 10;
 
 function groupLinesByMessage(lineMessages: LineMessage[]): [string, number[]][] {
   const linesByMessage = new Map<string, number[]>();
@@ -18,29 +22,46 @@ function groupLinesByMessage(lineMessages: LineMessage[]): [string, number[]][] 
   return [...linesByMessage];
 }
 
-function formatLines(lines: number[]): string {
-  const listed = `${lines.length === 1 ? 'Line' : 'Lines'} ${lines.slice(0, MAX_LINE_COUNT).join(', ')}`;
-  return lines.length > MAX_LINE_COUNT
-    ? `${listed} and ${lines.length - MAX_LINE_COUNT} more`
-    : listed;
+function formatLines(lines: number[], maxCount: number): string {
+  const listed = `${lines.length === 1 ? 'Line' : 'Lines'} ${lines.slice(0, maxCount).join(', ')}`;
+  return lines.length > maxCount ? `${listed} and ${lines.length - maxCount} more` : listed;
+}
+
+function MessageBanner({ message, lines }: { message: string; lines: number[] }) {
+  const [scale, setScale] = useState(1);
+  const maxLineCount = scale * INITIAL_LINE_COUNT;
+  const maxLength = scale * INITIAL_MESSAGE_LENGTH;
+  const isComplete = lines.length <= maxLineCount && message.length <= maxLength;
+  const expandAction = { label: 'More', onPress: () => setScale(scale * EXPANSION_FACTOR) };
+  return (
+    <Banner
+      tone="warning"
+      title={formatLines(lines, maxLineCount)}
+      message={truncateText(message, maxLength)}
+      action={isComplete ? undefined : expandAction}
+    />
+  );
 }
 
 /** Lists each distinct message once, with the lines that it applies to. */
 export function LineMessages({ title, messages }: { title: string; messages: LineMessage[] }) {
   const groups = useMemo(() => groupLinesByMessage(messages), [messages]);
+  const [shownCount, setShownCount] = useState(MESSAGES_PER_PAGE);
   if (groups.length === 0) return null;
   return (
     <Column gap="sm">
       <Text role="heading" variant="bodyStrong">
         {title}
       </Text>
-      {groups.slice(0, MAX_MESSAGE_COUNT).map(([message, lines]) => (
-        <Banner key={message} tone="warning" title={formatLines(lines)} message={message} />
+      {groups.slice(0, shownCount).map(([message, lines]) => (
+        <MessageBanner key={message} message={message} lines={lines} />
       ))}
-      {groups.length > MAX_MESSAGE_COUNT && (
-        <Text color="textMuted">
-          And {formatCount(groups.length - MAX_MESSAGE_COUNT, 'other problem')}.
-        </Text>
+      {groups.length > shownCount && (
+        <Button
+          variant="secondary"
+          label={`Show more (${groups.length - shownCount} left)`}
+          onPress={() => setShownCount(shownCount + MESSAGES_PER_PAGE)}
+        />
       )}
     </Column>
   );

@@ -58,6 +58,10 @@ export function PreviewStep({ preview }: { preview: ImportPreview }) {
           onChange={setUsesAlternatives}
         />
       )}
+      <LineMessages
+        title={`${formatCount(file.cutNotes.length, 'note')} too long to keep whole`}
+        messages={file.cutNotes}
+      />
       <LineMessages title="Unreadable, so left out" messages={file.unreadable} />
     </Screen>
   );

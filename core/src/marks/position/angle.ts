@@ -31,7 +31,9 @@ function sumParts(degrees: number, minutes?: number, seconds?: number): Magnitud
   if (minutes === undefined) return { magnitudeDeg: degrees, alternativeDeg: null, partCount: 1 };
   if (minutes >= 60) return { refusal: `Minutes must be under 60, and this has ${minutes}.` };
   if (seconds !== undefined && seconds >= 60) {
-    return { refusal: `Seconds must be under 60, and this has ${seconds}.` };
+    return {
+      refusal: `Seconds must be under 60, and this has ${seconds}. If they are decimals of a minute, put a point before them in every position.`,
+    };
   }
   return {
     magnitudeDeg: degrees + minutes / 60 + (seconds ?? 0) / 3600,

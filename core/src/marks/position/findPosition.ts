@@ -1,6 +1,11 @@
 import type { Angle, Refusal } from './angle';
 import { countNumbers, MAX_POSITION_TOKEN_COUNT, readAnglePair, readPosition } from './anglePair';
-import { combineAngles, isInNewZealandWaters, type PositionReading } from './reading';
+import {
+  combineAngles,
+  FAR_AWAY_DOUBT,
+  isInNewZealandWaters,
+  type PositionReading,
+} from './reading';
 import { tokenizePosition, type Token } from './tokens';
 
 interface PositionMatch extends PositionReading {
@@ -50,8 +55,12 @@ function matchTokens(tokens: Token[], isWholeRun: boolean): PositionMatch | null
   const isUnmistakable = first.hemisphere
     ? isWholeRun || first.partCount > 1
     : isWholeRun && first.hasFraction;
-  if (!isUnmistakable && !isInNewZealandWaters(reading.position)) return null;
-  return { ...reading, startIndex: firstToken.startIndex, endIndex: lastToken.endIndex };
+  const isLocal = isInNewZealandWaters(reading.position);
+  if (!isUnmistakable && !isLocal) return null;
+  // `2.5, 3.5 kg` has the form of a position off Africa.
+  const areBareNumbers = angles.every((angle) => !angle.axis && !angle.sign);
+  const doubt = reading.doubt ?? (areBareNumbers && !isLocal ? FAR_AWAY_DOUBT : null);
+  return { ...reading, doubt, startIndex: firstToken.startIndex, endIndex: lastToken.endIndex };
 }
 
 /** Tries the longest spans first, so that minutes are never left out of a position. */

@@ -1,4 +1,8 @@
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
+/** Zero-width and direction marks, which come unseen with copied text. */
+const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** -43.95, - 176.56 */
+const SPACED_MINUS_PATTERN = /([,;] *)([-\u2212])( +)(?=\d)/g;
 /** 36d 42m 21s */
 const LETTER_UNITS_PATTERN = /(\dd\s*[\d.,]+)m(?:(\s*[\d.,]+)s)?/g;
 
@@ -23,6 +27,8 @@ function hasDecimalCommas(text: string): boolean {
 /** Rewrites other notations into the one that is tokenized, keeping the length of `text`. */
 export function normalizeNotation(text: string): string {
   const withUnits = text
+    .replace(INVISIBLE_PATTERN, ' ')
+    .replace(SPACED_MINUS_PATTERN, '$1$3$2')
     .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
     .replace(
       LETTER_UNITS_PATTERN,

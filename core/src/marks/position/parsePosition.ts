@@ -1,6 +1,7 @@
 import { normalizeNumberCell } from '../spreadsheetText';
 import { readAngle, type Angle, type Refusal } from './angle';
 import { GRID_REFUSAL, isGridReference, readPosition } from './anglePair';
+import { OLD_DATUM_DOUBT, OLD_DATUM_PATTERN } from './datum';
 import { findPosition } from './findPosition';
 import { expandMapLinks } from './mapLinks';
 import { combineAngles, isInNewZealandWaters, type PositionReading } from './reading';
@@ -8,8 +9,15 @@ import { tokenizePosition, type Token } from './tokens';
 
 const MAX_TEXT_LENGTH = 2000;
 
-/** Reads a position as people type or paste it. `refusal` and `doubt` are text for the user. */
-export function parsePosition(text: string): PositionReading | Refusal {
+/** A word between two numbers stays: without it, `42 point 35` and `0l.800` read as two parts. */
+function omitOuterWords(tokens: Token[]): Token[] {
+  const isNumberAt = (index: number) => tokens[index]?.kind === 'number';
+  return tokens.filter(
+    (token, index) => token.kind !== 'word' || (isNumberAt(index - 1) && isNumberAt(index + 1)),
+  );
+}
+
+function readPositionText(text: string): PositionReading | Refusal {
   if (text.length > MAX_TEXT_LENGTH) return { refusal: 'This is too long to be one position.' };
   const expandedText = expandMapLinks(text);
   if (/https?:\/\//i.test(expandedText)) {
@@ -20,7 +28,14 @@ export function parsePosition(text: string): PositionReading | Refusal {
     const match = findPosition(expandedText);
     if (!('refusal' in match)) return match;
   }
-  return readPosition(tokens.filter((token) => token.kind !== 'word'));
+  return readPosition(omitOuterWords(tokens));
+}
+
+/** Reads a position as people type or paste it. `refusal` and `doubt` are text for the user. */
+export function parsePosition(text: string): PositionReading | Refusal {
+  const reading = readPositionText(text);
+  if ('refusal' in reading || reading.doubt !== null) return reading;
+  return OLD_DATUM_PATTERN.test(text) ? { ...reading, doubt: OLD_DATUM_DOUBT } : reading;
 }
 
 function tokenizeCell(text: string): Token[] {

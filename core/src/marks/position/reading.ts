@@ -18,7 +18,7 @@ const NEW_ZEALAND_WATERS: Bounds[] = [
   [-180, -32, -177, -29], // Kermadec Islands
 ];
 
-const FAR_AWAY_DOUBT = 'This is far from New Zealand.';
+export const FAR_AWAY_DOUBT = 'This is far from New Zealand.';
 
 export function isInNewZealandWaters(position: Position): boolean {
   return NEW_ZEALAND_WATERS.some((bounds) => containsPosition(bounds, position));

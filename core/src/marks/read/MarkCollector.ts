@@ -6,6 +6,7 @@ import {
 } from '../../api/spot';
 import type { Refusal } from '../position/angle';
 import type { PositionReading } from '../position/reading';
+import { truncateText } from '../truncateText';
 import { parseDepthM } from './depth';
 import { checkMarkCount, type MarkFile } from './markFile';
 
@@ -18,8 +19,8 @@ export interface MarkEntry {
   /** Type and symbol names, the most specific first. */
   symbols: string[];
   depthText: string;
-  /** Meters per unit of `depthText`, where it names no unit of its own. */
-  depthUnitM: number;
+  /** The unit of `depthText`, where it names none of its own. Empty for meters. */
+  depthUnit: string;
   timeText: string;
 }
 
@@ -44,15 +45,15 @@ function parseTimeMs(text: string): number | null {
   return timeMs > 0 ? timeMs : null;
 }
 
-function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const withoutSplitSurrogate = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
-  return `${withoutSplitSurrogate}…`;
-}
-
 /** Turns entries into marks within a spot's limits, and records every change that it makes. */
 export class MarkCollector {
-  readonly file: MarkFile = { marks: [], unreadable: [], warnings: [], alternatives: new Map() };
+  readonly file: MarkFile = {
+    marks: [],
+    unreadable: [],
+    warnings: [],
+    cutNotes: [],
+    alternatives: new Map(),
+  };
   private unnamedCount = 0;
 
   addEntry(entry: MarkEntry): void {
@@ -65,14 +66,14 @@ export class MarkCollector {
     if (reading.doubt) this.addWarning(line, reading.doubt);
 
     const notes = entry.notes.map((note) => note.trim());
-    const name = this.readName(entry, notes);
     const depthM = this.readDepthM(entry, notes);
+    const name = this.readName(entry, notes);
     const mark = {
       name,
       position,
       type: getSpotType(entry.symbols),
       depthM,
-      note: this.joinNotes(line, notes),
+      note: this.joinNotes(line, name, notes),
       createdAtMs: parseTimeMs(entry.timeText.trim()),
     };
     if (reading.alternative) this.file.alternatives.set(mark, reading.alternative);
@@ -89,7 +90,7 @@ export class MarkCollector {
     this.file.warnings.push({ line, message });
   }
 
-  /** Adds an over-long name to `notes`. */
+  /** Prepends an over-long name to `notes`, so that it survives their truncation. */
   private readName({ line, name }: MarkEntry, notes: string[]): string {
     const fullName = name.trim().replace(/[\t\n\r\u00a0]\s*/g, ' ');
     if (fullName === '') return `Mark ${++this.unnamedCount}`;
@@ -99,11 +100,11 @@ export class MarkCollector {
     return truncateText(fullName, MAX_SPOT_NAME_LENGTH);
   }
 
-  /** Adds an unusable depth to `notes`. */
-  private readDepthM({ line, depthText, depthUnitM }: MarkEntry, notes: string[]): number | null {
-    const depthM = parseDepthM(depthText, depthUnitM);
+  /** Prepends an unusable depth to `notes`, so that it survives their truncation. */
+  private readDepthM({ line, depthText, depthUnit }: MarkEntry, notes: string[]): number | null {
+    const depthM = parseDepthM(depthText, depthUnit);
     if (depthM === null || (depthM !== 'invalid' && depthM <= MAX_SPOT_DEPTH_M)) return depthM;
-    notes.push(`Depth: ${depthText.trim()}`);
+    notes.unshift(`Depth: ${depthText.trim()} ${/\d\s*$/.test(depthText) ? depthUnit : ''}`.trim());
     this.addWarning(
       line,
       `The depth is not one clear number from 0 to ${MAX_SPOT_DEPTH_M} m, so it is in the note.`,
@@ -111,17 +112,14 @@ export class MarkCollector {
     return null;
   }
 
-  private joinNotes(line: number, notes: string[]): string {
+  private joinNotes(line: number, name: string, notes: string[]): string {
     const note = notes
       .filter((text, index) => text !== '' && notes.indexOf(text) === index)
       .join('\n');
     if (note.length <= MAX_SPOT_NOTE_LENGTH) return note;
     const keptText = truncateText(note, MAX_SPOT_NOTE_LENGTH);
-    const omittedText = truncateText(note.slice(keptText.length - 1), MAX_SPOT_NOTE_LENGTH);
-    this.addWarning(
-      line,
-      `The note has ${note.length} characters and a spot holds ${MAX_SPOT_NOTE_LENGTH}. This part is left out: “${omittedText}”`,
-    );
+    const message = `The note of ${name} has ${note.length} characters and a spot holds ${MAX_SPOT_NOTE_LENGTH}. This part is left out: “${note.slice(keptText.length - 1)}”`;
+    this.file.cutNotes.push({ line, message });
     return keptText;
   }
 }

@@ -3,6 +3,7 @@ import { normalizeNumberCell } from '../spreadsheetText';
 
 const DEPTH_UNITS: [RegExp, number][] = [
   [/^(?:m|mtrs?|met(?:re|er)s?)$/i, 1],
+  [/^cm$/i, 0.01],
   [/^(?:ft|feet|foot|')$/i, METERS_PER_FOOT],
   [/^(?:fms?|ftms?|fath(?:om)?s?)$/i, 6 * METERS_PER_FOOT],
 ];
@@ -21,19 +22,27 @@ function isUnsetValue(value: number): boolean {
 }
 
 /** Meters per unit, or null when `word` is not a unit of depth. */
-export function findDepthUnitM(word: string): number | null {
+function findDepthUnitM(word: string): number | null {
   return DEPTH_UNITS.find(([pattern]) => pattern.test(word))?.[1] ?? null;
 }
 
-/** Reads `18`, `-18,5` or `60 ft`. `defaultUnitM` applies where `text` names no unit. */
-export function parseDepthM(text: string, defaultUnitM: number): number | null | 'invalid' {
-  if (defaultUnitM === 1 && PLAIN_DEPTH_PATTERN.test(text)) return Number(text);
+/** The first unit of depth in `text`, or ''. `F` counts, although it may be feet or fathoms. */
+export function findDepthUnit(text: string): string {
+  const words = text.match(/[a-z]+|'(?![a-z])/gi) ?? [];
+  return words.find((word) => findDepthUnitM(word) !== null || /^f$/i.test(word)) ?? '';
+}
+
+/** Reads `18`, `-18,5` or `60 ft`. `defaultUnit`, or else meters, applies where `text` names no unit. */
+export function parseDepthM(text: string, defaultUnit: string): number | null | 'invalid' {
+  if (text === '') return null;
+  if ((defaultUnit === '' || defaultUnit === 'm') && PLAIN_DEPTH_PATTERN.test(text))
+    return Number(text);
   const trimmedText = text.normalize('NFKC').trim().replace(THOUSANDS_PATTERN, '$1$2');
   if (NO_VALUE_PATTERN.test(trimmedText)) return null;
   if (trimmedText.length > MAX_TEXT_LENGTH || AMBIGUOUS_COMMA_PATTERN.test(trimmedText))
     return 'invalid';
   const [, digits, unit] = DEPTH_PATTERN.exec(normalizeNumberCell(trimmedText)) ?? [];
-  const unitM = unit ? findDepthUnitM(unit) : defaultUnitM;
+  const unitM = findDepthUnitM(unit || defaultUnit || 'm');
   if (digits === undefined || unitM === null) return 'invalid';
   const value = Number(digits.replace(',', '.'));
   if (isUnsetValue(value)) return null;

@@ -1,5 +1,4 @@
 import { formatCount } from '../../format/quantities';
-import { findDepthUnitM } from './depth';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
 import { findStartTags, readDecimalPosition, visitXml, type StartTag } from './xml';
@@ -17,7 +16,7 @@ const EMPTY_WAYPOINT = {
 /** The text of a waypoint's elements. */
 type Waypoint = typeof EMPTY_WAYPOINT;
 
-const HUMMINBIRD_DEPTH_UNIT_M = 0.01;
+const HUMMINBIRD_DEPTH_UNIT = 'cm';
 // saxen drops an attribute with white space around its `=`, which XML allows.
 const LAT_ATTRIBUTE_PATTERN = /\slat\s*=\s*["']([^"']*)/i;
 const LON_ATTRIBUTE_PATTERN = /\slon\s*=\s*["']([^"']*)/i;
@@ -29,7 +28,7 @@ function listNotes({ name, desc, cmt }: Waypoint): string[] {
   return desc.includes(cmt.trim()) ? [desc] : [desc, cmt];
 }
 
-function createEntry(waypoint: Waypoint, { line, text }: StartTag, depthUnitM: number): MarkEntry {
+function createEntry(waypoint: Waypoint, { line, text }: StartTag, depthUnit: string): MarkEntry {
   return {
     line,
     reading: readDecimalPosition(
@@ -41,8 +40,8 @@ function createEntry(waypoint: Waypoint, { line, text }: StartTag, depthUnitM: n
     symbols: [waypoint.type, waypoint.sym],
     // Humminbird writes 0 for a mark with no depth.
     depthText:
-      depthUnitM === HUMMINBIRD_DEPTH_UNIT_M && Number(waypoint.depth) === 0 ? '' : waypoint.depth,
-    depthUnitM,
+      depthUnit === HUMMINBIRD_DEPTH_UNIT && Number(waypoint.depth) === 0 ? '' : waypoint.depth,
+    depthUnit,
     timeText: waypoint.time,
   };
 }
@@ -60,7 +59,7 @@ export function readGpx(xml: string): MarkFile {
   checkMarkCount(waypointTags.length);
 
   const collector = new MarkCollector();
-  let depthUnitM = xml.includes('<h:depth>') ? HUMMINBIRD_DEPTH_UNIT_M : 1;
+  let depthUnit = xml.includes('<h:depth>') ? HUMMINBIRD_DEPTH_UNIT : '';
   let waypoint: Waypoint | null = null;
   let waypointCount = 0;
   let routeCount = 0;
@@ -74,9 +73,9 @@ export function readGpx(xml: string): MarkFile {
     onClose(name, text, parentName) {
       if (!waypoint) {
         // Lowrance, Simrad and B&G name the unit in the file's metadata.
-        if (name === 'depthunits') depthUnitM = findDepthUnitM(text.trim()) ?? 1;
+        if (name === 'depthunits') depthUnit = text.trim();
       } else if (name === 'wpt') {
-        collector.addEntry(createEntry(waypoint, waypointTags[waypointCount++]!, depthUnitM));
+        collector.addEntry(createEntry(waypoint, waypointTags[waypointCount++]!, depthUnit));
         waypoint = null;
       } else if (name === 'depth' || name === 'waterdepth') waypoint.depth = text;
       else if (name === 'gp39comment') waypoint.cmt ||= text;

@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from 'entities';
-import { identifyColumn } from './columns';
+import { identifyColumn, type ColumnRole } from './columns';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
 import { findStartTags, readDecimalPosition, visitXml } from './xml';
@@ -13,12 +13,25 @@ interface Placemark extends Omit<MarkEntry, 'reading'> {
 const SHAPE_ELEMENTS = new Set(['linestring', 'track', 'polygon']);
 /** Google Earth's GPS import and GPSBabel write a placemark for each point of a track or route. */
 const PATH_POINT_STYLE_PATTERN = /^#(?:track|route)(?:-none|-?\d*)$/;
+/** Fields with these roles repeat the point's coordinates. */
+const POSITION_ROLES = new Set<ColumnRole>([
+  'position',
+  'lat',
+  'lon',
+  'latHemisphere',
+  'lonHemisphere',
+  'x',
+  'y',
+]);
+/** ArcGIS writes a whole page, with its script, as the description. */
+const SCRIPT_OR_STYLE_PATTERN = /<(script|style)\b[^]*?(?:<\/\1>|$)/gi;
 const LINE_BREAK_TAG_PATTERN = /<br\s*\/?>|<\/(?:p|div|li|tr|h\d)>/gi;
 const HTML_TAG_PATTERN =
   /<\/?(?:a|b|i|u|p|em|strong|span|div|font|img|[uo]l|li|h[\dr]|t(?:able|head|body|[rdh])|html|head|body|meta|center)\b[^<>]*>/gi;
 
 function convertHtmlToText(html: string): string {
   const text = html
+    .replace(SCRIPT_OR_STYLE_PATTERN, '')
     .replace(LINE_BREAK_TAG_PATTERN, '\n')
     .replace(/<\/t[dh]>/gi, ' ')
     .replace(HTML_TAG_PATTERN, '');
@@ -31,14 +44,17 @@ function convertHtmlToText(html: string): string {
  */
 function addDataField(placemark: Placemark, fieldName: string, value: string): void {
   const column = identifyColumn(fieldName);
-  if (column?.role === 'name') placemark.name ||= value;
+  if ((column?.role === 'name' || column?.role === 'label') && !placemark.name)
+    placemark.name = value;
   else if (column?.role === 'type') placemark.symbols.unshift(value);
-  else if (column?.role === 'depth') {
+  else if (column?.role === 'depthUnit') placemark.depthUnit ||= value.trim();
+  else if (column?.role === 'depth' && !placemark.depthText) {
     placemark.depthText = value;
-    placemark.depthUnitM = column.unitM;
-  } else if (!placemark.notes.some((note) => note.includes(value))) {
+    placemark.depthUnit = column.depthUnit || placemark.depthUnit;
+  } else if (value !== placemark.name && !placemark.notes.some((note) => note.includes(value))) {
     if (column?.role === 'note') placemark.notes.push(value);
-    else if (!column && value.trim()) placemark.omittedFieldNames.push(fieldName);
+    else if (value.trim() && !(column && POSITION_ROLES.has(column.role)))
+      placemark.omittedFieldNames.push(fieldName);
   }
 }
 
@@ -100,7 +116,7 @@ export function readKml(xml: string): MarkFile {
           notes: [],
           symbols: [],
           depthText: '',
-          depthUnitM: 1,
+          depthUnit: '',
           timeText: '',
         };
       } else if (name === 'data' || name === 'simpledata') fieldName = getAttributes().name ?? '';

@@ -1,6 +1,6 @@
 import { findPosition } from '../position/findPosition';
 import { expandMapLinks } from '../position/mapLinks';
-import { MarkCollector } from './MarkCollector';
+import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, type MarkFile } from './markFile';
 
 interface TextLine {
@@ -8,10 +8,18 @@ interface TextLine {
   text: string;
 }
 
+/** A line has an `entry` if it holds a position, or numbers that were meant as one. */
+interface ParsedLine extends TextLine {
+  entry: MarkEntry | null;
+}
+
 const POSITION_SEARCH_LENGTH = 500;
 const EDGE_PUNCTUATION_PATTERN = /^[\s,;:|"•*–—-]+|^[)\].][\s,;:|"–—-]*|[\s,;:|"@=([–—-]{1,20}$/g;
 const DEPTH_PATTERN =
-  /^(\d+(?:[.,]\d+)?\s?(?:m|ft|metres|feet|fathoms))(?:$|\s*[,;|\t–—-]| deep\b)/i;
+  /^\(?(?:depth:? ?)?(\d+(?:[.,]\d+)?\s?(?:m|ft|metres|feet|fathoms))(?:$|\)|\s*[,;|\t]|\s*[–—-](?! ?\d)| deep\b)/i;
+/** As in `Name: Reef` and `GPS: 36 42.350 S`. */
+const FIELD_LABEL_PATTERN =
+  /^name:|(?:^|[\s,;])(?:gps|position|location|co-?ord(?:inate)?s)\s*:\s*$|^gps\s*$/gi;
 /** A closing quotation mark after a number would be read as seconds. */
 const QUOTED_CELL_PATTERN = /(^|[,;\t])"([^"]*)"(?=$|[,;\t])/g;
 const LONE_LONGITUDE_PATTERN =
@@ -41,45 +49,70 @@ function splitLines(pastedText: string): TextLine[] {
   return lines;
 }
 
-/**
- * Reads pasted text with one mark on each line. The name comes before the position, after it, or
- * alone on the line above; whatever else follows the position is the depth and the note.
- */
-export function readLines(pastedText: string): MarkFile {
-  const collector = new MarkCollector();
-  let heading: TextLine | null = null;
-  const rejectHeading = () => {
-    if (heading) collector.addUnreadable(heading.line, 'No position is on this line.');
-    heading = null;
+function cleanName(text: string): string {
+  return trimPunctuation(text.replace(FIELD_LABEL_PATTERN, ''));
+}
+
+/** The name comes before or after the position; whatever else follows is the depth and the note. */
+function parseEntry({ line, text }: TextLine): MarkEntry | null {
+  const reading = findPosition(text.slice(0, POSITION_SEARCH_LENGTH));
+  const entry = {
+    line,
+    reading,
+    name: '',
+    notes: [],
+    symbols: [],
+    depthText: '',
+    depthUnit: '',
+    timeText: '',
   };
+  if ('refusal' in reading) return POSITION_LIKE_PATTERN.test(text) ? entry : null;
 
-  for (const { line, text } of splitLines(pastedText)) {
-    const reading = findPosition(text.slice(0, POSITION_SEARCH_LENGTH));
-    if ('refusal' in reading) {
-      rejectHeading();
-      if (POSITION_LIKE_PATTERN.test(text)) collector.addUnreadable(line, reading.refusal);
-      else heading = { line, text: trimPunctuation(text) };
-      continue;
-    }
+  let name = cleanName(text.slice(0, reading.startIndex));
+  const tail = trimPunctuation(text.slice(reading.endIndex));
+  const [depthMatch = '', depthText = ''] = DEPTH_PATTERN.exec(tail) ?? [];
+  let note = trimPunctuation(tail.slice(depthMatch.length));
+  if (name === '') [name, note] = splitFirstCell(note);
+  return { ...entry, name, notes: [note], depthText };
+}
 
-    let name = trimPunctuation(text.slice(0, reading.startIndex));
-    const tail = trimPunctuation(text.slice(reading.endIndex));
-    const [depthMatch = '', depthText = ''] = DEPTH_PATTERN.exec(tail) ?? [];
-    let note = trimPunctuation(tail.slice(depthMatch.length));
-    if (name === '') [name, note] = splitFirstCell(note);
-    if (name === '' && heading) [name, heading] = [heading.text, null];
-    rejectHeading();
-    collector.addEntry({
-      line,
-      reading,
-      name,
-      notes: [note],
-      symbols: [],
-      depthText,
-      depthUnitM: 1,
-      timeText: '',
-    });
+/**
+ * How well the line at `index + offset` fits as the name of the position at `index`: 2 if they
+ * touch, 1 if it touches no other position, and 0 if it cannot be the name.
+ */
+function rateNameLine(lines: ParsedLine[], index: number, offset: number): number {
+  const { entry, line } = lines[index]!;
+  const nameLine = lines[index + offset];
+  if (!entry || entry.name !== '' || !nameLine || nameLine.entry) return 0;
+  if (nameLine.line === line + offset) return 2;
+  const otherLine = lines[index + 2 * offset];
+  return otherLine?.entry && otherLine.line === nameLine.line + offset ? 0 : 1;
+}
+
+/** -1 when names are on the line above their positions, and 1 when they are below. */
+function findNameOffset(lines: ParsedLine[]): number {
+  const sumRatings = (offset: number) =>
+    lines.reduce((sum, _line, index) => sum + rateNameLine(lines, index, offset), 0);
+  return sumRatings(1) > sumRatings(-1) ? 1 : -1;
+}
+
+/** Reads pasted text with one position on each line, and its name on that line or beside it. */
+export function readLines(pastedText: string): MarkFile {
+  const lines = splitLines(pastedText).map((line) => ({ ...line, entry: parseEntry(line) }));
+  const nameOffset = findNameOffset(lines);
+  const nameLines = new Set<ParsedLine>();
+  lines.forEach(({ entry }, index) => {
+    if (!entry || rateNameLine(lines, index, nameOffset) === 0) return;
+    const nameLine = lines[index + nameOffset]!;
+    entry.name = cleanName(nameLine.text);
+    nameLines.add(nameLine);
+  });
+
+  const collector = new MarkCollector();
+  for (const line of lines) {
+    if (line.entry) collector.addEntry(line.entry);
+    else if (!nameLines.has(line))
+      collector.addUnreadable(line.line, 'No position is on this line.');
   }
-  rejectHeading();
   return collector.file;
 }

@@ -17,6 +17,8 @@ export interface MarkFile {
   unreadable: LineMessage[];
   /** Entries whose mark was doubtful or had to be changed. */
   warnings: LineMessage[];
+  /** Each quotes all that a note lost. Kept apart, so that they never bury one of `warnings`. */
+  cutNotes: LineMessage[];
   /** The other reading of each doubtful position that has one. */
   alternatives: Map<Mark, Position>;
 }

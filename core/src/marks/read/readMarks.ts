@@ -1,4 +1,5 @@
 import { unzipSync, type Unzipped } from 'fflate';
+import { OLD_DATUM_DOUBT, OLD_DATUM_PATTERN } from '../position/datum';
 import { readGpx } from './gpx';
 import { readKml } from './kml';
 import { readLines } from './lines';
@@ -18,10 +19,18 @@ declare const TextDecoder: new (
   options: { fatal: boolean },
 ) => { decode(bytes: Uint8Array, options: { stream: boolean }): string };
 
-const PLOTTER_FILE_PATTERN = /\.(?:usr|fsh|gdb|adm|fit|hwr|mps|rwf|sl[23]|nob)$/i;
+const PLOTTER_FILE_PATTERN = /\.(?:usr|fsh|gdb|adm|fit|gpi|hwr|ht|mps|rwf|sl[23]|nob)$/i;
 const WORKBOOK_FILE_PATTERN = /\.(?:xls[xmb]?|ods|numbers)$/i;
 const ZIPPED_MARKS_PATTERN = /^(?!__MACOSX\/).*\.(?:kml|gpx)$/i;
+/** OziExplorer's files and NMEA logs, whose fields would be read as names and whose tracks as marks. */
+const PLOTTER_TEXT_PATTERN = /^(?:OziExplorer .* File|\$[A-Z]{5,7},)/;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+function createPlotterFormatError(): MarkFileError {
+  return new MarkFileError(
+    'This file is in a plotter’s own format. On the plotter, export your marks as GPX instead.',
+  );
+}
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -32,6 +41,18 @@ function decodeText(bytes: Uint8Array): string {
       'This file is not UTF-8 text. From a spreadsheet, save it as “CSV UTF-8”. From a plotter, export it as GPX.',
     );
   }
+}
+
+function readPlainText(text: string): MarkFile {
+  if (PLOTTER_TEXT_PATTERN.test(text)) throw createPlotterFormatError();
+  const header = findTableHeader(text);
+  const file = header ? readTable(text, header) : readLines(text);
+  const datumIndex = text.search(OLD_DATUM_PATTERN);
+  if (datumIndex >= 0) {
+    const line = text.slice(0, datumIndex).split('\n').length;
+    file.warnings.unshift({ line, message: OLD_DATUM_DOUBT });
+  }
+  return file;
 }
 
 function readAnyText(rawText: string): MarkFile {
@@ -46,8 +67,7 @@ function readAnyText(rawText: string): MarkFile {
   if (/^\s*\{\s*"/.test(text)) {
     throw new MarkFileError('This is a JSON file. Export your marks as GPX, KML or CSV.');
   }
-  const header = findTableHeader(text);
-  return header ? readTable(text, header) : readLines(text);
+  return readPlainText(text);
 }
 
 function unzipMarkFiles(bytes: Uint8Array): Unzipped {
@@ -67,6 +87,11 @@ function unzipMarkFiles(bytes: Uint8Array): Unzipped {
 
 function readZip(bytes: Uint8Array): MarkFile {
   const texts = Object.values(unzipMarkFiles(bytes)).map(decodeText);
+  if (texts.length === 0) {
+    throw new MarkFileError(
+      'This zip holds no GPX or KML file. Unzip it and choose the file of marks.',
+    );
+  }
   const textsWithMarks = texts.filter((text) => /<(?:\w+:)?(?:wpt|Point)\b/.test(text));
   const files = (textsWithMarks.length > 0 ? textsWithMarks : texts).map(readAnyText);
   const marks = files.flatMap((file) => file.marks);
@@ -75,6 +100,7 @@ function readZip(bytes: Uint8Array): MarkFile {
     marks,
     unreadable: files.flatMap((file) => file.unreadable),
     warnings: files.flatMap((file) => file.warnings),
+    cutNotes: files.flatMap((file) => file.cutNotes),
     alternatives: new Map(),
   };
 }
@@ -96,11 +122,7 @@ export function readMarkText(text: string): MarkFile {
 /** Reads a GPX, KML, KMZ, CSV or text file. Throws `MarkFileError` when it gives no mark. */
 export function readMarkFile(fileName: string, bytes: Uint8Array): MarkFile {
   checkFileSize(bytes.length);
-  if (PLOTTER_FILE_PATTERN.test(fileName)) {
-    throw new MarkFileError(
-      'This file is in a plotter’s own format. On the plotter, export your marks as GPX instead.',
-    );
-  }
+  if (PLOTTER_FILE_PATTERN.test(fileName)) throw createPlotterFormatError();
   if (WORKBOOK_FILE_PATTERN.test(fileName)) {
     throw new MarkFileError('This is a workbook. Save the sheet as “CSV UTF-8” and import that.');
   }

@@ -2,31 +2,45 @@ import Papa from 'papaparse';
 import { parsePosition, parsePositionCells } from '../position/parsePosition';
 import { unescapeFormula } from '../spreadsheetText';
 import type { Column } from './columns';
-import { findDepthUnitM } from './depth';
+import { findDepthUnit } from './depth';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
-import { mapColumns, parseHeader, type ColumnIndexes, type TableHeader } from './tableHeader';
+import { joinCells, mapColumns, type ColumnMap, type Row, type Table } from './tableColumns';
+import { hasAngleColumns, parseHeader, type TableHeader } from './tableHeader';
 import { readDecimalPosition } from './xml';
-
-interface Row {
-  line: number;
-  cells: string[];
-}
-
-interface Table {
-  header: TableHeader;
-  rows: Row[];
-}
 
 /** Garmin BaseCamp writes a titled table for each GPX element, route and track points included. */
 const BASECAMP_WAYPOINTS_PATTERN = /^wpt,*\nID,lat,lon,[^]*?\n(?=\w+,*\nID,)/m;
 /** Well-known text, as Google My Maps and GIS programs write it, has the longitude first. */
 const WKT_POINT_PATTERN = /^POINT ?Z? ?\((\S+) ([^\s)]+)/i;
 const WKT_SHAPE_PATTERN = /^(?:MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/;
+const TITLE_DEPTH_UNIT_PATTERN =
+  /\b(?:depths?|soundings)(?: are)?(?: in |(?: units?)?\W{1,3})([a-z]+)/i;
+const ANGLE_UNIT_PATTERN = /^\W*(?:[nsew]|dd?|°)\W*$|deg|d\.[dm]/i;
+/** Papa Parse takes a quotation mark after `, ` as text. */
+const PADDED_QUOTED_CELL_PATTERN = /^ +"([^"]*)" *$/;
+
+function cleanCell(cell: string): string {
+  const text = cell.startsWith(' ') ? cell.replace(PADDED_QUOTED_CELL_PATTERN, '$1') : cell;
+  return unescapeFormula(text.trim());
+}
 
 function omitBaseCampTracks(text: string): string {
   const match = BASECAMP_WAYPOINTS_PATTERN.exec(text);
   return match ? text.slice(0, match.index + match[0].length) : text;
+}
+
+/** Adds a row such as `,(S),(E),feet` to the headings above it. Returns null for any other row. */
+function parseUnitsRow({ line, cells }: Row, header: TableHeader): TableHeader | null {
+  const headings = header.headings.map((heading, index) => {
+    const cell = cells[index] ?? '';
+    const role = header.columns[index]?.role;
+    const isAngleUnit = (role === 'lat' || role === 'lon') && ANGLE_UNIT_PATTERN.test(cell);
+    const isDepthUnit = role === 'depth' && findDepthUnit(cell) !== '';
+    return isAngleUnit || isDepthUnit ? `${heading} ${cell}` : heading;
+  });
+  const hasUnits = headings.some((heading, index) => heading !== header.headings[index]);
+  return hasUnits ? parseHeader(headings, line, header.delimiter) : null;
 }
 
 /** Stricter than the first header, since a row such as `GPS mark,,see notes` resembles one. */
@@ -34,7 +48,9 @@ function parseNextHeader({ line, cells }: Row, { header, rows }: Table): TableHe
   if (cells.some((cell) => /^\W?\d|\d[ .]\d/.test(cell))) return null;
   if (cells.every((cell, index) => !cell || cell === header.headings[index])) return header;
   const nextHeader = parseHeader(cells, line, header.delimiter);
-  if (!nextHeader || mapColumns(nextHeader).lon.length === 0) return null;
+  if (!nextHeader || !hasAngleColumns(nextHeader.columns)) {
+    return rows.length === 0 ? parseUnitsRow({ line, cells }, header) : null;
+  }
   if (rows.length > 0) return nextHeader;
   // The second row of a two-row header leaves a blank under each heading that spans both.
   const headings = header.headings.map((heading, index) => cells[index] || heading);
@@ -56,7 +72,7 @@ function parseTables(text: string, firstHeader: TableHeader): Table[] {
           `Line ${line} has an unmatched quotation mark, so the file is cut off or damaged. Save it again.`,
         );
       }
-      const cells = data.map((cell) => unescapeFormula(cell.trim()));
+      const cells = data.map(cleanCell);
       if (line <= firstHeader.line || !cells.some(Boolean)) return;
       checkMarkCount(++rowCount);
       const table = tables[tables.length - 1]!;
@@ -69,7 +85,7 @@ function parseTables(text: string, firstHeader: TableHeader): Table[] {
 }
 
 /** Applies what a heading such as `Long (W)` or `Lat DD.MMmmm` says about its cells. */
-function applyHeading(text: string, column: Column | null): string {
+function applyHeading(text: string, hemisphere: string, column: Column | null): string {
   const angle = column?.hasPackedMinutes
     ? text.replace(
         /^(-?\d+)[.,](\d\d?)(\d*)$/,
@@ -77,6 +93,7 @@ function applyHeading(text: string, column: Column | null): string {
           `${degrees} ${minutes.padEnd(2, '0')}.${fraction}0`,
       )
     : text;
+  if (angle && hemisphere) return `${angle} ${hemisphere}`;
   const isUnsigned = /^\d[^a-z]*$/i.test(angle);
   return column?.hemisphere && isUnsigned ? `${angle} ${column.hemisphere}` : angle;
 }
@@ -91,30 +108,48 @@ function getCells({ cells }: Row, indexes: number[]): string[] {
   return indexes.map((index) => cells[index] ?? '');
 }
 
-function joinCells({ cells }: Row, indexes: number[]): string {
-  let text = '';
-  for (const index of indexes) text += (text && ' ') + (cells[index] ?? '');
-  return text.trim();
-}
-
 function getFirstColumn({ columns }: TableHeader, indexes: number[]): Column | null {
   return indexes.length > 0 ? (columns[indexes[0]!] ?? null) : null;
 }
 
-function readRowPosition(
-  row: Row,
-  fields: ColumnIndexes,
-  header: TableHeader,
-): MarkEntry['reading'] {
-  if (fields.position.length > 0) return readPositionCell(joinCells(row, fields.position));
-  return parsePositionCells(
-    applyHeading(joinCells(row, fields.lat), getFirstColumn(header, fields.lat)),
-    applyHeading(joinCells(row, fields.lon), getFirstColumn(header, fields.lon)),
+/** `36 42 50` becomes `36 42.050`: a spreadsheet drops the leading zeros of a cell. */
+function joinMinuteDecimals(text: string, digitCount: number): string {
+  return text.replace(
+    /^(\S+ \d+) (\d+)$/,
+    (_match, head: string, digits: string) => `${head}.${digits.padStart(digitCount, '0')}`,
   );
 }
 
-function createEntry(row: Row, fields: ColumnIndexes, header: TableHeader): MarkEntry {
-  const headingUnitM = getFirstColumn(header, fields.depth)?.unitM ?? 1;
+function getAngleText(
+  row: Row,
+  fields: ColumnMap,
+  header: TableHeader,
+  axis: 'lat' | 'lon',
+): string {
+  const angle = fields[axis];
+  const text = joinCells(row, angle.parts);
+  const magnitude =
+    fields.minuteDecimalCount > 0 ? joinMinuteDecimals(text, fields.minuteDecimalCount) : text;
+  const hemisphere = joinCells(row, angle.hemisphere);
+  return applyHeading(magnitude, hemisphere, getFirstColumn(header, angle.parts));
+}
+
+function readRowPosition(row: Row, fields: ColumnMap, header: TableHeader): MarkEntry['reading'] {
+  if (fields.position.length > 0) return readPositionCell(joinCells(row, fields.position));
+  return parsePositionCells(
+    getAngleText(row, fields, header, 'lat'),
+    getAngleText(row, fields, header, 'lon'),
+  );
+}
+
+function createEntry(
+  row: Row,
+  fields: ColumnMap,
+  header: TableHeader,
+  titleDepthUnit: string,
+): MarkEntry {
+  const unitCell = joinCells(row, fields.depthUnit);
+  const tableUnit = getFirstColumn(header, fields.depth)?.depthUnit || titleDepthUnit;
   return {
     line: row.line,
     reading: readRowPosition(row, fields, header),
@@ -122,23 +157,39 @@ function createEntry(row: Row, fields: ColumnIndexes, header: TableHeader): Mark
     notes: getCells(row, fields.notes),
     symbols: getCells(row, fields.symbols),
     depthText: joinCells(row, fields.depth),
-    depthUnitM: findDepthUnitM(joinCells(row, fields.depthUnit)) ?? headingUnitM,
+    depthUnit: (unitCell && findDepthUnit(unitCell)) || tableUnit || unitCell,
     timeText: joinCells(row, fields.time),
   };
 }
 
+function listUnusedColumns({ header, rows }: Table, usedIndexes: number[]): string[] {
+  return header.headings.flatMap((heading, index) => {
+    if (usedIndexes.includes(index)) return [];
+    if (heading) return heading;
+    return rows.some((row) => row.cells[index]) ? `column ${index + 1}` : [];
+  });
+}
+
 /** `mayBeCutOff` is true when the last row of `table` ends the file with no line break. */
-function addTable(collector: MarkCollector, table: Table, mayBeCutOff: boolean): void {
+function addTable(
+  collector: MarkCollector,
+  table: Table,
+  titleDepthUnit: string,
+  mayBeCutOff: boolean,
+): void {
   const { header, rows } = table;
-  const fields = mapColumns(header);
+  const fields = mapColumns(table);
   const columnCount = header.headings.length;
 
-  const usedIndexes = Object.values(fields).flat();
-  const unused = header.headings.filter(
-    (heading, index) => heading && !usedIndexes.includes(index),
-  );
-  if (unused.length > 0) {
-    collector.addWarning(header.line, `Columns not imported: ${unused.join(', ')}.`);
+  const unusedColumns = listUnusedColumns(table, fields.usedIndexes);
+  if (unusedColumns.length > 0) {
+    collector.addWarning(header.line, `Columns not imported: ${unusedColumns.join(', ')}.`);
+  }
+  if (fields.minuteDecimalCount > 0) {
+    collector.addWarning(
+      header.line,
+      'The column after the minutes is read as decimals of a minute, not as seconds.',
+    );
   }
 
   const firstShortRow = rows.find((row) => row.cells.length < columnCount);
@@ -152,15 +203,22 @@ function addTable(collector: MarkCollector, table: Table, mayBeCutOff: boolean):
         row.line,
         `This row has more cells than the header. Put quotation marks around a cell that contains “${header.delimiter}”.`,
       );
-    } else collector.addEntry(createEntry(row, fields, header));
+    } else collector.addEntry(createEntry(row, fields, header, titleDepthUnit));
   }
 }
 
 export function readTable(text: string, firstHeader: TableHeader): MarkFile {
   const collector = new MarkCollector();
   const tables = parseTables(omitBaseCampTracks(text), firstHeader);
+  const title = text.split('\n', firstHeader.line - 1).join('\n');
+  const titleDepthUnit = findDepthUnit(TITLE_DEPTH_UNIT_PATTERN.exec(title)?.[1] ?? '');
   for (const table of tables.filter(({ rows }) => rows.length > 0)) {
-    addTable(collector, table, table === tables[tables.length - 1] && !text.endsWith('\n'));
+    addTable(
+      collector,
+      table,
+      titleDepthUnit,
+      table === tables[tables.length - 1] && !text.endsWith('\n'),
+    );
   }
   return collector.file;
 }

@@ -10,11 +10,12 @@ export default new Command('marks')
   .action(async (fileArgument: string) => {
     const path = resolveUserPath(fileArgument);
     checkFileSize((await stat(path)).size);
-    const { marks, unreadable, warnings } = readMarkFile(path, await readFile(path));
+    const { marks, unreadable, warnings, cutNotes } = readMarkFile(path, await readFile(path));
 
     for (const { line, message } of unreadable)
       console.error(`Line ${line} is unreadable: ${message}`);
-    for (const { line, message } of warnings) console.error(`Line ${line}: ${message}`);
+    for (const { line, message } of [...warnings, ...cutNotes])
+      console.error(`Line ${line}: ${message}`);
     printJson(
       marks.map(({ name, position, type, depthM, note }) => ({
         name,
