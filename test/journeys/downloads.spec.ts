@@ -18,7 +18,7 @@ const REGION_NAME = AUCKLAND_REGION.name;
 
 const test = baseTest.extend<{ link: FaultyLink }>({
   async link({ phone, site }, use) {
-    const link = await FaultyLink.attach(phone.page, site.backend.url, AUCKLAND_REGION.id);
+    const link = await FaultyLink.attach(phone.page, site.url, AUCKLAND_REGION.id);
     await use(link);
     link.close();
   },
