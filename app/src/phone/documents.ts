@@ -3,6 +3,8 @@ import type * as Picker from '@react-native-documents/picker';
 import { toByteArray } from 'base64-js';
 import type { Documents, OpenedDocument } from '../device/documents';
 
+const ANDROID_EMPTY_FILE_ERROR = 'No data was copied to the destination file';
+
 export function createDocuments(picker: typeof Picker, fileSystem: typeof FileSystem): Documents {
   async function readDocument(
     uri: string,
@@ -14,7 +16,10 @@ export function createDocuments(picker: typeof Picker, fileSystem: typeof FileSy
       files: [{ uri, fileName: 'document' }],
       destination: 'cachesDirectory',
     });
-    if (copy.status === 'error') throw new Error('keepLocalCopy could not copy the document.');
+    if (copy.status === 'error') {
+      if (copy.copyError === ANDROID_EMPTY_FILE_ERROR) return { name, bytes: new Uint8Array() };
+      throw new Error('keepLocalCopy could not copy the document.');
+    }
     const path = decodeURIComponent(copy.localUri.replace('file://', ''));
     try {
       if ((await fileSystem.stat(path)).size > maxBytes) return { name, bytes: null };

@@ -35,6 +35,13 @@ test('does not read a file larger than maxBytes', async () => {
   expect(fileSystem.readFile).not.toHaveBeenCalled();
 });
 
+test('reads an empty file, which the library on Android reports as a failed copy', async () => {
+  const { documents, picker } = createLibraries();
+  const copyError = 'No data was copied to the destination file';
+  picker.keepLocalCopy = async () => [{ status: 'error', copyError }];
+  expect(await documents.pickDocument(3)).toEqual({ name: 'marks.gpx', bytes: new Uint8Array() });
+});
+
 test('resolves null when the picker is canceled', async () => {
   const { documents, picker } = createLibraries();
   picker.pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
