@@ -50,6 +50,14 @@ export class ViewTree {
     );
   }
 
+  /** Reports one size to every view that has `onLayout`. Some views mount their children only then. */
+  dispatchLayout(): void {
+    const layout = { x: 0, y: 0, width: 390, height: 600 };
+    for (const { props, instance } of this.listNodes()) {
+      if (props.onLayout) this.dispatchEvent(instance, 'topLayout', { layout });
+    }
+  }
+
   pressLabel(label: string): void {
     const node = this.listNodes().findLast(
       (each) => each.props.focusable && this.listLabels([each])[0] === label,

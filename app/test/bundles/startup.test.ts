@@ -64,6 +64,13 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
     expect(runtime.errors).toEqual([]);
   });
 
+  it("converts the chart's layers for MapLibre Native", async () => {
+    const { views, errors } = await startOnChart();
+    views.dispatchLayout();
+    await waitUntil(() => expect(views.listNodes().map(({ name }) => name)).toContain('MLRNLayer'));
+    expect(errors).toEqual([]);
+  });
+
   it('contacts only its own server, over HTTPS', async () => {
     const { requests } = await startOnChart();
     const origins = requests.map(({ url }) => new URL(url).origin);
