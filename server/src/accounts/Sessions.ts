@@ -10,6 +10,7 @@ import { findUser, toUser, type UserRow } from './users';
 
 /** Longer than a year, so that a boat used each summer stays signed in. */
 const SESSION_IDLE_TIMEOUT_MS = 400 * DAY_MS;
+export const MAX_SESSIONS_PER_USER = 100;
 
 const sessionIdSchema = z.uuid();
 
@@ -26,6 +27,17 @@ function hashToken(refreshToken: string): string {
   return hash('sha256', refreshToken);
 }
 
+/** Ends the least recently refreshed sessions of `userId`, until one more is within the limit. */
+async function evictSessions(transaction: Database, userId: string): Promise<void> {
+  const excessIds = transaction
+    .selectFrom('sessions')
+    .select('id')
+    .where('user_id', '=', userId)
+    .orderBy('expires_at', 'desc')
+    .offset(MAX_SESSIONS_PER_USER - 1);
+  await transaction.deleteFrom('sessions').where('id', 'in', excessIds).execute();
+}
+
 export class Sessions {
   private readonly accessTokens: AccessTokens;
   private readonly rotationKey: Buffer;
@@ -39,18 +51,30 @@ export class Sessions {
     this.accessTokens = new AccessTokens(secret, now);
   }
 
+  /** Throws a 401 if the password has changed, or the account has gone, since `user` was read. */
   async createSession(user: UserRow): Promise<Session> {
     const sessionId = randomUUID();
     const refreshToken = `${sessionId}.${randomBytes(32).toString('base64url')}`;
-    await this.database
-      .insertInto('sessions')
-      .values({
-        id: sessionId,
-        user_id: user.id,
-        refresh_token_hash: hashToken(refreshToken),
-        expires_at: new Date(this.now() + SESSION_IDLE_TIMEOUT_MS),
-      })
-      .execute();
+    await this.database.transaction().execute(async (transaction) => {
+      // The lock makes a concurrent password reset wait, so that it also ends this session.
+      await transaction
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', user.id)
+        .where('password_hash', 'is not distinct from', user.password_hash)
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow(createUnauthorizedError);
+      await evictSessions(transaction, user.id);
+      await transaction
+        .insertInto('sessions')
+        .values({
+          id: sessionId,
+          user_id: user.id,
+          refresh_token_hash: hashToken(refreshToken),
+          expires_at: new Date(this.now() + SESSION_IDLE_TIMEOUT_MS),
+        })
+        .execute();
+    });
     return this.issueTokens(user, sessionId, refreshToken);
   }
 

@@ -1,6 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@fishing-chart/core/time/durations';
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
+import { MAX_SESSIONS_PER_USER } from '../../src/accounts/Sessions';
+import { findUser } from '../../src/accounts/users';
+import { signUp } from '../support/accounts';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -17,6 +20,34 @@ function signOut({ refreshToken }) {
 function verifyAccessToken(accessToken) {
   return server.context.sessions.verifyAccessToken(accessToken);
 }
+
+describe('createSession', () => {
+  const { database, sessions } = server.context;
+
+  test('refuses a sign-in whose password was reset while it was being verified', async () => {
+    const { email } = (await signUp(server)).user;
+    const userBeforeReset = await findUser(database, 'email', email);
+    await server.sendRequest('POST', '/auth/reset-code', { body: { email } });
+    const body = { email, code: server.inbox.findCode(email), password: 'new password' };
+    await server.sendRequest('POST', '/auth/reset', { body });
+
+    await expect(sessions.createSession(userBeforeReset)).rejects.toMatchObject({
+      statusCode: 401,
+    });
+  });
+
+  test('ends only the oldest session once the account is at its limit', async () => {
+    const oldest = await server.createUser();
+    const user = await findUser(database, 'id', oldest.user.id);
+    server.advanceClock(MINUTE_MS);
+    const second = await sessions.createSession(user);
+
+    for (let count = 1; count < MAX_SESSIONS_PER_USER; count++) await sessions.createSession(user);
+
+    expect((await refreshSession(oldest)).status).toBe(401);
+    expect((await refreshSession(second)).status).toBe(200);
+  });
+});
 
 describe('access tokens', () => {
   test('name the user in `sub`', async () => {
