@@ -6,7 +6,12 @@ import { MemoryFiles } from '@fishing-chart/app/test-support/MemoryFiles';
 import { createCatchFields } from '@fishing-chart/core/test-support/catchFields';
 import { DAY_MS } from '@fishing-chart/core/time/durations';
 import { executeStatement } from '@fishing-chart/server/database/provision';
-import { createGeotaggedPhoto, inspectPhoto } from '@fishing-chart/server/test-support/catchPhotos';
+import {
+  createGeotaggedPhoto,
+  fillPhotoQuota,
+  inspectPhoto,
+  pushCatch,
+} from '@fishing-chart/server/test-support/catchPhotos';
 import { startTestServer } from '@fishing-chart/server/test-support/testServer';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { SyncClient } from '../support/SyncClient';
@@ -73,6 +78,22 @@ test('a failed upload stays pending and is retried', async () => {
   phone.hasSignal = true;
 
   expect(await phone.syncAll()).toEqual([photoId]);
+});
+
+test('a photo that a full account refused is uploaded by a retry once there is space', async () => {
+  const session = await server.createUser();
+  userId = session.user.id;
+  const [oldCatchId] = await fillPhotoQuota(server, session);
+  const phone = await openPhone();
+  const { photoId } = await phone.logCatch();
+  await phone.syncAll();
+  const [rejection] = (await phone.client.getSummary()).rejections;
+  expect(rejection.reason).toContain('for photos is full');
+
+  await pushCatch(server, session, oldCatchId, null);
+  await phone.client.status.retryRejection(rejection);
+
+  expect(await phone.syncAll()).toContain(photoId);
 });
 
 test('a refused photo shows its reason and does not block the next', async () => {

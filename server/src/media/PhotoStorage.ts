@@ -10,7 +10,12 @@ import { join } from 'node:path';
 import type { Database } from '../database/database';
 import type { SyncTables } from '../sync/tables';
 
-type MediaTables = { catch_photos: { user_id: string; catch_id: string; photo_id: string } };
+type MediaTables = {
+  catch_photos: { user_id: string; catch_id: string; photo_id: string; byte_count: number };
+};
+
+/** A file occupies whole blocks, however small it is. */
+const DISK_BLOCK_BYTES = 4096;
 
 /** Matches text because `->>` fails on a whole record if any of its strings contains U+0000. */
 const RECORD_PHOTO_ID = sql<string | null>`substring(fields::text FROM '"photoId":"([^"]+)"')`;
@@ -22,6 +27,11 @@ const IS_CURRENT_PHOTO = sql<boolean>`EXISTS (
 
 function getFileName(catchId: string, size: PhotoSize): string {
   return size === 'full' ? `${catchId}.jpg` : `${catchId}.${size}.jpg`;
+}
+
+function getDiskByteCount(photo: EncodedPhoto): number {
+  const blockCounts = PHOTO_SIZES.map((size) => Math.ceil(photo[size].length / DISK_BLOCK_BYTES));
+  return DISK_BLOCK_BYTES * blockCounts.reduce((sum, count) => sum + count);
 }
 
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
@@ -53,6 +63,15 @@ export class PhotoStorage {
       .map((row) => row.photo_id);
   }
 
+  async countStoredBytes(ownerId: string): Promise<number> {
+    const { byteCount } = await this.database
+      .selectFrom('catch_photos')
+      .select(({ fn }) => fn.sum('byte_count').as('byteCount'))
+      .where('user_id', '=', ownerId)
+      .executeTakeFirstOrThrow();
+    return Number(byteCount);
+  }
+
   async readPhoto(
     { ownerId, catchId, photoId }: PhotoKey,
     size: PhotoSize,
@@ -73,12 +92,11 @@ export class PhotoStorage {
       const query = this.selectPhotoId(ownerId, catchId, transaction).forUpdate();
       if ((await query.executeTakeFirst())?.photoId !== photoId) return false;
 
+      const values = { photo_id: photoId, byte_count: getDiskByteCount(photo) };
       await transaction
         .insertInto('catch_photos')
-        .values({ user_id: ownerId, catch_id: catchId, photo_id: photoId })
-        .onConflict((conflict) =>
-          conflict.columns(['user_id', 'catch_id']).doUpdateSet({ photo_id: photoId }),
-        )
+        .values({ user_id: ownerId, catch_id: catchId, ...values })
+        .onConflict((conflict) => conflict.columns(['user_id', 'catch_id']).doUpdateSet(values))
         .execute();
       await mkdir(this.getDirectory(ownerId), { recursive: true, mode: 0o700 });
       for (const size of PHOTO_SIZES) {

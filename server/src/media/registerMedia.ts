@@ -14,6 +14,7 @@ import type { RateLimit } from '../rateLimits/RateLimiter';
 import { encodePhoto } from './encodePhoto';
 import type { PhotoRead } from './PhotoAccess';
 import { PhotoLinks, SIGNED_PHOTO_PATH } from './PhotoLinks';
+import { enforcePhotoQuota } from './photoQuota';
 
 export interface MediaDependencies {
   /** Holds the photos. Every process must see the same one. */
@@ -75,6 +76,7 @@ function registerUploadRoute(server: Server, context: ServerContext): void {
     },
     async (request, reply) => {
       const key = await resolvePhoto(context, request);
+      await enforcePhotoQuota(context.photoStorage, request.userId);
       const isSaved = await context.photoStorage.savePhoto(key, await encodePhoto(request.body));
       return isSaved ? reply.code(204).send() : throwPhotoNotFound();
     },

@@ -1,5 +1,6 @@
 import type { Message, NewMessage } from '@fishing-chart/core/api/messages';
 import { sql } from 'kysely';
+import pg from 'pg';
 import { HttpError } from '../http/HttpError';
 import { createSuspendedError } from '../moderation/suspensions';
 import { createNotMemberError } from './membership';
@@ -20,6 +21,11 @@ const REFUSAL_ERRORS = {
 
 type AppendResult = { refusal: keyof typeof REFUSAL_ERRORS } | { refusal: null; message: Message };
 
+function translateQuotaError(error: unknown): never {
+  if (!(error instanceof pg.DatabaseError && error.constraint === 'message_quota')) throw error;
+  throw new HttpError(409, 'storage_full', 'Your account’s storage for messages is full.');
+}
+
 /** Stores and publishes a message. Repeating it returns the stored one and publishes nothing. */
 export async function sendMessage(
   database: MessageDatabase,
@@ -33,7 +39,9 @@ export async function sendMessage(
       ${id}, ${conversationId}, ${senderId}, ${nowMs},
       ${json}, ${Buffer.byteLength(json)}, ${fish.id}, ${fish.photoId}
     )::messages)
-  `.execute(database);
+  `
+    .execute(database)
+    .catch(translateQuotaError);
   const result = rows[0]!;
   if (result.refusal) throw REFUSAL_ERRORS[result.refusal]();
   return result.message;

@@ -11,6 +11,8 @@ export interface SignedRecord extends ValidRecord {
 export const ACCOUNT_QUOTA_BYTES = 500_000_000;
 /** A row's keys and index entries, which a tombstone also has. */
 const ROW_OVERHEAD_BYTES = 200;
+/** A device whose cursor is older than this many commits pulls everything again. */
+export const RETAINED_COMMIT_COUNT = 100_000;
 
 export type SkipReason = 'deleted' | 'over_quota';
 
@@ -25,6 +27,7 @@ function buildCounterUpdate(userId: string, base: Cursor | null, next: Cursor) {
     SELECT coalesce(sum(added_byte_count), 0) FROM checked WHERE skip_reason IS NULL)`;
   return base
     ? sql`UPDATE sync_counters SET version = ${next.version}, commit_id = ${next.commitId},
+            commit_count = commit_count + 1,
             stored_byte_count = stored_byte_count + ${addedByteCount}
           WHERE user_id = ${userId} AND version = ${base.version} AND commit_id = ${base.commitId}`
     : sql`INSERT INTO sync_counters
@@ -69,7 +72,11 @@ export function buildCommitQuery(
   return sql<CommitRow>`
     WITH checked AS (${buildRecordCheck(userId, records)}),
     counter AS (${buildCounterUpdate(userId, base, next)} RETURNING *),
-    new_commit AS (INSERT INTO sync_commits SELECT user_id, commit_id FROM counter),
+    new_commit AS (
+      INSERT INTO sync_commits (user_id, id, slot)
+      SELECT user_id, commit_id, commit_count % ${sql.lit(RETAINED_COMMIT_COUNT)} FROM counter
+      ON CONFLICT (user_id, slot) WHERE slot IS NOT NULL DO UPDATE SET id = excluded.id
+    ),
     written AS (
       INSERT INTO records
         (user_id, version, kind, id, generation, byte_count, fields, field_versions, signature)

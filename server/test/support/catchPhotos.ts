@@ -1,8 +1,10 @@
 import type { Session } from '@fishing-chart/core/api/accounts';
 import type { CatchFields } from '@fishing-chart/core/api/catch';
 import { createCatchFields } from '@fishing-chart/core/test-support/catchFields';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { PHOTO_QUOTA_BYTES } from '../../src/media/photoQuota';
 import { pullRecords, pushRecords } from './syncRecords';
 import type { TestServer } from './testServer';
 
@@ -69,6 +71,16 @@ export async function createCatchWithPhoto(server: TestServer, session: Session)
   const response = await uploadPhoto(server, session, catchId, await createGeotaggedPhoto());
   if (!response.ok) throw new Error(`The upload failed: ${await response.text()}`);
   return { catchId, photoId };
+}
+
+/** Uploads photos, and records them as large enough to reach the quota. Returns their catch ids. */
+export async function fillPhotoQuota(server: TestServer, session: Session) {
+  const catchIds: string[] = [];
+  while (catchIds.length < 4) catchIds.push((await createCatchWithPhoto(server, session)).catchId);
+  await sql`
+    UPDATE catch_photos SET byte_count = ${PHOTO_QUOTA_BYTES / catchIds.length}
+    WHERE user_id = ${session.user.id}`.execute(server.context.database);
+  return catchIds;
 }
 
 /** The path and query of a signed link, whose origin is the public one. */

@@ -25,8 +25,12 @@ async function explainQuery(query) {
 let account;
 beforeAll(async () => {
   await sql`ALTER TABLE records SET (autovacuum_enabled = false)`.execute(database);
-  await createAccount(150);
-  await sql`ANALYZE records`.execute(database);
+  await sql`ALTER TABLE sync_commits SET (autovacuum_enabled = false)`.execute(database);
+  const { userId } = await createAccount(150);
+  await sql`
+    INSERT INTO sync_commits SELECT ${userId}, gen_random_uuid(), generate_series(2, 5000)
+  `.execute(database);
+  await sql`ANALYZE records, sync_commits`.execute(database);
   account = await createAccount(1000);
 });
 
@@ -35,6 +39,11 @@ test('a push to a new account finds each stored record by its primary key', asyn
   const next = { version: cursor.version + 1, commitId: randomUUID() };
   const plan = await explainQuery(buildCommitQuery(userId, cursor, next, [createSpotRecord()]));
   expect(plan).toContain('Index Scan using records_pkey');
+});
+
+test("a pull finds its cursor's commit by the primary key", async () => {
+  const plan = await explainQuery(buildPullQuery(account.userId, account.cursor));
+  expect(plan).toContain('sync_commits_pkey');
 });
 
 test('a pull reads the version index', async () => {
