@@ -18,6 +18,7 @@ import { registerMedia, type MediaDependencies } from './media/registerMedia';
 import { registerMessages } from './messages/registerMessages';
 import { RateLimiter } from './rateLimits/RateLimiter';
 import { registerUserRateLimit, type UserRateLimitOptions } from './rateLimits/userRateLimit';
+import { registerDeletionLog } from './restore/deletionLog';
 import { RecordHooks } from './sync/RecordHooks';
 import { registerSync } from './sync/registerSync';
 
@@ -66,6 +67,7 @@ export async function createServer(
   registerHealthRoutes(server, context.database);
   registerForecast(server, context, dependencies);
   await registerAccounts(server, context, dependencies);
+  registerDeletionLog(server, context);
   registerSync(server, context);
   await registerMedia(server, context);
   registerCharts(server, dependencies);

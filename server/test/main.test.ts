@@ -1,12 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { devNull } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { executeStatement } from '../src/database/provision';
 import { startRecordingServer, startSmtpServer } from './support/deliveryServers';
-import { reserveTestDatabase } from './support/testDatabase';
+import { createTestDatabase, reserveTestDatabase } from './support/testDatabase';
 
 /** Runs `npm start` on an empty database, with a loopback server for every outside service. */
-async function spawnServer(overrides = {}) {
+async function spawnServer(overrides = {}, npmArguments = ['start']) {
   const database = reserveTestDatabase();
   await database.createEmpty();
   onTestFinished(() => database.drop());
@@ -14,7 +16,7 @@ async function spawnServer(overrides = {}) {
   const smsGateway = await startRecordingServer(201);
   const forecastServer = await startRecordingServer(404);
 
-  const child = spawn('npm', ['start', '--silent'], {
+  const child = spawn('npm', ['--silent', ...npmArguments], {
     cwd: join(import.meta.dirname, '../..'),
     env: {
       ...process.env,
@@ -60,7 +62,7 @@ async function spawnServer(overrides = {}) {
 }
 
 test('npm start migrates, delivers codes by SMTP and SMS, and exits cleanly on SIGTERM', async () => {
-  const { child, exitCode, smtpServer, smsGateway, postJson } = await spawnServer();
+  const { child, output, exitCode, smtpServer, smsGateway, postJson } = await spawnServer();
   const account = { email: 'user@example.com', password: 'long password', displayName: 'A' };
 
   await postJson('/auth/signup-code', account);
@@ -74,10 +76,30 @@ test('npm start migrates, delivers codes by SMTP and SMS, and exits cleanly on S
 
   child.kill('SIGTERM');
   expect(await exitCode).toBe(0);
+  expect(output.stdout).not.toContain('"err":');
+});
+
+test('npm start refuses a restored database until the restore is completed', async () => {
+  const database = await createTestDatabase();
+  onTestFinished(() => database.drop());
+  // As pg_restore does.
+  await executeStatement(database.url, 'REFRESH MATERIALIZED VIEW database_instance');
+  const settings = { DATABASE_URL: database.url };
+
+  const refused = await spawnServer(settings);
+  expect(await refused.exitCode).toBe(1);
+  expect(refused.output.stderr).toContain('npm run complete-restore');
+
+  const command = await spawnServer(settings, ['run', 'complete-restore', '--', devNull]);
+  expect(await command.exitCode).toBe(0);
+
+  const { postJson } = await spawnServer(settings);
+  expect((await postJson('/auth/signup-code', { email: 'user@example.com' })).status).toBe(204);
 });
 
 test.each([
   [{ SERVER_SECRET: '' }, 'SERVER_SECRET is not set'],
+  [{ MEDIA_DIRECTORY: 'package.json' }, 'MEDIA_DIRECTORY (package.json) is not a writable'],
   [{ DATABASE_URL: reserveTestDatabase().url }, 'Migrating the database at DATABASE_URL failed'],
 ])('npm start refuses invalid settings (%#)', async (overrides, expectedProblem) => {
   const { output, exitCode } = await spawnServer(overrides);

@@ -1,3 +1,4 @@
+import { countEntries } from '@fishing-chart/app/data/records/outbox';
 import { createMessageArchiveSource } from '@fishing-chart/app/features/messages/messageArchive';
 import { Thread } from '@fishing-chart/app/features/messages/thread/Thread';
 import { HEARTBEAT_INTERVAL_MS, MESSAGE_PAGE_SIZE } from '@fishing-chart/core/api/messages';
@@ -17,6 +18,7 @@ import { startTestServer } from '@fishing-chart/server/test-support/testServer';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { openMessageClient, waitForAssertion } from '../support/messageClient';
+import { losePushReply } from '../support/SyncClient';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -59,6 +61,23 @@ describe('sending', () => {
     await client.store.outbox.discardMessage((await client.readMessages(crewId))[0].id);
 
     expect(await client.store.cache.listConversations()).toEqual([]);
+  });
+
+  test('a message whose reply was lost leaves the outbox, even after a removal', async () => {
+    const { client, owner, member, crewId } = await connectMember();
+    vi.spyOn(client.network, 'fetch').mockImplementation((url, init) =>
+      losePushReply(() => fetch(url, init), init.method),
+    );
+    await client.sendText(crewId, 'Delivered');
+    await client.waitForStatuses(crewId, ['sent']);
+    client.network.setSignal(false);
+    vi.mocked(client.network.fetch).mockRestore();
+    await removeMember(server, owner, crewId, member);
+
+    client.network.setSignal(true);
+    await client.sync.syncNow();
+
+    expect(await countEntries(client.database)).toBe(0);
   });
 
   test('a set that the server would refuse is refused before it is queued', async () => {

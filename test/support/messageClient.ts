@@ -96,6 +96,8 @@ export async function openMessageClient(serverUrl: string, serverSession: Sessio
   return {
     ...device,
     api,
+    database,
+    session,
     store,
     sync,
     readMessages,

@@ -36,8 +36,14 @@ const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+/** A restored backup lost every message and join after `fromMs`, up to `untilMs`. */
+const lostPeriodSchema = z.object({ fromMs: z.int(), untilMs: z.int() });
+export type LostPeriod = z.infer<typeof lostPeriodSchema>;
+
 export const conversationListSchema = z.object({
   conversations: z.array(conversationSchema),
   blockedUsers: z.array(personSchema),
+  /** Oldest first. */
+  lostPeriods: z.array(lostPeriodSchema),
 });
 export type ConversationList = z.infer<typeof conversationListSchema>;

@@ -8,6 +8,9 @@ export const MAX_CONTENT_BYTES = 256 * 1024;
 export const MESSAGE_PAGE_SIZE = 50;
 export const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 
+/** The same for a block as for a former contact. */
+export const NOT_CONTACT_MESSAGE = 'You can’t message this person.';
+
 const textContentSchema = z.object({
   kind: z.literal('text'),
   text: z
@@ -23,8 +26,16 @@ export const messageContentSchema = z.discriminatedUnion('kind', [
 ]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
 
+/** The members that the sender's device knows of. Anyone else who joined by `asOfMs` is excluded. */
+const audienceSchema = z.object({ memberIds: z.array(z.uuid()), asOfMs: z.int() });
+export type Audience = z.infer<typeof audienceSchema>;
+
 /** The sender chooses `id`, so a repeated request stores one message. */
-export const newMessageSchema = z.object({ id: z.uuid(), content: messageContentSchema });
+export const newMessageSchema = z.object({
+  id: z.uuid(),
+  content: messageContentSchema,
+  audience: audienceSchema.optional(),
+});
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
 export const messageSchema = z.object({

@@ -4,7 +4,7 @@ export interface DeletionHook {
   /** Runs in the deleting transaction, before the user's row goes. A rejection cancels it. */
   beforeDelete?(userId: string, transaction: Database): Promise<void>;
   /** Runs after the commit, for what is outside the database. */
-  afterDelete?(userId: string): Promise<void>;
+  afterDelete?(userId: string): Promise<void> | void;
 }
 
 /** Rows that reference `users` with ON DELETE CASCADE need no hook. */

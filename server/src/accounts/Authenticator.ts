@@ -5,9 +5,12 @@ import type {
   Session,
   SignUp,
 } from '@fishing-chart/core/api/accounts';
+import { formatDate } from '@fishing-chart/core/format/time';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
 import { HttpError } from '../http/HttpError';
 import { TERMS_VERSION } from '../legal/termsPage';
+import { listLostPeriods } from '../restore/lostPeriods';
 import { FAILURES_PER_CLIENT, WRONG_PASSWORDS_PER_EMAIL } from './limits';
 import { hashPassword, verifyPassword } from './passwords';
 import { findUser, insertUser } from './users';
@@ -19,6 +22,15 @@ const DEFAULT_DISPLAY_NAME = 'Skipper';
 function createSignUpColumns(nowMs: number) {
   const time = new Date(nowMs);
   return { created_at: time, terms_version: TERMS_VERSION, terms_accepted_at: time };
+}
+
+/** The same for every address, so that it does not reveal who has an account. */
+async function createInvalidCredentialsError(database: Database): Promise<HttpError> {
+  const lastRestoreMs = (await listLostPeriods(database)).at(-1)?.untilMs;
+  const hint = lastRestoreMs
+    ? ` All passwords were cleared on ${formatDate(lastRestoreMs)}. If yours is older, tap “Forgot password?”`
+    : '';
+  return new HttpError(401, 'invalid_credentials', `That e-mail or password is wrong.${hint}`);
 }
 
 /** Exchanges a password or a one-time code for a session. */
@@ -55,9 +67,7 @@ export class Authenticator {
 
     const user = await findUser(database, 'email', email);
     const isCorrect = await verifyPassword(user?.password_hash ?? null, password);
-    if (!user || !isCorrect) {
-      throw new HttpError(401, 'invalid_credentials', 'That e-mail or password is wrong.');
-    }
+    if (!user || !isCorrect) throw await createInvalidCredentialsError(database);
 
     await rateLimiter.refundRequest(WRONG_PASSWORDS_PER_EMAIL, email);
     await rateLimiter.refundRequest(FAILURES_PER_CLIENT, clientKey);

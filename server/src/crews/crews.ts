@@ -142,6 +142,16 @@ export async function removeCrewMember(
   await publishChange(transaction, memberIds);
 }
 
+export async function resetAllCrewInvites(database: MessageDatabase): Promise<void> {
+  for (const crew of await database.selectFrom('crews').select('conversation_id').execute()) {
+    await database
+      .updateTable('crews')
+      .set({ invite_code: createInviteCode() })
+      .where('conversation_id', '=', crew.conversation_id)
+      .execute();
+  }
+}
+
 export async function leaveAllCrews(transaction: MessageDatabase, userId: string): Promise<void> {
   for (const crewId of await listCrewIds(transaction, userId)) {
     await removeCrewMember(transaction, crewId, { userId, memberId: userId });

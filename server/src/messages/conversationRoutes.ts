@@ -11,14 +11,15 @@ import {
 import type { ServerContext } from '../context';
 import type { Server } from '../http/server';
 import { listBlockedUsers } from '../moderation/blocks';
+import { listLostPeriods } from '../restore/lostPeriods';
 import { advanceReadMarker, listConversations } from './conversations';
-import { MESSAGES_PER_USER, SETS_PER_USER } from './limits';
+import { MAX_CREW_MEMBERS, MESSAGES_PER_USER, SETS_PER_USER } from './limits';
 import { readMessagePage } from './readMessages';
 import { sendMessage } from './sendMessage';
 import { addMessageTables } from './tables';
 
-/** The JSON around a message's content. */
-const ENVELOPE_BYTES = 100;
+/** The JSON around a message's content, with the member ids of a full crew. */
+const ENVELOPE_BYTES = 200 + 40 * MAX_CREW_MEMBERS;
 
 export function registerConversationRoutes(server: Server, context: ServerContext): void {
   const database = addMessageTables(context.database);
@@ -27,6 +28,7 @@ export function registerConversationRoutes(server: Server, context: ServerContex
   server.get('/conversations', async ({ userId }): Promise<ConversationList> => ({
     conversations: await listConversations(database, userId, context.publicUrl),
     blockedUsers: await listBlockedUsers(database, userId),
+    lostPeriods: await listLostPeriods(context.database),
   }));
 
   server.get(

@@ -1,4 +1,8 @@
-import type { Message, NewMessage } from '@fishing-chart/core/api/messages';
+import {
+  NOT_CONTACT_MESSAGE,
+  type Message,
+  type NewMessage,
+} from '@fishing-chart/core/api/messages';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { HttpError } from '../http/HttpError';
@@ -14,8 +18,7 @@ interface OutgoingMessage extends NewMessage {
 const REFUSAL_ERRORS = {
   not_member: createNotMemberError,
   suspended: createSuspendedError,
-  // The same for a block as for a former contact.
-  not_contact: () => new HttpError(403, 'not_contact', 'You can’t message this person.'),
+  not_contact: () => new HttpError(403, 'not_contact', NOT_CONTACT_MESSAGE),
   id_in_use: () => new HttpError(409, 'id_in_use', 'Another message has this id.'),
 };
 
@@ -29,15 +32,20 @@ function translateQuotaError(error: unknown): never {
 /** Stores and publishes a message. Repeating it returns the stored one and publishes nothing. */
 export async function sendMessage(
   database: MessageDatabase,
-  { id, conversationId, senderId, content }: OutgoingMessage,
+  { id, conversationId, senderId, content, audience }: OutgoingMessage,
   nowMs: number,
 ): Promise<Message> {
+  // Empty unless a restored backup has brought back someone whom the sender knows to be gone.
+  const excludedViewerIds = sql`ARRAY(
+    SELECT user_id FROM members
+    WHERE conversation_id = ${conversationId} AND joined_at_ms <= ${audience?.asOfMs ?? 0}
+      AND user_id <> ALL (${audience?.memberIds ?? []}::uuid[]))`;
   const json = JSON.stringify(content);
   const fish = content.kind === 'catch' ? content.catch : { id: null, photoId: null };
   const { rows } = await sql<AppendResult>`
     SELECT * FROM append_message(ROW(
       ${id}, ${conversationId}, ${senderId}, ${nowMs},
-      ${json}, ${Buffer.byteLength(json)}, ${fish.id}, ${fish.photoId}
+      ${json}, ${Buffer.byteLength(json)}, ${fish.id}, ${fish.photoId}, ${excludedViewerIds}
     )::messages)
   `
     .execute(database)

@@ -26,6 +26,12 @@ export interface StoredConversation extends Conversation {
   draft: string;
 }
 
+export interface StoredBlock {
+  id: string;
+  /** The server's latest restore when it last listed the block. */
+  lastRestoreMs: number;
+}
+
 interface ConversationRow {
   details: string;
   historyId: string | null;
@@ -139,6 +145,10 @@ export class MessageCache {
 
   listBlockedUsers(): Promise<Person[]> {
     return this.queryRows('SELECT id, name FROM blocked_users ORDER BY name');
+  }
+
+  listBlocks(): Promise<StoredBlock[]> {
+    return this.queryRows('SELECT id, last_restore_ms AS lastRestoreMs FROM blocked_users');
   }
 
   /** Null unless the user is a member. */

@@ -1,4 +1,8 @@
-import { conversationListSchema, type Conversation } from '@fishing-chart/core/api/conversations';
+import {
+  conversationListSchema,
+  type Conversation,
+  type ConversationList,
+} from '@fishing-chart/core/api/conversations';
 import {
   MESSAGE_PAGE_SIZE,
   messagePageSchema,
@@ -7,9 +11,10 @@ import {
 } from '@fishing-chart/core/api/messages';
 import type { ApiClient } from '../../../data/ApiClient';
 import { SerialQueue } from '../../../data/SerialQueue';
-import { listLostRemovals } from './lostRemovals';
+import { listLostChanges, omitRestoredMembers } from './lostChanges';
 import type { MessageCache } from './MessageCache';
-import { advanceMarker, storeConversationList, storeMessages } from './messageWrites';
+import { advanceMarker, storeMessages } from './messageWrites';
+import { storeConversationList } from './storeConversationList';
 
 /** Fills the cache from the server. Each step commits with its cursor, and steps never overlap. */
 export class MessageSynchronizer {
@@ -23,12 +28,7 @@ export class MessageSynchronizer {
 
   refreshConversations(): Promise<Conversation[]> {
     return this.steps.enqueue(async () => {
-      const list = await this.api.requestJson(
-        { method: 'GET', path: '/conversations' },
-        conversationListSchema,
-      );
-      // First, because storing the list overwrites the evidence that a retry would need.
-      await this.repeatLostRemovals(list.conversations);
+      const list = await this.fetchRepairedList();
       await this.cache.runTransaction((transaction) => storeConversationList(transaction, list));
       return list.conversations;
     });
@@ -84,14 +84,15 @@ export class MessageSynchronizer {
     return this.api.sendRequest({ method: 'PUT', path, body: { readUntilMs } });
   }
 
-  private async repeatLostRemovals(serverConversations: Conversation[]): Promise<void> {
-    const cached = await this.cache.listConversations();
-    for (const { crewId, memberId } of listLostRemovals(cached, serverConversations, this.userId)) {
-      await this.api.sendRequest({
-        method: 'DELETE',
-        path: `/crews/${crewId}/members/${memberId}`,
-      });
-    }
+  /** Returns the server's list, having first repeated any change that a restored backup undid. */
+  private async fetchRepairedList(): Promise<ConversationList> {
+    let list = await this.fetchList();
+    const conversations = await this.cache.listConversations();
+    const blocks = await this.cache.listBlocks();
+    const lostChanges = listLostChanges(list, { conversations, blocks }, this.userId);
+    for (const request of lostChanges) await this.api.sendRequest(request);
+    if (lostChanges.length > 0) list = await this.fetchList();
+    return omitRestoredMembers(list, conversations);
   }
 
   /** Resolves true if there is another page. */
@@ -124,6 +125,10 @@ export class MessageSynchronizer {
     return (
       (await this.cache.countMessages(conversationId, MESSAGE_PAGE_SIZE)) === MESSAGE_PAGE_SIZE
     );
+  }
+
+  private fetchList(): Promise<ConversationList> {
+    return this.api.requestJson({ method: 'GET', path: '/conversations' }, conversationListSchema);
   }
 
   private fetchPage(conversationId: string, query: string): Promise<MessagePage> {

@@ -27,4 +27,5 @@ export const MESSAGE_MIGRATIONS: Migration[] = [
     'CREATE INDEX messages_in_order ON messages (conversation_id, is_unsent, sent_at_ms)',
     'CREATE TABLE blocked_users (id TEXT PRIMARY KEY, name TEXT NOT NULL)',
   ],
+  ['ALTER TABLE blocked_users ADD last_restore_ms INTEGER NOT NULL DEFAULT 0'],
 ];
