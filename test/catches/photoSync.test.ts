@@ -1,3 +1,4 @@
+import { KeyValueStore } from '@fishing-chart/app/data/KeyValueStore';
 import { createCatchArchiveSource } from '@fishing-chart/app/features/catches/catchArchive';
 import { openCatchLog } from '@fishing-chart/app/features/catches/openCatchLog';
 import { removeUnusedPhotos } from '@fishing-chart/app/features/catches/photos/removeUnusedPhotos';
@@ -42,6 +43,7 @@ async function openPhone() {
   const log = await openCatchLog({
     api: client.api,
     device: { ...client.device, files },
+    keyValues: await KeyValueStore.open(client.records.database),
     packs: {},
     records: client.records,
     sync: client.engine,

@@ -5,12 +5,16 @@ import {
   chooseChip,
   createCatches,
   getSavedCatches,
+  getUnsavedForm,
   pickFromGallery,
+  readLocalPhoto,
+  restartAfterWrites,
   saveCatch,
 } from '../support/catches';
 import { getDrawnFeatures, tapChart } from '../support/chart';
 import { expect, test } from '../support/fixtures';
 import { createSpots, openSpot } from '../support/spots';
+import { syncPhones } from '../support/sync';
 
 test('three taps put a catch on the chart, where it opens to be edited and deleted', async ({
   phone,
@@ -85,11 +89,7 @@ test('a geotagged, rotated photo is stored upright with no metadata, and reaches
   await saveCatch(phone);
 
   const [{ photoId }] = await getSavedCatches(phone);
-  const storedBytes = await phone.page.evaluate(
-    (photoId) => window.phone.root.accountStores.catchLog.photoLibrary.readLocalPhoto(photoId),
-    photoId,
-  );
-  expect(await inspectPhoto(storedBytes)).toEqual({
+  expect(await inspectPhoto(await readLocalPhoto(phone, photoId))).toEqual({
     format: 'jpeg',
     width: 1200,
     height: 1600,
@@ -102,6 +102,72 @@ test('a geotagged, rotated photo is stored upright with no metadata, and reaches
   await newPhone.openTab('Stats');
   await newPhone.pressButton('Catch log');
   await expect(newPhone.page.getByLabel('Catch photo')).toBeVisible();
+});
+
+test('a catch that is being entered survives the app being killed, photo included', async ({
+  phone,
+}) => {
+  await phone.signIn();
+  await phone.pressButton('Log a catch');
+  await chooseChip(phone, 'Snapper');
+  await phone.pressButton('Take a photo');
+  await phone.pressButton('Take photo');
+  await phone.fillField('Note', 'On the drop');
+  await phone.pressButton('Measure with the camera');
+
+  await restartAfterWrites(phone);
+  await saveCatch(phone);
+
+  const [fish] = await getSavedCatches(phone);
+  expect(fish).toMatchObject({ species: 'Snapper', note: 'On the drop' });
+  expect(await inspectPhoto(await readLocalPhoto(phone, fish.photoId))).toMatchObject({
+    format: 'jpeg',
+  });
+  expect(await getUnsavedForm(phone)).toBeNull();
+});
+
+test('leaving a reopened form asks first, and discarding it forgets it', async ({ phone }) => {
+  await phone.signIn();
+  await phone.pressButton('Log a catch');
+  await phone.fillField('Note', 'On the drop');
+  await restartAfterWrites(phone);
+  await phone.page.getByText('The app closed before you saved').waitFor();
+
+  await phone.page.getByLabel(/back$/i).click();
+  await phone.pressButton('Discard');
+
+  await expect(phone.getButton('Log a catch')).toBeVisible();
+  expect(await getUnsavedForm(phone)).toBeNull();
+});
+
+test('an edit restores a catch that another phone changed and deleted, and keeps that change', async ({
+  phone,
+  openPhone,
+}) => {
+  const otherPhone = await openPhone();
+  await otherPhone.signIn(await phone.signIn());
+  const [id] = await createCatches(phone, [{ species: 'Snapper' }]);
+  await syncPhones(phone, otherPhone);
+  await phone.openTab('Stats');
+  await phone.pressButton('Catch log');
+  await phone.pressButton(/^Snapper/);
+  await phone.pressButton('Edit');
+  await phone.fillField('Note', 'On the drop');
+
+  const otherCatches = await otherPhone.page.evaluateHandle(
+    () => window.phone.root.accountStores.catchLog.catches.collection,
+  );
+  await otherCatches.evaluate((catches, id) => catches.update(id, { weightKg: 3 }), id);
+  await syncPhones(otherPhone, phone);
+  await otherCatches.evaluate((catches, id) => catches.delete(id), id);
+  await syncPhones(otherPhone, phone);
+  await phone.pressButton('Save');
+  await phone.pressButton('Restore and save');
+
+  await expect
+    .poll(() => getSavedCatches(phone))
+    .toMatchObject([{ id, note: 'On the drop', weightKg: 3 }]);
+  await expect(phone.getButton('Edit')).toBeVisible();
 });
 
 test('without the camera permission, a prompt stands in for Measure', async ({ phone }) => {

@@ -17,6 +17,23 @@ export function getSavedCatches(phone: Phone) {
   );
 }
 
+export function getUnsavedForm(phone: Phone) {
+  return phone.page.evaluate(() => window.phone.root.accountStores.catchLog.unsavedCatch.form);
+}
+
+export function readLocalPhoto(phone: Phone, photoId: string) {
+  return phone.page.evaluate(
+    (photoId) => window.phone.root.accountStores.catchLog.photoLibrary.readLocalPhoto(photoId),
+    photoId,
+  );
+}
+
+export async function restartAfterWrites(phone: Phone) {
+  // The database runs statements in order, so a read resolves after every earlier write.
+  await getSavedCatches(phone);
+  await phone.launchApp();
+}
+
 export async function chooseChip(phone: Phone, name: string) {
   await phone.page.getByRole('checkbox', { name, exact: true }).click();
 }

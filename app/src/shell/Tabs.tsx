@@ -7,6 +7,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Wind from 'lucide-react-native/icons/wind';
+import { UnsavedCatchOpener } from '../features/catches/form/UnsavedCatchOpener';
 import { ConditionsScreen } from '../features/conditions/screen/ConditionsScreen';
 import { FirstRunOpener } from '../features/downloads/FirstRunOpener';
 import { IncomingDocumentOpener } from '../features/import/IncomingDocumentOpener';
@@ -33,6 +34,7 @@ export const Tabs = createMaterialTopTabNavigator({
     <>
       {children}
       <FirstRunOpener />
+      <UnsavedCatchOpener />
       <IncomingDocumentOpener />
       <IncomingLinkOpener />
     </>

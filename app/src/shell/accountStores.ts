@@ -45,7 +45,16 @@ export async function openAccountStores(
   const tripRecorder = await TripRecorder.open({ ...deviceStores, records, trips });
   const messages = await MessageStore.open({ device, session, records, sync, userId });
   const { tides } = deviceStores.conditions;
-  const catchLog = await openCatchLog({ api, device, packs, records, sync, tides, userId });
+  const catchLog = await openCatchLog({
+    api,
+    device,
+    keyValues,
+    packs,
+    records,
+    sync,
+    tides,
+    userId,
+  });
   removeOrphanedPhotos(messages.cache, catchLog.photoLibrary).catch((error: unknown) =>
     device.crashReporter.reportError(error),
   );

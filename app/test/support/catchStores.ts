@@ -50,6 +50,7 @@ export async function openCatchStores() {
     catches,
     clock,
     crashReporter,
+    records,
     tides,
     spots: await SpotStore.open(records),
     trips: await TripStore.open(records),

@@ -61,7 +61,8 @@ describe('place', () => {
   });
 
   async function loadPlaceChoice(request = {}) {
-    return (await loadCatchDraft(catches, spots, { fix, nowMs, ...request })).values.placeChoice;
+    return (await loadCatchDraft(catches, spots, { fix, nowMs, unsavedForm: null, ...request }))
+      .values.placeChoice;
   }
 
   function createSpotAt(distanceM) {

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useController, useForm, type FieldErrors } from 'react-hook-form';
 import { useDeviceStores } from '../../../shell/storeContexts';
+import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { DateTimeField } from '../../../ui/DateTimeField';
-import { DiscardGuard } from '../../../ui/DiscardGuard';
 import { FormField } from '../../../ui/FormField';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/Screen';
@@ -25,6 +25,7 @@ import { PhotoField } from './PhotoField';
 import { PlaceField } from './PlaceField';
 import { PlaceSheet } from './PlaceSheet';
 import { SizeFields } from './SizeFields';
+import { UnsavedCatchGuard } from './UnsavedCatchGuard';
 
 /** What the camera and Measure screens hand back. */
 export type CameraResult = { photoId: string } | { estimateCm: number };
@@ -33,13 +34,14 @@ interface CatchFormProps {
   catchId?: string;
   draft: CatchDraft;
   cameraResult?: CameraResult;
+  isSaved: boolean;
   onSave: (input: CatchInput) => Promise<void>;
 }
 
 const OUTCOME_OPTIONS = [true, false].map((value) => ({ value, label: formatOutcome(value) }));
 const AS_USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
-export function CatchForm({ catchId, draft, cameraResult, onSave }: CatchFormProps) {
+export function CatchForm({ catchId, draft, cameraResult, isSaved, onSave }: CatchFormProps) {
   const { clock, dateTimeInput } = useDeviceStores().device;
   const { showToast } = useToaster();
   const [resolver] = useState(() => zodResolver(createCatchFormSchema(() => clock.now())));
@@ -47,7 +49,7 @@ export function CatchForm({ catchId, draft, cameraResult, onSave }: CatchFormPro
     defaultValues: draft.values,
     resolver,
   });
-  const { isDirty, isSubmitting, errors } = formState;
+  const { isDirty, errors } = formState;
   const species = useController({ control, name: 'species' }).field;
   const method = useController({ control, name: 'method' }).field;
   const photoId = useController({ control, name: 'photoId' }).field;
@@ -89,11 +91,15 @@ export function CatchForm({ catchId, draft, cameraResult, onSave }: CatchFormPro
     <Button
       label="Save"
       size="large"
+      disabled={isSaved}
       onPress={needsPlace ? () => setPlaceSheetReason('save') : submitForm}
     />
   );
   return (
     <Screen footer={saveButton}>
+      {draft.isResumed && (
+        <Banner message="The app closed before you saved. Here’s what you had entered." />
+      )}
       <ChoiceField
         label="Species"
         choices={draft.speciesChoices}
@@ -140,7 +146,12 @@ export function CatchForm({ catchId, draft, cameraResult, onSave }: CatchFormPro
           onClose={() => setPlaceSheetReason(null)}
         />
       )}
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
+      <UnsavedCatchGuard
+        catchId={catchId}
+        original={draft.original}
+        control={control}
+        hasUnsavedChanges={(isDirty || draft.isResumed) && !isSaved}
+      />
     </Screen>
   );
 }

@@ -37,9 +37,22 @@ function createAmountSchema(maxAmount: number, message: string) {
     .pipe(z.number().positive(message).max(maxAmount, message).nullable());
 }
 
+/** What the form's fields can hold, valid or not. */
+export const catchFormValuesSchema = catchSchema.pick({ isKept: true, photoId: true }).extend({
+  species: z.string(),
+  lengthCm: z.string(),
+  /** The camera's figure. The length is an estimate for as long as it equals this. */
+  estimateCm: z.number().nullable(),
+  weightKg: z.string(),
+  method: z.string(),
+  placeChoice: placeChoiceSchema,
+  caughtAtMs: z.number(),
+  note: z.string(),
+});
+export type CatchFormValues = z.infer<typeof catchFormValuesSchema>;
+
 export function createCatchFormSchema(getNowMs: () => number) {
-  return catchSchema
-    .pick({ isKept: true, photoId: true })
+  return catchFormValuesSchema
     .extend({
       species: z
         .string()
@@ -49,14 +62,11 @@ export function createCatchFormSchema(getNowMs: () => number) {
         MAX_CATCH_LENGTH_CM,
         `Enter a length above 0, up to ${MAX_CATCH_LENGTH_CM} cm.`,
       ),
-      /** The camera's figure. The length is an estimate for as long as it equals this. */
-      estimateCm: z.number().nullable(),
       weightKg: createAmountSchema(
         MAX_CATCH_WEIGHT_KG,
         `Enter a weight above 0, up to ${MAX_CATCH_WEIGHT_KG} kg.`,
       ),
       method: z.string().max(MAX_METHOD_LENGTH, `Keep this to ${MAX_METHOD_LENGTH} characters.`),
-      placeChoice: placeChoiceSchema,
       caughtAtMs: z
         .number()
         .min(Date.UTC(EARLIEST_YEAR, 0), `Choose a date after ${EARLIEST_YEAR}.`)
@@ -72,8 +82,6 @@ export function createCatchFormSchema(getNowMs: () => number) {
       place: placeChoice.place,
     }));
 }
-
-export type CatchFormValues = z.input<ReturnType<typeof createCatchFormSchema>>;
 
 export function createBlankCatch(caughtAtMs: number, place: CatchPlace | null): CatchInput {
   return {

@@ -3,15 +3,16 @@ import type { SqlExecutor } from '../../../data/Database';
 import type { PhotoLibrary } from './PhotoLibrary';
 
 /**
- * Removes the photos that no catch, restorable version or conflict refers to. It must start before
- * any form opens, because an unsaved catch's photo looks unused.
+ * Removes the photos that no catch, restorable version or conflict refers to, except
+ * `unsavedPhotoId`. It must start before any form opens, because a form's new photo looks unused.
  */
 export async function removeUnusedPhotos(
   database: SqlExecutor,
   library: PhotoLibrary,
+  unsavedPhotoId?: string | null,
 ): Promise<void> {
   const idSets = await Promise.all(PHOTO_SIZES.map((size) => library.listPhotoIds(size)));
-  const photoIds = idSets.flatMap((ids) => [...ids]);
+  const photoIds = idSets.flatMap((ids) => [...ids]).filter((id) => id !== unsavedPhotoId);
   if (photoIds.length === 0) return;
 
   const unused = await database.execute<{ photoId: string }>(
