@@ -80,16 +80,24 @@ export class ForecastGrid {
     this.codesPerField = codes.length / WEATHER_FIELDS.length;
   }
 
-  /** The weather at the hour nearest `timeMs`; null outside the grid's cells or hours. */
+  /**
+   * The weather at the hour nearest `timeMs`, with the rain of the hour that contains it. Null
+   * outside the grid's cells or hours.
+   */
   getWeather(cell: ForecastCell, timeMs: number): Weather | null {
     const { runMs, hourCount, range } = this.header;
-    const hourIndex = Math.round((timeMs - runMs) / HOUR_MS);
+    const elapsedHours = (timeMs - runMs) / HOUR_MS;
+    const hourIndex = Math.round(elapsedHours);
     if (hourIndex < 0 || hourIndex >= hourCount || !containsCell(range, cell)) return null;
 
     const weather = {} as Weather;
-    let offset = getCellIndex(range, cell) * hourCount + hourIndex;
+    const rainHourIndex = Math.min(Math.ceil(elapsedHours), hourCount - 1);
+    let offset = getCellIndex(range, cell) * hourCount;
     for (const field of WEATHER_FIELDS) {
-      weather[field] = decodeValue(field, this.codes[offset]!);
+      weather[field] = decodeValue(
+        field,
+        this.codes[offset + (field === 'rainMm' ? rainHourIndex : hourIndex)]!,
+      );
       offset += this.codesPerField;
     }
     return weather;

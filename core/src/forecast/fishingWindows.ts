@@ -36,6 +36,10 @@ function listRangesWithinLimits(hours: readonly WeatherHour[], limits: WeatherLi
   return ranges;
 }
 
+function getPeak(hours: readonly WeatherHour[], field: keyof Weather): number {
+  return Math.max(...hours.map((hour) => hour[field] ?? 0));
+}
+
 function createWindow(
   range: TimeRange,
   hours: readonly WeatherHour[],
@@ -46,13 +50,15 @@ function createWindow(
     .sort((first, second) => second.rating - first.rating);
   const nearestHoursRange = padTimeRange(range, HOUR_MS / 2);
   const windowHours = hours.filter((hour) => containsTime(nearestHoursRange, hour.timeMs));
-  const getPeak = (field: keyof Weather) =>
-    Math.max(...windowHours.map((hour) => hour[field] ?? 0));
+  // `rainMm` is for the hour that ends at `timeMs`.
+  const rainHours = hours.filter(({ timeMs }) =>
+    intersectTimeRanges({ startMs: timeMs - HOUR_MS, endMs: timeMs }, range),
+  );
   const peaks = {
-    windKn: getPeak('windKn'),
-    gustKn: getPeak('gustKn'),
-    swellM: getPeak('swellM'),
-    rainMm: getPeak('rainMm'),
+    windKn: getPeak(windowHours, 'windKn'),
+    gustKn: getPeak(windowHours, 'gustKn'),
+    swellM: getPeak(windowHours, 'swellM'),
+    rainMm: getPeak(rainHours, 'rainMm'),
   };
   return { ...range, bestBite, peaks };
 }

@@ -66,6 +66,11 @@ it.each([
   expect(windPredictor).toBe(expected);
 });
 
+it('gives the rain of the hour in progress, not of the hour that has just ended', () => {
+  const grid = createDecodedGrid((_, hour) => ({ rainMm: hour === 15 ? 4 : 0 }));
+  expect(grid.getWeather(CELL, 14.25 * HOUR_MS).rainMm).toBe(4);
+});
+
 it('has no weather after the last hour', () => {
   expect(createDecodedGrid().getWeather(CELL, 145 * HOUR_MS)).toBeNull();
 });

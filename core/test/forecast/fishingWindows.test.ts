@@ -55,3 +55,8 @@ it('reports the peaks within the window only', () => {
   const [window] = findWindows({ 2: { gustKn: 40 }, 18: { gustKn: 22, rainMm: 1 } });
   expect(window.peaks).toEqual({ windKn: 8, gustKn: 22, swellM: 0.8, rainMm: 1 });
 });
+
+it('does not report rain that ends as the window starts', () => {
+  const [window] = findWindows({ 6: { rainMm: 5 } });
+  expect(window.peaks.rainMm).toBe(0);
+});

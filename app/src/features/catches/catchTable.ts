@@ -49,7 +49,7 @@ export const CATCH_TABLE: RecordTable<'catch'> = {
   },
   presentation: {
     noun: ['catch', 'catches'],
-    getTitle: (fish) => `${fish.species}, ${formatDate(fish.caughtAtMs)}`,
+    getTitle: (fish) => `${fish.species}, ${formatDate(fish.caughtAtMs, getCatchZone(fish.place))}`,
     fields: {
       species: { label: 'Species', format: (species) => species },
       length: { label: 'Length', format: formatCatchLength },

@@ -32,7 +32,7 @@ export class Outlook {
       selectedDay: computedStruct,
       daylight: computed,
       bitePeriods: computed,
-      windows: computed,
+      windows: computedStruct,
     });
   }
 
@@ -71,7 +71,12 @@ export class Outlook {
   }
 
   get windows(): FishingWindow[] {
-    return findFishingWindows(this, this.limits);
+    const { nowMs } = this.conditions.time;
+    const bitePeriods = this.bitePeriods.filter(({ endMs }) => endMs > nowMs);
+    return findFishingWindows(
+      { hours: this.hours, daylight: this.daylight, bitePeriods },
+      this.limits,
+    );
   }
 
   private getDay(timeMs: number): TimeRange {

@@ -1,6 +1,6 @@
 import { FORECAST_BOUNDS } from '@fishing-chart/core/forecast/cells';
 import { formatCompassPoint, formatDistance } from '@fishing-chart/core/format/quantities';
-import { formatDate } from '@fishing-chart/core/format/time';
+import { formatDate, formatTime } from '@fishing-chart/core/format/time';
 import { containsPosition } from '@fishing-chart/core/geo/bounds';
 import { getBearingDeg, getDistanceM } from '@fishing-chart/core/geo/greatCircle';
 import type { Position } from '@fishing-chart/core/geo/position';
@@ -35,7 +35,7 @@ export function describeTideSource({ position, tides, zone }: Outlook, untilMs: 
   const { station, table } = tides;
   const endMs = table.turns[table.turns.length - 1]?.timeMs ?? 0;
   if (endMs >= untilMs) return `Tide at ${station.name}.`;
-  return `The tide tables for ${station.name} end on ${formatDate(endMs, zone)}. Update your charts for newer ones.`;
+  return `The tide tables for ${station.name} end on ${formatDate(endMs, zone)} at ${formatTime(endMs, zone)}. Update your charts for newer ones.`;
 }
 
 /** Where the tide and the swell are taken from. */

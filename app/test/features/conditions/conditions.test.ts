@@ -1,4 +1,5 @@
 import { encodeAreaFile } from '@fishing-chart/core/forecast/areaFile';
+import { getCellAt } from '@fishing-chart/core/forecast/cells';
 import { createTestGrid } from '@fishing-chart/core/test-support/forecastGrid';
 import { encodeTidesFile } from '@fishing-chart/core/tides/tidesFile';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fishing-chart/core/time/durations';
@@ -204,6 +205,32 @@ describe('swell in a harbour', () => {
   });
 });
 
+describe('swell in a cell that has waves', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await conditions.tides.loadAtlas();
+  });
+
+  it('is the cell’s own', () => {
+    expect(createOutlook().forecast.openWaterPosition).toBeNull();
+  });
+
+  it('comes from the position’s own sea when the cell’s center is across a peninsula', () => {
+    const northSea = { lat: -36.5, lon: 175 };
+    conditions.tides.atlas.findOpenWaterCell = ({ lat }) =>
+      getCellAt(lat > -36.72 ? northSea : GULF);
+    expect(createOutlook().forecast.openWaterPosition).toEqual(northSea);
+  });
+});
+
+it('does not rate a window by a bite period that has ended', async () => {
+  await launchApp();
+  const noonMs = Date.parse('2027-01-09T12:00+13:00');
+  const { endMs } = createOutlook().bitePeriods.find(({ startMs }) => startMs > noonMs);
+  await launchApp(endMs + MINUTE_MS);
+  expect(createOutlook().windows.map(({ bestBite }) => bestBite?.endMs)).not.toContain(endMs);
+});
+
 describe('tides', () => {
   beforeEach(async () => {
     reply = failWithoutSignal;
@@ -234,7 +261,7 @@ describe('tides', () => {
   it('say when the tables end', async () => {
     await conditions.tides.loadAtlas();
     expect(describeSources(createOutlook(), START_MS + DAY_MS)).toContain(
-      'North Port end on 9 Jan 2027',
+      'North Port end on 9 Jan 2027 at 09:00',
     );
   });
 });
