@@ -204,7 +204,7 @@ describe('unread counts', () => {
     await postMessage(server, crew.member, crew.crewId, 'Own');
     await client.waitForTexts(crew.crewId, ['Own', ...(await postTexts(crew, 2))]);
     await client.store.conversations.run();
-    expect(client.store.unreadCount).toBe(2);
+    await client.waitForUnreadCount(2);
   });
 
   test("reading offline clears the count on the user's other device once there is signal", async () => {

@@ -23,6 +23,12 @@ import { startTestServer } from '../support/testServer';
 const server = await startTestServer();
 afterAll(() => server.stop());
 
+async function createUsers(count, displayName?) {
+  const sessions = [];
+  while (sessions.length < count) sessions.push(await server.createUser(displayName));
+  return sessions;
+}
+
 describe('joining a crew', () => {
   test('the invite link holds its code in the fragment', async () => {
     const { owner, crewId } = await createCrewOfTwo(server);
@@ -65,11 +71,13 @@ describe('joining a crew', () => {
     const owner = await server.createUser();
     const crewId = await createCrew(server, owner);
     const code = await getCrewCode(server, owner, crewId);
+    const sessions = await createUsers(MAX_CREW_MEMBERS);
+    // Fewer than the pool has connections, so that none can time out waiting for one.
+    const lastSessions = sessions.splice(-5);
+    for (const session of sessions) await acceptInvite(server, session, code);
 
     const replies = await Promise.all(
-      Array.from({ length: MAX_CREW_MEMBERS }, async () =>
-        acceptInvite(server, await server.createUser(), code),
-      ),
+      lastSessions.map((session) => acceptInvite(server, session, code)),
     );
 
     expect(replies.filter(({ status }) => status !== 200)).toMatchObject([
@@ -78,9 +86,7 @@ describe('joining a crew', () => {
   });
 
   test("the largest inline message fits a full crew's notification", async () => {
-    const sessions = await Promise.all(
-      Array.from({ length: MAX_CREW_MEMBERS }, () => server.createUser('魚'.repeat(40))),
-    );
+    const sessions = await createUsers(MAX_CREW_MEMBERS, '魚'.repeat(40));
     const crewId = await createCrew(server, ...sessions);
     expect((await postMessage(server, sessions[0], crewId, '魚'.repeat(1325))).status).toBe(200);
   });

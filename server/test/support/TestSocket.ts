@@ -19,7 +19,7 @@ export class TestSocket {
     return client;
   }
 
-  /** Resolves once the server has answered the token with a frame or by closing. */
+  /** Resolves once the server has sent `ready`, which other frames may precede, or has closed. */
   static async subscribe(
     serverUrl: string,
     { accessToken }: { accessToken: string },
@@ -30,7 +30,7 @@ export class TestSocket {
       conversationId && `conversation_id=${conversationId}`,
     );
     client.socket.send(JSON.stringify({ accessToken }));
-    await Promise.race([once(client.socket, 'message'), client.closeCode]);
+    await Promise.race([client.waitUntilReady(), client.closeCode]);
     return client;
   }
 
@@ -41,5 +41,9 @@ export class TestSocket {
   async waitForMessages(count: number): Promise<Message[]> {
     while (this.messages.length < count) await once(this.socket, 'message');
     return this.messages;
+  }
+
+  private async waitUntilReady(): Promise<void> {
+    while (!this.frames.some(({ type }) => type === 'ready')) await once(this.socket, 'message');
   }
 }
