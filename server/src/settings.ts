@@ -15,7 +15,8 @@ const storeUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// 
 /** `.env.example` describes each variable. */
 const settingsSchema = z
   .object({
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgresql:// URL' }),
+    // Not z.url(), which refuses the socket form postgresql://user@/name?host=/directory.
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
     PUBLIC_URL: z
       .string()
       .regex(/^https:\/\/[\w.-]+(:\d+)?\/?$/, 'must be an https:// origin with no path')

@@ -48,6 +48,7 @@ test.each([
   ['PUBLIC_URL', 'https://chart.example.com/', 'https://chart.example.com'],
   ['TRUSTED_PROXIES', '10.0.0.0/8, ::1', ['10.0.0.0/8', '::1']],
   ['DATABASE_URL', 'postgresql:///chart?host=/run', 'postgresql:///chart?host=/run'],
+  ['DATABASE_URL', 'postgresql://user@/chart?host=/run', 'postgresql://user@/chart?host=/run'],
 ])('%s=%s is accepted', (name, value, expectedValue) => {
   expect(parseSettings({ ...validEnvironment, [name]: value })[name]).toEqual(expectedValue);
 });

@@ -19,6 +19,12 @@ describe('the SMTP mailer', () => {
     );
   });
 
+  test('accepts a self-signed certificate from a relay on loopback', async () => {
+    const { url, messages } = await startSmtpServer({ hasSelfSignedTls: true });
+    await createSmtpMailer({ url, from }).sendMail(mail);
+    expect(messages).toHaveLength(1);
+  });
+
   test('rejects when the password is refused', async () => {
     const url = (await startSmtpServer()).url.replace('p%40ssword', 'wrong');
     await expect(createSmtpMailer({ url, from }).sendMail(mail)).rejects.toMatchObject({

@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { afterAll, expect, test } from 'vitest';
 import { completeRestore } from '../../src/restore/completeRestore';
 import { readDeletedUserIds } from '../../src/restore/deletionLog';
@@ -58,4 +59,9 @@ test('only an account that the log shows as deleted is deleted again', async () 
 
   expect(await findTablesContaining(server, owner.user.id)).toEqual([]);
   expect(await findTablesContaining(server, member.user.id)).toContain('users');
+});
+
+test('a compressed log is refused', async () => {
+  const compressedLog = gzipSync('{"msg":"account deleted"}\n'.repeat(100)).toString();
+  await expect(readDeletedUserIds([compressedLog])).rejects.toThrow('uncompressed');
 });

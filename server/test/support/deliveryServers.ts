@@ -5,10 +5,10 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 /** A real SMTP server that requires authentication. It stops when the test ends. */
-export async function startSmtpServer() {
+export async function startSmtpServer({ hasSelfSignedTls = false } = {}) {
   const messages = [];
   const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    disabledCommands: hasSelfSignedTls ? [] : ['STARTTLS'],
     allowInsecureAuth: true,
     disableReverseLookup: true,
     onAuth({ username, password }, _session, callback) {
