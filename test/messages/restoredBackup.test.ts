@@ -78,6 +78,16 @@ describe('a member removed after the backup', () => {
     expect(await readTexts(server, owner, crewId)).toEqual(['Private']);
   });
 
+  test('gets no direct message from a member before the owner connects', async () => {
+    const client = await restoreAfterRemoval(member);
+    const { id } = await findDirectConversation(server, member, otherMember);
+
+    await client.sendText(id, 'Private');
+    await client.sync.syncNow();
+
+    expect(await readTexts(server, otherMember, id)).toEqual([]);
+  });
+
   test('stays in the crew after accepting a new invite', async () => {
     const client = await restoreAfterRemoval(owner);
     await acceptInvite(server, otherMember, await getCrewCode(server, owner, crewId));

@@ -72,7 +72,8 @@ export function renderPrivacy(operator: Operator): Html {
     </p>
     <p>
       Delete your account in Settings or <a href="/account/delete">on this site</a>. Your account,
-      records, photos and messages leave the server at once, and our backups within 30 days. Copies
+      records, photos and messages leave the server at once, and our backups within 30 days. Our
+      logs keep the account’s random id, so that restoring a backup doesn’t bring it back. Copies
       that other people have saved stay theirs. Uninstall the app to remove what is on your other
       devices.
     </p>

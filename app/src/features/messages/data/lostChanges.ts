@@ -50,10 +50,21 @@ export function omitRestoredMembers(
   list: ConversationList,
   cachedConversations: Conversation[],
 ): ConversationList {
+  const restoredMembers = list.conversations.flatMap((conversation) =>
+    listRestoredMembers(conversation, cachedConversations),
+  );
+  const restoredIds = new Set(restoredMembers.map(({ id }) => id));
+  const openIds = new Set(cachedConversations.filter(({ canSend }) => canSend).map(({ id }) => id));
+
   const conversations = list.conversations.map((conversation) => {
-    const restored = listRestoredMembers(conversation, cachedConversations);
-    const members = conversation.members.filter((member) => !restored.includes(member));
-    return { ...conversation, members };
+    const { id, crew, members, canSend } = conversation;
+    const isRestoredContact =
+      !crew && !openIds.has(id) && members.some((member) => restoredIds.has(member.id));
+    return {
+      ...conversation,
+      members: members.filter((member) => !restoredMembers.includes(member)),
+      canSend: canSend && !isRestoredContact,
+    };
   });
   return { ...list, conversations };
 }
