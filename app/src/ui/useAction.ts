@@ -3,7 +3,8 @@ import { useToaster } from './Toast';
 
 /**
  * Wraps a press handler. While a returned promise is pending, further presses are ignored, so a
- * double tap saves once. A rejection is shown to the user.
+ * double tap saves once. An error, thrown or rejected, is shown to the user: left uncaught in a
+ * press handler, it would terminate a release build.
  */
 export function useAction<Args extends unknown[]>(handler: (...args: Args) => unknown) {
   const { showError } = useToaster();
@@ -18,10 +19,14 @@ export function useAction<Args extends unknown[]>(handler: (...args: Args) => un
 
   function runAction(...args: Args): void {
     if (isPendingRef.current) return;
-    const result = handler(...args);
-    if (!(result instanceof Promise)) return;
-    updatePending(true);
-    result.catch(showError).finally(() => updatePending(false));
+    try {
+      const result = handler(...args);
+      if (!(result instanceof Promise)) return;
+      updatePending(true);
+      result.catch(showError).finally(() => updatePending(false));
+    } catch (error) {
+      showError(error);
+    }
   }
 
   return { runAction, isPending };
