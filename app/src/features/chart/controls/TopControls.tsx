@@ -13,16 +13,25 @@ const EmergencyButtons = observer(function EmergencyButtons() {
   ));
 });
 
+const Indicators = observer(function Indicators() {
+  const { indicators } = useChartContext().registry;
+  return [...indicators].map(([key, indicator]) => (
+    <View key={key} style={styles.indicator}>
+      {indicator.children}
+    </View>
+  ));
+});
+
 const Banners = observer(function Banners() {
-  const { banners } = useChartContext().registry;
-  if (banners.size === 0) return null;
+  const banners = useChartContext().registry.listBanners();
+  if (banners.length === 0) return null;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={styles.bannerList}
       contentContainerStyle={styles.bannerContent}
     >
-      {[...banners].map(([key, banner]) => (
+      {banners.map(([key, banner]) => (
         <View key={key} style={styles.banner}>
           {banner.children}
         </View>
@@ -41,6 +50,7 @@ export function TopControls() {
         <PlaceSearchButton />
         <EmergencyButtons />
       </View>
+      <Indicators />
       <Banners />
     </>
   );
@@ -54,6 +64,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   instruments: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  // An indicator's target is taller than its visible part, and overlaps the gaps around it.
+  indicator: {
+    alignSelf: 'flex-start',
+    marginHorizontal: spacing.md,
+    marginVertical: -CONTROL_INSET,
+  },
   bannerList: { flexGrow: 0, maxWidth: sizes.maxContentWidth },
   bannerContent: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   banner: { ...floatingShadow, borderRadius: radii.control },

@@ -33,7 +33,13 @@ export interface ChartButtonProps {
   onPress: () => unknown;
 }
 
+export interface ChartIndicatorProps {
+  children: ReactNode;
+}
+
 export interface ChartBannerProps {
+  /** Stays first, and closes the transient panels when it appears, which could crowd it out. */
+  isUrgent?: boolean;
   children: ReactNode;
 }
 
@@ -62,10 +68,17 @@ function createEntries<Entry>(): ObservableMap<string, Entry> {
   return observable.map<string, Entry>([], { deep: false });
 }
 
+function closeTransientPanels(panels: ChartPanelProps[]): void {
+  for (const panel of panels) {
+    if (panel.isTransient) panel.onClose?.();
+  }
+}
+
 /** What features have added to one map, in the order of mounting. */
 export class ChartRegistry {
   readonly overlays = createEntries<ChartOverlayProps>();
   readonly buttons = createEntries<ChartButtonProps>();
+  readonly indicators = createEntries<ChartIndicatorProps>();
   readonly banners = createEntries<ChartBannerProps>();
   readonly panels = createEntries<ChartPanelProps>();
   readonly longPressHandlers = createEntries<LongPressHandler>();
@@ -78,9 +91,20 @@ export class ChartRegistry {
     return [...this.buttons.values()].filter((button) => button.slot === slot);
   }
 
+  /** Urgent, then newest first, because a small screen clips the end of the list. */
+  listBanners(): [key: string, banner: ChartBannerProps][] {
+    const banners = [...this.banners].reverse();
+    return [
+      ...banners.filter(([, banner]) => banner.isUrgent),
+      ...banners.filter(([, banner]) => !banner.isUrgent),
+    ];
+  }
+
+  closeAllTransientPanels(): void {
+    closeTransientPanels([...this.panels.values()]);
+  }
+
   closeCoveredTransientPanels(): void {
-    for (const panel of [...this.panels.values()].slice(0, -1)) {
-      if (panel.isTransient) panel.onClose?.();
-    }
+    closeTransientPanels([...this.panels.values()].slice(0, -1));
   }
 }

@@ -1,12 +1,13 @@
 // How a feature adds to the chart: it renders these inside ChartScreen or ChartPreview. They draw
 // nothing themselves; each registers its props, and only that entry re-renders when they change.
 import { runInAction, type ObservableMap } from 'mobx';
-import { useId, useLayoutEffect } from 'react';
+import { useEffect, useId, useLayoutEffect } from 'react';
 import type { ChartPalette } from '../style/palette';
 import { useChartContext } from './chartContext';
 import type {
   ChartBannerProps,
   ChartButtonProps,
+  ChartIndicatorProps,
   ChartOverlayProps,
   ChartPanelProps,
   LongPressHandler,
@@ -32,9 +33,19 @@ export function ChartButton(props: ChartButtonProps): null {
   return null;
 }
 
+/** A lasting state, between the readouts and the banners. It is only as wide as its child. */
+export function ChartIndicator(props: ChartIndicatorProps): null {
+  useRegistration(useChartContext().registry.indicators, props);
+  return null;
+}
+
 /** Stacks its child, which brings its own background, beneath the readouts. */
 export function ChartBanner(props: ChartBannerProps): null {
-  useRegistration(useChartContext().registry.banners, props);
+  const { registry } = useChartContext();
+  useRegistration(registry.banners, props);
+  useEffect(() => {
+    if (props.isUrgent) registry.closeAllTransientPanels();
+  }, [registry, props.isUrgent]);
   return null;
 }
 
