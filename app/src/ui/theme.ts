@@ -78,6 +78,8 @@ export const textStyles = {
 
 /** The largest font scale for text that is already large, or that shares a row and cannot wrap. */
 export const compactFontScale = 1.2;
+/** The largest font scale for buttons and bars, which stay on screen and would crowd out the rest. */
+export const pinnedFontScale = 1.5;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40 };
 

@@ -34,7 +34,7 @@ export const EmergencyOverlay = observer(function EmergencyOverlay() {
       />
       {mark && <MarkOverlay markPosition={mark.position} />}
       {mark && (
-        <ChartBanner>
+        <ChartBanner isUrgent>
           <ManOverboardCard mark={mark} />
         </ChartBanner>
       )}

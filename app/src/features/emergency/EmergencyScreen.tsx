@@ -4,12 +4,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { UserFacingError } from '../../data/UserFacingError';
-import { useDeviceStores } from '../../shell/storeContexts';
+import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { pinnedFontScale, spacing } from '../../ui/theme';
 import { ManOverboardCard } from './ManOverboardCard';
 import { MaydayCard } from './MaydayCard';
 import { PositionCard } from './PositionCard';
@@ -20,12 +20,19 @@ const SEARCH_ZOOM = 15;
 export const EmergencyScreen = observer(function EmergencyScreen() {
   const navigation = useNavigation();
   const { chartCamera, device, manOverboard } = useDeviceStores();
+  const { activeRoute } = useAccountStores();
   const { mark } = manOverboard;
 
   function dialEmergencyNumber() {
     return device.links.openUrl('tel:111').catch((cause: unknown) => {
       throw new UserFacingError('This device can’t make calls. Use VHF 16 or a phone.', { cause });
     });
+  }
+
+  /** Ends the route, so that the chart gives one bearing to steer. */
+  async function markManOverboard() {
+    manOverboard.setMark();
+    await activeRoute.endRoute();
   }
 
   function showMarkOnChart() {
@@ -36,10 +43,10 @@ export const EmergencyScreen = observer(function EmergencyScreen() {
 
   const markButtonProps = mark
     ? { label: 'Steer to mark', onPress: showMarkOnChart }
-    : { label: 'Man overboard', onPress: () => manOverboard.setMark() };
+    : { label: 'Man overboard', onPress: markManOverboard };
   const footer = (
     <>
-      <Text variant="label" align="center">
+      <Text variant="label" align="center" maxFontSizeMultiplier={pinnedFontScale}>
         This app alerts no one. You must make the call.
       </Text>
       <Row wrap gap="sm">

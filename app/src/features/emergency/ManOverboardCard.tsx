@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { radii, spacing } from '../../ui/theme';
+import { compactFontScale, radii, spacing } from '../../ui/theme';
 import { createStyleHook } from '../../ui/useTheme';
 import { BearingReadouts } from '../spots/chart/BearingReadouts';
 import type { ManOverboardMark } from './ManOverboardStore';
@@ -30,10 +30,15 @@ export const ManOverboardCard = observer(function ManOverboardCard({
     <View role="region" aria-label="Man overboard" style={styles.card}>
       <Row gap="xs">
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" color="danger">
+          <Text
+            role="heading"
+            variant="heading"
+            color="danger"
+            maxFontSizeMultiplier={compactFontScale}
+          >
             Man overboard {formatTime(mark.markedAtMs, zone)}
           </Text>
-          <Text selectable variant="label">
+          <Text selectable variant="label" maxFontSizeMultiplier={compactFontScale}>
             {formatPosition(mark.position)}
           </Text>
         </View>
