@@ -1,4 +1,4 @@
-import { crewNameSchema, type Conversation } from '@fishing-chart/core/api/conversations';
+import type { Conversation } from '@fishing-chart/core/api/conversations';
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,7 +6,6 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useAccountStores } from '../../shell/storeContexts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { EditValueSheet } from '../../ui/EditValueSheet';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { useToaster } from '../../ui/Toast';
@@ -18,11 +17,16 @@ function describeLeaving({ crew, members }: Conversation, userId: string): strin
   return crew?.ownerId === userId ? `${message} ${successor.name} becomes the owner.` : message;
 }
 
-export function CrewActions({ conversation }: { conversation: Conversation }) {
+interface CrewActionsProps {
+  conversation: Conversation;
+  onRename: () => void;
+}
+
+export function CrewActions({ conversation, onRename }: CrewActionsProps) {
   const navigation = useNavigation();
   const { messages, userId } = useAccountStores();
   const { showToast } = useToaster();
-  const [dialog, setDialog] = useState<'rename' | 'reset' | 'leave' | null>(null);
+  const [dialog, setDialog] = useState<'reset' | 'leave' | null>(null);
   const { id, name, crew } = conversation;
   const closeDialog = () => setDialog(null);
 
@@ -42,7 +46,7 @@ export function CrewActions({ conversation }: { conversation: Conversation }) {
       <SectionHeader title="Manage" />
       {crew?.ownerId === userId && (
         <>
-          <ListRow icon={Pencil} title="Rename" onPress={() => setDialog('rename')} />
+          <ListRow icon={Pencil} title="Rename" onPress={onRename} />
           <ListRow
             icon={Unlink}
             title="Change the invite link"
@@ -52,16 +56,6 @@ export function CrewActions({ conversation }: { conversation: Conversation }) {
       )}
       <ListRow icon={LogOut} title="Leave crew" isDestructive onPress={() => setDialog('leave')} />
 
-      {dialog === 'rename' && (
-        <EditValueSheet
-          title="Rename crew"
-          fieldProps={{ label: 'Crew name', autoCapitalize: 'words' }}
-          initialText={name}
-          schema={crewNameSchema}
-          onSave={(newName) => messages.crews.renameCrew(id, newName)}
-          onClose={closeDialog}
-        />
-      )}
       {dialog === 'reset' && (
         <ConfirmDialog
           title="Change the invite link?"

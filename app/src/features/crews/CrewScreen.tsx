@@ -1,4 +1,4 @@
-import type { Person } from '@fishing-chart/core/api/conversations';
+import type { Conversation, Person } from '@fishing-chart/core/api/conversations';
 import { formatCount } from '@fishing-chart/core/format/quantities';
 import { formatDate } from '@fishing-chart/core/format/time';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -16,13 +16,17 @@ import { MissingConversation } from '../messages/MissingConversation';
 import { CrewActions } from './CrewActions';
 import { CrewInviteButton } from './CrewInviteButton';
 import { MemberSheet } from './MemberSheet';
+import { RenameCrewSheet } from './RenameCrewSheet';
 
-export const CrewScreen = observer(function CrewScreen({
-  route,
-}: StaticScreenProps<{ conversationId: string }>) {
+interface CrewDetailsProps {
+  conversationId: string;
+  onRename: (conversation: Conversation) => void;
+}
+
+const CrewDetails = observer(function CrewDetails({ conversationId, onRename }: CrewDetailsProps) {
   const { messages, userId } = useAccountStores();
   const [selectedMember, setSelectedMember] = useState<Person | null>(null);
-  const conversation = messages.findConversation(route.params.conversationId);
+  const conversation = messages.findConversation(conversationId);
   if (!conversation?.crew || !conversation.isMember) return <MissingConversation />;
   const { name, crew, members } = conversation;
 
@@ -47,7 +51,9 @@ export const CrewScreen = observer(function CrewScreen({
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
-        ListFooterComponent={<CrewActions conversation={conversation} />}
+        ListFooterComponent={
+          <CrewActions conversation={conversation} onRename={() => onRename(conversation)} />
+        }
         renderItem={({ item: member }) => (
           <ListRow
             leading={<Avatar name={member.name} />}
@@ -69,3 +75,16 @@ export const CrewScreen = observer(function CrewScreen({
     </Screen>
   );
 });
+
+export function CrewScreen({ route }: StaticScreenProps<{ conversationId: string }>) {
+  // Held here, so that the sheet and its text outlive leaving the crew on another device.
+  const [crewToRename, setCrewToRename] = useState<Conversation | null>(null);
+  return (
+    <>
+      <CrewDetails conversationId={route.params.conversationId} onRename={setCrewToRename} />
+      {crewToRename && (
+        <RenameCrewSheet conversation={crewToRename} onClose={() => setCrewToRename(null)} />
+      )}
+    </>
+  );
+}

@@ -1,4 +1,3 @@
-import { MAX_TRIP_NAME_LENGTH, tripSchema } from '@fishing-chart/core/api/trip';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -6,22 +5,20 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useAccountStores } from '../../shell/storeContexts';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { EditValueSheet } from '../../ui/EditValueSheet';
 import { ListRow } from '../../ui/ListRow';
 import { useToaster } from '../../ui/Toast';
 import { writeTripGpx } from './tripExport';
 import type { TripWithTrack } from './TripStore';
 
-export function TripActions({ trip }: { trip: TripWithTrack }) {
+export function TripActions({ trip, onRename }: { trip: TripWithTrack; onRename: () => void }) {
   const navigation = useNavigation();
   const { exporter, trips } = useAccountStores();
   const { showToast } = useToaster();
-  const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   async function deleteTrip() {
     await trips.deleteTrip(trip.id);
-    closeSheet();
+    setIsConfirmingDelete(false);
     navigation.goBack();
     showToast({
       message: `Deleted ${trip.name}`,
@@ -31,7 +28,7 @@ export function TripActions({ trip }: { trip: TripWithTrack }) {
 
   return (
     <>
-      <ListRow icon={Pencil} title="Rename" onPress={() => setOpenSheet('rename')} />
+      <ListRow icon={Pencil} title="Rename" onPress={onRename} />
       {trip.track.length > 0 && (
         <ListRow
           icon={Share}
@@ -44,26 +41,16 @@ export function TripActions({ trip }: { trip: TripWithTrack }) {
         icon={Trash}
         title="Delete trip"
         isDestructive
-        onPress={() => setOpenSheet('delete')}
+        onPress={() => setIsConfirmingDelete(true)}
       />
-      {openSheet === 'rename' && (
-        <EditValueSheet
-          title="Rename trip"
-          fieldProps={{ label: 'Name', maxLength: MAX_TRIP_NAME_LENGTH }}
-          initialText={trip.name}
-          schema={tripSchema.shape.name}
-          onSave={(name) => trips.collection.update(trip.id, { name })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'delete' && (
+      {isConfirmingDelete && (
         <ConfirmDialog
           title={`Delete ${trip.name}?`}
           message="The trip and its track go from all your devices. You can restore them on this phone for 30 days."
           confirmLabel="Delete"
           isDestructive
           onConfirm={deleteTrip}
-          onCancel={closeSheet}
+          onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import type { Trip } from '@fishing-chart/core/api/trip';
 import { formatDistance } from '@fishing-chart/core/format/quantities';
 import { formatDateTime, formatDuration, formatTime } from '@fishing-chart/core/format/time';
 import type { Bounds } from '@fishing-chart/core/geo/bounds';
@@ -6,16 +7,18 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import MapIcon from 'lucide-react-native/icons/map';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/layout';
-import { LoadingState } from '../../ui/LoadingState';
+import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Readout } from '../../ui/Readout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { ChartPreview } from '../chart/ChartPreview';
+import { RenameTripSheet } from './RenameTripSheet';
 import { TrackOverlay } from './TrackOverlay';
 import { TripActions } from './TripActions';
 import type { TripWithTrack } from './TripStore';
@@ -38,7 +41,7 @@ function ShowOnChartButton({ tripId, bounds }: { tripId: string; bounds: Bounds 
   return <Button label="Show on chart" icon={MapIcon} size="large" onPress={showOnChart} />;
 }
 
-function TripDetails({ trip }: { trip: TripWithTrack }) {
+function TripDetails({ trip, onRename }: { trip: TripWithTrack; onRename: () => void }) {
   const bounds = trip.track.length > 0 ? getEnclosingBounds(trip.track) : null;
   const zone = getTripZone(trip);
   const duration = formatDuration(trip.endedAtMs - trip.startedAtMs);
@@ -65,7 +68,7 @@ function TripDetails({ trip }: { trip: TripWithTrack }) {
           <Readout label="Time" quantity={{ value: duration, unit: '', text: duration }} />
         </Row>
       </Column>
-      <TripActions trip={trip} />
+      <TripActions trip={trip} onRename={onRename} />
     </Screen>
   );
 }
@@ -74,22 +77,25 @@ export const TripScreen = observer(function TripScreen({
   route,
 }: StaticScreenProps<{ tripId: string }>) {
   const query = useTripQuery(route.params.tripId);
-  if (query.hasFailed) {
-    return (
-      <EmptyState icon={Waypoints} title="Couldn’t load this trip" message="Nothing is lost.">
-        <Button label="Try again" onPress={() => query.run()} />
-      </EmptyState>
-    );
-  }
-  if (!query.result) return <LoadingState message="Loading the track…" />;
-  if (!query.result.trip) {
-    return (
-      <EmptyState
-        icon={Waypoints}
-        title="This trip was deleted"
-        message="You can restore it in Settings for 30 days."
-      />
-    );
-  }
-  return <TripDetails trip={query.result.trip} />;
+  // Held here, so that the sheet and its text outlive a delete on another device.
+  const [tripToRename, setTripToRename] = useState<Trip | null>(null);
+  if (!query.result) return <QueryPlaceholder query={query} subject="this trip" />;
+
+  const { trip } = query.result;
+  return (
+    <>
+      {trip ? (
+        <TripDetails trip={trip} onRename={() => setTripToRename(trip)} />
+      ) : (
+        <EmptyState
+          icon={Waypoints}
+          title="This trip was deleted"
+          message="You can restore it in Settings for 30 days."
+        />
+      )}
+      {tripToRename && (
+        <RenameTripSheet trip={tripToRename} onClose={() => setTripToRename(null)} />
+      )}
+    </>
+  );
 });
