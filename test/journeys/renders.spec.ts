@@ -14,7 +14,13 @@ import { createSpots, openSpot } from '../support/spots';
 const FIX_SPACING_M = 23;
 const FIX_COUNT = 4;
 
-const READOUT_COMPONENTS = ['Instruments', 'SteeringReadouts', 'BearingReadouts', 'WatchBar'];
+const READOUT_COMPONENTS = [
+  'Instruments',
+  'SteeringReadouts',
+  'BearingReadouts',
+  'WatchBar',
+  'RecordingIndicator',
+];
 /** The boat, the lines that end at it, their map sources and the camera that follows it. */
 const BOAT_COMPONENTS = [
   'BoatOverlay',

@@ -29,7 +29,7 @@ test('a trip records through a restart, and another phone renames, exports and d
   await waitForDistance(phone, 90);
   await expect.poll(() => getDrawnFeatures(phone.page, 'live-track-0')).not.toEqual([]);
   await phone.simulate({ speedKn: 0 });
-  await selectTool(phone, 'End trip, on');
+  await phone.pressButton(/^Recording · \d/);
   await phone.pressButton('End and save');
   await phone.page.getByText('Trip saved').waitFor();
 
@@ -57,4 +57,25 @@ test('a trip records through a restart, and another phone renames, exports and d
   await tablet.pressButton(/^Up the channel/);
   await tablet.pressButton('Show on chart');
   await expect.poll(() => getDrawnFeatures(tablet.page, 'shown-track')).not.toEqual([]);
+});
+
+test('a name being typed outlives the deletion of its trip', async ({ phone }) => {
+  const { page } = phone;
+  await phone.signIn();
+  const tripId = await page.evaluate(async () => {
+    const { tripRecorder } = window.phone.root.accountStores;
+    await tripRecorder.startTrip();
+    const { tripId } = tripRecorder.liveTrack;
+    await tripRecorder.endTrip();
+    return tripId;
+  });
+  await selectTool(phone, 'Trips');
+  await phone.pressButton(/ · \d+ min/);
+  await phone.pressButton('Rename');
+  await phone.fillField('Name', 'Up the channel');
+
+  await page.evaluate((tripId) => window.phone.root.accountStores.trips.deleteTrip(tripId), tripId);
+
+  await page.getByText('This trip was deleted').waitFor();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Up the channel');
 });

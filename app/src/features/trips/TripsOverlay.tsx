@@ -4,9 +4,10 @@ import Waypoints from 'lucide-react-native/icons/waypoints';
 import { observer } from 'mobx-react-lite';
 import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
 import { Banner } from '../../ui/Banner';
-import { ChartBanner, ChartButton } from '../chart/extensions/chartExtensions';
+import { ChartBanner, ChartButton, ChartIndicator } from '../chart/extensions/chartExtensions';
 import { observeDerived } from '../chart/observeDerived';
 import type { LiveTrack } from './LiveTrack';
+import { RecordingIndicator } from './RecordingIndicator';
 import { TrackOverlay } from './TrackOverlay';
 import { useRecordingControl } from './useRecordingControl';
 import { useTripQuery } from './useTripQuery';
@@ -58,7 +59,7 @@ export const TripsOverlay = observer(function TripsOverlay() {
   const navigation = useNavigation();
   const { trips, tripRecorder } = useAccountStores();
   const { liveTrack } = tripRecorder;
-  const { buttonProps, dialog } = useRecordingControl();
+  const { buttonProps, confirmEnd, dialog } = useRecordingControl();
   return (
     <>
       <ChartButton slot="tool" isActive={liveTrack !== null} {...buttonProps} />
@@ -69,8 +70,15 @@ export const TripsOverlay = observer(function TripsOverlay() {
         onPress={() => navigation.navigate('Trips')}
       />
       {trips.shownTripId !== null && <ShownTripOverlay tripId={trips.shownTripId} />}
-      {liveTrack && <LiveTrackOverlay track={liveTrack} />}
-      {liveTrack && <RecordingProblemBanner />}
+      {liveTrack && (
+        <>
+          <LiveTrackOverlay track={liveTrack} />
+          <ChartIndicator>
+            <RecordingIndicator track={liveTrack} onPress={confirmEnd} />
+          </ChartIndicator>
+          <RecordingProblemBanner />
+        </>
+      )}
       {dialog}
     </>
   );

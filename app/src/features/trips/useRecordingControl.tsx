@@ -10,6 +10,7 @@ export function useRecordingControl() {
   const { tripRecorder } = useAccountStores();
   const { showToast } = useToaster();
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const confirmEnd = () => setIsConfirmingEnd(true);
 
   async function startTrip() {
     await tripRecorder.startTrip();
@@ -18,8 +19,9 @@ export function useRecordingControl() {
 
   return {
     buttonProps: tripRecorder.liveTrack
-      ? { icon: CircleStop, label: 'End trip', onPress: () => setIsConfirmingEnd(true) }
+      ? { icon: CircleStop, label: 'End trip', onPress: confirmEnd }
       : { icon: CirclePlay, label: 'Start trip', onPress: startTrip },
+    confirmEnd,
     dialog: isConfirmingEnd && <EndTripDialog onClose={() => setIsConfirmingEnd(false)} />,
   };
 }
