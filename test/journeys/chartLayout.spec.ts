@@ -24,3 +24,15 @@ test('on a tablet held sideways, a panel stays in the left half', async ({ phone
   const { x, width } = await panel.boundingBox();
   expect(x + width).toBeLessThan(viewport.width / 2);
 });
+
+test('rotating the phone keeps a panel’s sheet open, with its text', async ({ phone }) => {
+  const { page } = phone;
+  const panel = await openSpot(phone, SPOT.name);
+  await phone.pressButton('Go');
+  await phone.fillField('Safe depth (m)', '3.5');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(panel).toHaveCSS('width', '360px');
+  await expect(page.getByRole('textbox', { name: 'Safe depth (m)' })).toHaveValue('3.5');
+});

@@ -12,7 +12,8 @@ import { ChartCredit } from './ChartCredit';
 import { PanelHost } from './PanelHost';
 import { TopControls } from './TopControls';
 
-const BOTTOM_PANEL_MAX_HEIGHT_RATIO = 0.46;
+/** Of the chart's own height, which the tab bar and the anchor watch's bar reduce. */
+const BOTTOM_PANEL_MAX_HEIGHT_RATIO = 0.5;
 const SIDE_PANEL_WIDTH = 360;
 /** From this window width, a panel beside the chart leaves at least as much again in view. */
 const SIDE_PANEL_MIN_WINDOW_WIDTH = 2 * SIDE_PANEL_WIDTH;
@@ -38,14 +39,23 @@ export const ChartControls = observer(function ChartControls() {
   const { registry } = useChartContext();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [chartHeight, handleChartLayout] = useMeasuredHeight();
   const [topHeight, handleTopLayout] = useMeasuredHeight();
   const [middleHeight, handleMiddleLayout] = useMeasuredHeight();
-  const [bottomHeight, handleBottomLayout] = useMeasuredHeight();
+  const [creditHeight, handleCreditLayout] = useMeasuredHeight();
 
   const hasPanel = observeDerived(() => registry.panels.size > 0);
   const isWide = width > height && width >= SIDE_PANEL_MIN_WINDOW_WIDTH;
   const isCompact = middleHeight > 0 && middleHeight < STACKED_CONTROLS_MIN_HEIGHT;
-  const coveredWidth = hasPanel && isWide ? insets.left + SIDE_PANEL_WIDTH : 0;
+  const hasSidePanel = hasPanel && isWide;
+  const coveredWidth = hasSidePanel ? insets.left + SIDE_PANEL_WIDTH : 0;
+  const bottomHeight = middleHeight > 0 ? Math.max(0, chartHeight - topHeight - middleHeight) : 0;
+  const sidePanelFrame = {
+    left: insets.left + spacing.md,
+    bottom: creditHeight + CONTROL_INSET,
+    maxHeight: (middleHeight || height) - CONTROL_INSET,
+  };
+  const bottomPanelFrame = { maxHeight: (chartHeight || height) * BOTTOM_PANEL_MAX_HEIGHT_RATIO };
 
   useEffect(() => {
     chartCamera.setPadding({
@@ -57,23 +67,27 @@ export const ChartControls = observer(function ChartControls() {
   }, [chartCamera, topHeight, bottomHeight, coveredWidth, isCompact]);
 
   return (
-    <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      onLayout={handleChartLayout}
+    >
       <View
         style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
         onLayout={handleTopLayout}
       >
         <TopControls />
       </View>
-      <View style={[styles.middle, isWide && styles.fill]} onLayout={handleMiddleLayout}>
-        {isWide && <PanelHost style={styles.sidePanel} />}
+      <View
+        style={[styles.middle, hasSidePanel && styles.besidePanel]}
+        onLayout={handleMiddleLayout}
+      >
         <BottomControls isCompact={isCompact} />
       </View>
-      <View style={styles.bottom} onLayout={handleBottomLayout}>
-        {!isWide && (
-          <PanelHost
-            style={[styles.bottomPanel, { maxHeight: height * BOTTOM_PANEL_MAX_HEIGHT_RATIO }]}
-          />
-        )}
+      {/* One host for both layouts: remounting it on rotation would close the panel's sheets. */}
+      <PanelHost
+        style={isWide ? [styles.sidePanel, sidePanelFrame] : [styles.bottomPanel, bottomPanelFrame]}
+      />
+      <View onLayout={handleCreditLayout}>
         <ChartCredit />
       </View>
     </View>
@@ -90,11 +104,10 @@ const styles = StyleSheet.create({
     paddingBottom: CONTROL_INSET,
     pointerEvents: 'box-none',
   },
-  bottom: { pointerEvents: 'box-none' },
+  besidePanel: { paddingLeft: spacing.md + SIDE_PANEL_WIDTH },
   sidePanel: {
+    position: 'absolute',
     width: SIDE_PANEL_WIDTH,
-    maxHeight: '100%',
-    marginLeft: spacing.md,
     paddingBottom: spacing.sm,
     borderRadius: radii.panel,
   },
