@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { flyChartTo, getChart, getDrawnFeatures, tapChart, waitForChart } from '../support/chart';
 import { expect, test } from '../support/fixtures';
 import { installRegion } from '../support/packs';
+import { createSpots, getSavedSpots } from '../support/spots';
 
 const NIGHT_WATER_COLOR = '#11161A';
 const WRECK_POSITION = { lat: -36.777, lon: 174.794 };
@@ -29,6 +30,20 @@ test('a tap names what is there, with its bearing and distance', async ({ phone 
   const panel = phone.page.getByRole('region', { name: 'Wreck, 3.4 m deep' });
   await expect(panel.getByLabel('Bearing 317°T')).toBeVisible();
   await expect(panel.getByLabel('Distance 1.48 nm')).toBeVisible();
+});
+
+test('a tapped wreck is saved as a spot at its charted position', async ({ phone }) => {
+  await installRegion(phone);
+  await flyChartTo(phone.page, WRECK_POSITION, 14);
+  await tapChart(phone.page, WRECK_POSITION);
+
+  await phone.pressButton('Save spot');
+  await phone.pressButton('Save');
+
+  const { lat, lon } = WRECK_POSITION;
+  await expect
+    .poll(() => getSavedSpots(phone))
+    .toMatchObject([{ position: { lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) } }]);
 });
 
 test('the night switch darkens the chart, and its controls stay accessible', async ({ phone }) => {
@@ -67,13 +82,23 @@ test('the shading follows the safe depth', async ({ phone }) => {
 test('search finds a place without its macron and flies there', async ({ phone }) => {
   await installRegion(phone);
   await phone.pressButton('Find a place');
-  await phone.fillField('Place name', 'tamaki str');
+  await phone.fillField('Place or spot', 'tamaki str');
 
   await phone.pressButton(/^Tāmaki Strait/);
 
   await expect
     .poll(() => getCamera(phone.page))
     .toMatchObject({ lat: expect.closeTo(-36.85, 1), lon: expect.closeTo(175.05, 1) });
+});
+
+test('search finds a saved spot and opens it', async ({ phone }) => {
+  await createSpots(phone, [{ name: "Dad's wreck", position: WRECK_POSITION }]);
+  await phone.pressButton('Find a place');
+  await phone.fillField('Place or spot', 'dad’s');
+
+  await phone.pressButton(/^Dad's wreck/);
+
+  await expect(phone.page.getByRole('region', { name: "Dad's wreck" })).toBeVisible();
 });
 
 test('a pan stops following the boat until the follow button is pressed', async ({ phone }) => {

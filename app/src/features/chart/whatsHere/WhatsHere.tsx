@@ -5,6 +5,7 @@ import { getBearingDeg, getDistanceM } from '@fishing-chart/core/geo/greatCircle
 import { toLonLat, type Position } from '@fishing-chart/core/geo/position';
 import { observer } from 'mobx-react-lite';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
+import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
 import { Readout } from '../../../ui/Readout';
 import { Text } from '../../../ui/Text';
@@ -25,10 +26,15 @@ const RangeFromBoat = observer(function RangeFromBoat({ target }: { target: Posi
 
 interface WhatsHereProps {
   description: TapDescription;
+  onSaveSpot: () => unknown;
   onClose: () => void;
 }
 
-export const WhatsHere = observer(function WhatsHere({ description, onClose }: WhatsHereProps) {
+export const WhatsHere = observer(function WhatsHere({
+  description,
+  onSaveSpot,
+  onClose,
+}: WhatsHereProps) {
   const { positionFormat } = useAccountStores().preferences;
   const palette = useChartPalette();
   const { position } = description;
@@ -59,7 +65,10 @@ export const WhatsHere = observer(function WhatsHere({ description, onClose }: W
       >
         <ClosedAreaWarning position={position} />
         {details.length > 0 && <Text>{details.join('\n')}</Text>}
-        <RangeFromBoat target={position} />
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <RangeFromBoat target={position} />
+          <Button label="Save spot" variant="secondary" onPress={onSaveSpot} />
+        </Row>
       </ChartPanel>
     </>
   );

@@ -1,56 +1,46 @@
 import { createSpotSnapshot } from '@fishing-chart/core/api/snapshots';
 import type { Spot } from '@fishing-chart/core/api/spot';
-import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
-import { useEffect, useState } from 'react';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useAccountStores } from '../../../shell/storeContexts';
 import { Button } from '../../../ui/Button';
 import { Checkbox } from '../../../ui/Checkbox';
+import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { SearchField } from '../../../ui/SearchField';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
-import { useToaster } from '../../../ui/Toast';
 import { Touchable } from '../../../ui/Touchable';
+import { useSpotSearch } from '../../spots/useSpotSearch';
 import { SpotSummary } from '../cards/cardSummaries';
 import type { StoredConversation } from '../data/MessageCache';
 import { describeAudience } from '../describeMessages';
 
-/** The rest are reached by searching. */
-const MAX_SHOWN_COUNT = 12;
-
-function SpotSearch({ onPick }: { onPick: (spot: Spot) => void }) {
-  const { spots } = useAccountStores();
-  const { showError } = useToaster();
-  const [searchText, setSearchText] = useState('');
-  const [matches, setMatches] = useState<Spot[]>();
-
-  useEffect(() => {
-    spots
-      .findSpots('WHERE instr(search_text, ?) ORDER BY created_at_ms DESC LIMIT ?', [
-        normalizeSearchText(searchText.trim()),
-        MAX_SHOWN_COUNT,
-      ])
-      .then(setMatches, showError);
-  }, [spots, searchText, showError]);
+const SpotSearch = observer(function SpotSearch({ onPick }: { onPick: (spot: Spot) => void }) {
+  const spotList = useSpotSearch('date');
+  const page = spotList.page.result;
+  if (!page) return <QueryPlaceholder query={spotList.page} subject="your spots" />;
 
   return (
     <>
-      <SearchField label="Search your spots" value={searchText} onChangeText={setSearchText} />
-      {matches?.map((spot) => (
+      <SearchField
+        label="Search your spots"
+        value={spotList.filter.searchText}
+        onChangeText={(searchText) => spotList.setFilter({ searchText })}
+      />
+      {page.spots.map((spot) => (
         <Touchable key={spot.id} onPress={() => onPick(spot)}>
           <SpotSummary spot={spot} />
         </Touchable>
       ))}
-      {matches?.length === 0 && (
+      {page.spots.length === 0 && (
         <Text color="textMuted">
-          {searchText ? 'No spot matches that.' : 'Save a spot first, with + on the chart.'}
+          {page.isFiltered ? 'No spot matches that.' : 'Save a spot first, with + on the chart.'}
         </Text>
       )}
-      {matches?.length === MAX_SHOWN_COUNT && (
-        <Text color="textMuted">Search to find older spots.</Text>
-      )}
+      {page.hasMore && <Text color="textMuted">Search to find older spots.</Text>}
     </>
   );
-}
+});
 
 interface SendSpotSheetProps {
   conversation: StoredConversation;
