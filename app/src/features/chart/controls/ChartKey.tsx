@@ -57,7 +57,7 @@ export const ChartKey = observer(function ChartKey({ onClose }: { onClose: () =>
           color={palette.unsafeWater}
           label={`May be under your safe depth of ${safeDepth}`}
         />
-        <Swatch color={palette.mediumWater} label="Deeper, fading to white at depth" />
+        <Swatch color={palette.mediumWater} label="Deeper: the blue fades with depth" />
         <Swatch color={palette.unchartedWater} label="Not downloaded or not surveyed" />
       </Column>
       <Note
