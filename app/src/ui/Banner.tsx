@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -39,7 +39,9 @@ const MAX_INLINE_MESSAGE_LENGTH = 100;
 export function Banner({ tone = 'info', title, message, action }: BannerProps) {
   const { colors } = useTheme();
   const { icon, foreground, background, role } = TONES[tone];
-  const isActionInline = message.length <= MAX_INLINE_MESSAGE_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  // A character's area grows with the square of the font scale.
+  const isActionInline = message.length * fontScale ** 2 <= MAX_INLINE_MESSAGE_LENGTH;
   return (
     <View role={role} style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingVertical: spacing.sm },
   actionBelow: {
     alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
     minWidth: sizes.target,
     marginBottom: -spacing.sm,
     paddingHorizontal: 0,

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { radii, sizes, spacing, type ColorName } from './theme';
+import { compactFontScale, pinnedFontScale, radii, sizes, spacing, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 import { useAction } from './useAction';
 import { useTheme } from './useTheme';
@@ -61,6 +61,7 @@ export function Button({
         variant={isLarge ? 'heading' : 'bodyStrong'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={isLarge ? compactFontScale : pinnedFontScale}
         style={styles.label}
       >
         {label}

@@ -12,7 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { radii, sizes, spacing } from './theme';
+import { compactFontScale, radii, sizes, spacing } from './theme';
 import { ToastOutlet } from './Toast';
 import { createStyleHook } from './useTheme';
 
@@ -55,7 +55,12 @@ export function Sheet({ title, onClose, layout = 'form', footer, children }: She
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={compactFontScale}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" color="textMuted" onPress={onClose} />

@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { sizes } from '../../ui/theme';
+import { compactFontScale, pinnedFontScale, sizes } from '../../ui/theme';
 import { useTheme } from '../../ui/useTheme';
 import { summarizeWatch } from './describeWatch';
 
@@ -21,10 +21,10 @@ export const AlarmBanner = observer(function AlarmBanner() {
     <Row role="alert" padding="md" style={{ backgroundColor: colors.danger }}>
       <Icon icon={BellRing} color="onAccent" size={sizes.largeIcon} />
       <View style={{ flex: 1 }}>
-        <Text variant="heading" color="onAccent">
+        <Text variant="heading" color="onAccent" maxFontSizeMultiplier={compactFontScale}>
           {title}
         </Text>
-        <Text variant="label" color="onAccent">
+        <Text variant="label" color="onAccent" maxFontSizeMultiplier={pinnedFontScale}>
           {detail}
         </Text>
       </View>

@@ -13,7 +13,7 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { SheetAlertContext } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { sizes, spacing } from '../../ui/theme';
+import { pinnedFontScale, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useTheme } from '../../ui/useTheme';
 import { AlarmBanner } from './AlarmBanner';
@@ -57,10 +57,12 @@ const WatchBar = observer(function WatchBar({ insets, onOpen }: WatchBarProps) {
           <Touchable style={styles.status} onPress={onOpen ?? confirmDisarm}>
             <Icon icon={Anchor} color={tone} />
             <View style={styles.fill}>
-              <Text variant="label" color={tone}>
+              <Text variant="label" color={tone} maxFontSizeMultiplier={pinnedFontScale}>
                 {title}
               </Text>
-              <Text variant="caption">{detail}</Text>
+              <Text variant="caption" maxFontSizeMultiplier={pinnedFontScale}>
+                {detail}
+              </Text>
             </View>
           </Touchable>
           <Button label="Disarm" variant="plain" onPress={confirmDisarm} />

@@ -6,7 +6,7 @@ import { useDeviceStores } from '../../../shell/storeContexts';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { radii, spacing } from '../../../ui/theme';
+import { compactFontScale, radii, spacing } from '../../../ui/theme';
 import { createStyleHook } from '../../../ui/useTheme';
 import { observeDerived } from '../observeDerived';
 
@@ -45,7 +45,9 @@ export const ScaleBar = observer(function ScaleBar() {
   return (
     <Row gap="sm" style={styles.plate}>
       <View accessible role="img" aria-label={`Scale ${scale.label}`}>
-        <Text variant="small">{scale.label}</Text>
+        <Text variant="small" maxFontSizeMultiplier={compactFontScale}>
+          {scale.label}
+        </Text>
         <View style={[styles.bar, { width: scale.widthPx }]} />
       </View>
       <NorthArrow />

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { radii, sizes, spacing } from '../../../ui/theme';
+import { compactFontScale, radii, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useAction } from '../../../ui/useAction';
 import { createStyleHook } from '../../../ui/useTheme';
@@ -24,7 +24,7 @@ function ToolTile({ icon, label, isActive, onPress }: ChartButtonProps) {
       onPress={() => runAction()}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="label" color={color} align="center">
+      <Text variant="label" color={color} align="center" maxFontSizeMultiplier={compactFontScale}>
         {label}
       </Text>
     </Touchable>
