@@ -10,6 +10,12 @@
   <body>
     <header>
       <h1>Offline Fishing Chart</h1>
+      <p>The real app and server, on a simulated phone and boat.</p>
+      <select id="screen-size" aria-label="Screen size">
+        <option value="phone">Phone</option>
+        <option value="small-phone">Small phone</option>
+        <option value="tablet">Tablet, sideways</option>
+      </select>
       <button id="second-phone">Open a second phone</button>
     </header>
     <main></main>

@@ -18,7 +18,7 @@
         flex-direction: column;
         background: #05090c;
       }
-      .background-notice {
+      .notice {
         margin: auto;
         color: #b4c0c7;
         font-family: system-ui;
@@ -26,7 +26,7 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="notice">Starting the app…</p></div>
     <script type="module" src="./phoneEntry.ts"></script>
   </body>
 </html>

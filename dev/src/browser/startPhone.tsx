@@ -11,7 +11,7 @@ import { Simulator } from './Simulator';
 /** In the background no screen is mounted, as when Android destroys the activity. */
 const Display = observer(function Display({ phone }: { phone: SimulatedPhone }) {
   if (phone.simulator.state.isForeground) return <App root={phone.root} />;
-  return <p className="background-notice">The app is in the background.</p>;
+  return <p className="notice">The app is in the background.</p>;
 });
 
 export function startPhone(phoneId: string): void {

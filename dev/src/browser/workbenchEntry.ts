@@ -13,4 +13,9 @@ secondPhoneButton.addEventListener('click', () => {
   secondPhoneButton.remove();
 });
 
+const screenSizeSelect = document.querySelector<HTMLSelectElement>('#screen-size')!;
+screenSizeSelect.addEventListener('change', () => {
+  document.body.dataset.screenSize = screenSizeSelect.value;
+});
+
 addPhone('1');

@@ -23,8 +23,12 @@ export const AccountsSection = observer(function AccountsSection({
 
   return (
     <Section title="Sample accounts">
-      {Object.values(SAMPLE_ACCOUNTS).map(({ displayName, email }) => (
-        <button key={email} onClick={() => signInAs(email)}>
+      {Object.values(SAMPLE_ACCOUNTS).map(({ displayName, email }, index) => (
+        <button
+          key={email}
+          className={index === 0 && !session.user ? 'primary' : undefined}
+          onClick={() => signInAs(email)}
+        >
           Sign in as {displayName}
         </button>
       ))}

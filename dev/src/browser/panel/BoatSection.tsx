@@ -1,12 +1,27 @@
+import { getDestination } from '@fishing-chart/core/geo/greatCircle';
 import { observer } from 'mobx-react-lite';
 import type { SimulatedPhone } from '../simulatedPhone';
 import { NumberInput, Section, Toggle } from './controls';
 
 const CRUISING_SPEED_KN = 18;
+/** Beyond the anchor watch's default radius. */
+const DRIFT_DISTANCE_M = 150;
 
 export const BoatSection = observer(function BoatSection({ phone }: { phone: SimulatedPhone }) {
   const { simulator } = phone;
   const { state } = simulator;
+
+  function moveToChartCenter() {
+    const center = phone.root.deviceStores?.chartCamera.center;
+    if (center) simulator.update({ position: center });
+  }
+
+  function driftBoat() {
+    simulator.update({
+      position: getDestination(state.position, state.courseDeg, DRIFT_DISTANCE_M),
+    });
+  }
+
   return (
     <Section title="Boat">
       <NumberInput
@@ -46,6 +61,10 @@ export const BoatSection = observer(function BoatSection({ phone }: { phone: Sim
         value={state.isGpsOn}
         onChange={(isGpsOn) => simulator.update({ isGpsOn })}
       />
+      <div className="button-row">
+        <button onClick={moveToChartCenter}>Move to chart centre</button>
+        <button onClick={driftBoat}>Drift {DRIFT_DISTANCE_M} m</button>
+      </div>
     </Section>
   );
 });

@@ -22,7 +22,7 @@ export const LinksSection = observer(function LinksSection({ phone }: { phone: S
       )}
       <label>
         Link
-        <input value={typedUrl} onChange={(event) => setTypedUrl(event.target.value)} />
+        <input type="url" value={typedUrl} onChange={(event) => setTypedUrl(event.target.value)} />
       </label>
       <button onClick={() => phone.device.links.deliverUrl(typedUrl.trim())}>
         Open on this phone

@@ -8,18 +8,20 @@ import { LinksSection } from './LinksSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PhoneSection } from './PhoneSection';
+import { TourSection } from './TourSection';
 
 export function Panel({ phone }: { phone: SimulatedPhone }) {
   return (
     <>
       <AccountsSection phone={phone} />
-      <InboxSection />
+      <TourSection />
       <BoatSection phone={phone} />
       <PhoneSection phone={phone} />
+      <InboxSection />
       <NotificationsSection phone={phone} />
+      <LinksSection phone={phone} />
       <PermissionsSection phone={phone} />
       <CameraSection phone={phone} />
-      <LinksSection phone={phone} />
       <DocumentsSection phone={phone} />
     </>
   );

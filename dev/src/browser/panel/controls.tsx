@@ -19,7 +19,12 @@ export function Toggle({ label, value, onChange }: ControlProps<boolean>) {
   return (
     <label>
       {label}
-      <input type="checkbox" checked={value} onChange={(event) => onChange(event.target.checked)} />
+      <input
+        type="checkbox"
+        role="switch"
+        checked={value}
+        onChange={(event) => onChange(event.target.checked)}
+      />
     </label>
   );
 }
