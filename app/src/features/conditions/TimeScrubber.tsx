@@ -15,20 +15,24 @@ export type TimeScale = ScaleLinear<number, number>;
 interface TimeScrubberProps {
   zone: TimeZone;
   height: number;
+  hasCursorLine?: boolean;
   /** Draws the track. It should return an observer, which a step of the cursor does not re-render. */
   renderTrack: (timeScale: TimeScale) => ReactNode;
 }
 
 /** The margin on each side of the track. It also keeps drags clear of the system's edge gestures. */
 export const TRACK_INSET = spacing.lg;
+/** Where a track draws its daylight and windows. The knob is centered on it. */
+export const TRACK_BAR = { top: 24, height: 8 };
 
 const DRAG_THRESHOLD = 6;
-const KNOB_SIZE = 14;
+const KNOB_SIZE = 18;
 
 /** A slider over the five days. Tap or drag sideways anywhere on it; a vertical drag still scrolls. */
 export const TimeScrubber = observer(function TimeScrubber({
   zone,
   height,
+  hasCursorLine,
   renderTrack,
 }: TimeScrubberProps) {
   const styles = useStyles();
@@ -83,8 +87,8 @@ export const TimeScrubber = observer(function TimeScrubber({
     >
       {width > 0 && renderTrack(timeScale)}
       <View style={[styles.cursor, { transform: [{ translateX: timeScale(time.timeMs) }] }]}>
-        <View style={styles.cursorLine} />
         <View style={styles.knob} />
+        {hasCursorLine && <View style={styles.cursorLine} />}
       </View>
       <View style={StyleSheet.absoluteFill} {...tap.panHandlers} />
     </View>
@@ -94,7 +98,7 @@ export const TimeScrubber = observer(function TimeScrubber({
 const useStyles = createStyleHook((colors) => ({
   cursor: {
     position: 'absolute',
-    top: spacing.xl - spacing.xs,
+    top: TRACK_BAR.top + (TRACK_BAR.height - KNOB_SIZE) / 2,
     bottom: 0,
     left: -KNOB_SIZE / 2,
     alignItems: 'center',
@@ -104,6 +108,8 @@ const useStyles = createStyleHook((colors) => ({
     width: KNOB_SIZE,
     height: KNOB_SIZE,
     borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
     backgroundColor: colors.accent,
   },
 }));

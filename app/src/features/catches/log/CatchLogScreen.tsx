@@ -1,4 +1,3 @@
-import type { Catch } from '@fishing-chart/core/api/catch';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Fish from 'lucide-react-native/icons/fish';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -13,15 +12,12 @@ import { LIST_WINDOW_SIZE } from '../../../ui/listWindow';
 import { QueryPlaceholder } from '../../../ui/QueryPlaceholder';
 import { Screen } from '../../../ui/Screen';
 import { SearchField } from '../../../ui/SearchField';
-import { CatchRow } from './CatchRow';
+import { spacing } from '../../../ui/theme';
+import { CatchLogRow } from './CatchLogRow';
 import { findCatchPage, type CatchFilter } from './findCatchPage';
 import { LogCatchButton } from './LogCatchButton';
 
 const PAGE_SIZE = 30;
-
-function renderRow({ item }: { item: Catch }) {
-  return <CatchRow fish={item} />;
-}
 
 export const CatchLogScreen = observer(function CatchLogScreen({
   route: { params },
@@ -34,12 +30,13 @@ export const CatchLogScreen = observer(function CatchLogScreen({
       [catches, params, searchText, rowLimit],
     ),
   );
-  if (!query.result || query.hasFailed)
+  const catchPage = query.result;
+  if (!catchPage || query.hasFailed)
     return <QueryPlaceholder query={query} subject="your catches" />;
 
   // Doubling keeps the cost of scrolling linear, although each load starts from the first row.
   function loadMore() {
-    if (query.result?.length === rowLimit) setRequest({ searchText, rowLimit: 2 * rowLimit });
+    if (catchPage?.length === rowLimit) setRequest({ searchText, rowLimit: 2 * rowLimit });
   }
 
   const emptyState = searchText ? (
@@ -53,7 +50,7 @@ export const CatchLogScreen = observer(function CatchLogScreen({
   );
   return (
     <Screen layout="fixed" footer={<LogCatchButton spotId={params.spotId} />}>
-      <Column padding="md">
+      <Column padding="md" style={{ paddingBottom: spacing.xs }}>
         <SearchField
           label="Search catches"
           value={searchText}
@@ -61,8 +58,10 @@ export const CatchLogScreen = observer(function CatchLogScreen({
         />
       </Column>
       <FlatList
-        data={query.result}
-        renderItem={renderRow}
+        data={catchPage}
+        renderItem={({ item, index }) => (
+          <CatchLogRow fish={item} fishAbove={catchPage[index - 1]} />
+        )}
         windowSize={LIST_WINDOW_SIZE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -14,7 +14,7 @@ function formatStop(layerName: LayerName, value: number, units: Units): string {
     case 'swell':
       return formatDepth(value, units.depthUnit).text;
     case 'rain':
-      return `${value} mm`;
+      return `${value} mm/h`;
     case 'tide':
       return value === 1 ? 'Rising' : 'Falling';
   }

@@ -4,10 +4,10 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useDataColors } from '../../../ui/useDataColors';
 import { Text } from '../../../ui/Text';
-import { radii, spacing } from '../../../ui/theme';
+import { radii } from '../../../ui/theme';
 import { useTheme } from '../../../ui/useTheme';
 import type { Outlook } from '../Outlook';
-import type { TimeScale } from '../TimeScrubber';
+import { TRACK_BAR, type TimeScale } from '../TimeScrubber';
 
 const MIN_LABEL_WIDTH = 30;
 
@@ -55,5 +55,5 @@ export const SliderTrack = observer(function SliderTrack({
 
 const styles = StyleSheet.create({
   day: { position: 'absolute' },
-  bar: { position: 'absolute', top: spacing.xl, height: spacing.sm, borderRadius: radii.round },
+  bar: { position: 'absolute', ...TRACK_BAR, borderRadius: radii.round },
 });

@@ -63,13 +63,15 @@ export function createWeatherLayers(
         'circle-color': createColorExpression(getColorScale(layerName, colors)),
         'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], ...radiusStops],
         'circle-blur': 1,
-        // The wash fades at boating zooms, where the chart's own colors show depth.
+        // The wash fades towards boating zooms, where the chart's own colors show land and depth.
         'circle-opacity': [
           'interpolate',
           ['linear'],
           ['zoom'],
-          8,
+          5,
           layerName === 'rain' ? 0.3 : 0.17,
+          8,
+          layerName === 'rain' ? 0.2 : 0.08,
           11,
           0.035,
         ],

@@ -3,7 +3,8 @@ import type { TimeRange } from '@fishing-chart/core/time/timeRange';
 import { toWallClock, type TimeZone } from '@fishing-chart/core/time/zones';
 import { Group, Path, Rect, RoundedRect } from '@shopify/react-native-skia';
 import { CanvasText } from '../../../ui/CanvasText';
-import { DAY_HEADER_HEIGHT, LANES, type Drawing } from './lanes';
+import { TRACK_BAR } from '../TimeScrubber';
+import { LANES, type Drawing } from './lanes';
 import { createBandsPath } from './paths';
 
 interface BackdropProps {
@@ -17,7 +18,6 @@ interface BackdropProps {
 const DAY_LABEL_BASELINE = 14;
 const MIN_DAY_LABEL_WIDTH = 24;
 const MIN_DATE_LABEL_WIDTH = 44;
-const WINDOW_BAR_HEIGHT = 8;
 
 function listNights(daylight: TimeRange[]): TimeRange[] {
   return [...daylight, undefined].map((day, index) => ({
@@ -34,9 +34,8 @@ export function Backdrop({ drawing, zone, days, daylight, windows }: BackdropPro
 
   function renderBar({ startMs, endMs }: TimeRange, color: string) {
     const x = timeScale(startMs);
-    const y = DAY_HEADER_HEIGHT - WINDOW_BAR_HEIGHT;
-    const bar = { x, y, width: timeScale(endMs) - x, height: WINDOW_BAR_HEIGHT };
-    return <RoundedRect key={startMs} {...bar} r={WINDOW_BAR_HEIGHT / 2} color={color} />;
+    const bar = { x, y: TRACK_BAR.top, width: timeScale(endMs) - x, height: TRACK_BAR.height };
+    return <RoundedRect key={startMs} {...bar} r={bar.height / 2} color={color} />;
   }
 
   function renderDayLabel({ startMs, endMs }: TimeRange) {
@@ -58,7 +57,7 @@ export function Backdrop({ drawing, zone, days, daylight, windows }: BackdropPro
   return (
     <>
       <Group>{days.map(renderDayLabel)}</Group>
-      <Group>{daylight.map((range) => renderBar(range, colors.surfaceMuted))}</Group>
+      <Group>{daylight.map((range) => renderBar(range, colors.divider))}</Group>
       <Group>{windows.map((range) => renderBar(range, colors.window))}</Group>
       {Object.values(LANES).map((lane) => (
         <Group key={lane.top}>

@@ -1,13 +1,14 @@
 import { formatTime } from '@fishing-chart/core/format/time';
-import type { TideTable, TideTurn } from '@fishing-chart/core/tides/TideTable';
+import type { TideTable } from '@fishing-chart/core/tides/TideTable';
 import { MINUTE_MS } from '@fishing-chart/core/time/durations';
 import type { TimeRange } from '@fishing-chart/core/time/timeRange';
 import type { TimeZone } from '@fishing-chart/core/time/zones';
-import { LinearGradient, Path, vec } from '@shopify/react-native-skia';
+import { Circle, Group, LinearGradient, Path, vec } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
 import { area } from 'd3-shape';
-import { CanvasText } from '../../../ui/CanvasText';
+import { listLabeledTurns } from './labeledTurns';
 import { LANES, type Drawing } from './lanes';
+import { TimeLabel } from './TimeLabel';
 
 interface TideLaneProps {
   drawing: Drawing;
@@ -22,22 +23,12 @@ interface TideSample {
 }
 
 const SAMPLE_INTERVAL_MS = 20 * MINUTE_MS;
-const LABEL_ROW_HEIGHT = 17;
-const LABEL_GAP = 4;
-const MIN_LABEL_SPACING = 30;
-
-/** Omits a label that would overlap the one before, as at a double high water. */
-function listLabeledTurns({ timeScale }: Drawing, turns: TideTurn[]): TideTurn[] {
-  const lastXByType = { high: -Infinity, low: -Infinity };
-  return turns.filter(({ type, timeMs }) => {
-    if (timeScale(timeMs) - lastXByType[type] < MIN_LABEL_SPACING) return false;
-    lastXByType[type] = timeScale(timeMs);
-    return true;
-  });
-}
+const LABEL_ROW_HEIGHT = 18;
+const LABEL_BASELINE_OFFSETS = { high: -6, low: 15 };
+const TURN_DOT_RADIUS = 2.75;
 
 export function TideLane({ drawing, table, range, zone }: TideLaneProps) {
-  const { timeScale, font, colors } = drawing;
+  const { timeScale, colors } = drawing;
   const { top, bottom } = LANES.tide;
   const samples: TideSample[] = [];
   for (let timeMs = range.startMs; timeMs <= range.endMs; timeMs += SAMPLE_INTERVAL_MS) {
@@ -69,15 +60,21 @@ export function TideLane({ drawing, table, range, zone }: TideLaneProps) {
         strokeWidth={1.75}
         color={colors.tide}
       />
-      {listLabeledTurns(drawing, table.listTurns(range)).map(({ timeMs, heightM, type }) => (
-        <CanvasText
-          key={timeMs}
-          text={formatTime(timeMs, zone)}
-          x={timeScale(timeMs)}
-          y={heightScale(heightM) + (type === 'high' ? 0 : LABEL_ROW_HEIGHT) - LABEL_GAP}
-          font={font}
-          color={type === 'high' ? colors.text : colors.textMuted}
-        />
+      {listLabeledTurns(table.listTurns(range), zone).map(({ timeMs, heightM, type }) => (
+        <Group key={timeMs}>
+          <Circle
+            cx={timeScale(timeMs)}
+            cy={heightScale(heightM)}
+            r={TURN_DOT_RADIUS}
+            color={colors.tide}
+          />
+          <TimeLabel
+            drawing={drawing}
+            text={formatTime(timeMs, zone)}
+            timeMs={timeMs}
+            y={heightScale(heightM) + LABEL_BASELINE_OFFSETS[type]}
+          />
+        </Group>
       ))}
     </>
   );

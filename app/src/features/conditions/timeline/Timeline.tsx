@@ -47,13 +47,13 @@ const TimelineCanvas = observer(function TimelineCanvas({
         drawing={drawing}
         hours={hours}
         limit={maxWindKn}
-        formatValue={(speedKn) => formatWindSpeed(speedKn, units)}
+        formatPeak={(speedKn) => `gusts ${formatWindSpeed(speedKn, units)}`}
       />
       <SwellLane
         drawing={drawing}
         hours={hours}
         limit={maxSwellM}
-        formatValue={(heightM) => formatHeight(heightM, units)}
+        formatPeak={(heightM) => formatHeight(heightM, units)}
       />
       <RainLane drawing={drawing} hours={hours} />
       {tides && <TideLane drawing={drawing} table={tides.table} range={range} zone={zone} />}
@@ -70,6 +70,7 @@ export function Timeline({ outlook }: { outlook: Outlook }) {
       <TimeScrubber
         zone={outlook.zone}
         height={TIMELINE_HEIGHT}
+        hasCursorLine
         renderTrack={(timeScale) => <TimelineCanvas outlook={outlook} timeScale={timeScale} />}
       />
       {(Object.keys(LANES) as ConditionName[]).map((name) => (

@@ -8,6 +8,7 @@ import { CanvasText } from '../../../ui/CanvasText';
 import type { ColorScale } from '../../../ui/dataColors';
 import { LANES, type Drawing, type Lane } from './lanes';
 import { createArrowPath, createBandsPath } from './paths';
+import { TimeLabel } from './TimeLabel';
 
 interface LaneProps {
   drawing: Drawing;
@@ -16,7 +17,7 @@ interface LaneProps {
 
 interface LimitedLaneProps extends LaneProps {
   limit: number;
-  formatValue: (value: number) => string;
+  formatPeak: (value: number) => string;
 }
 
 interface GraphProps extends LimitedLaneProps {
@@ -32,7 +33,6 @@ const ARROW_ROW_HEIGHT = 20;
 const MIN_AXIS_FACTOR = 1.6;
 const MIN_RAIN_AXIS_MM = 4;
 const LABEL_GAP = 4;
-const MAX_LABEL_HALF_WIDTH = 22;
 
 /** Leaves a gap at each missing value. */
 function createArea(
@@ -53,7 +53,7 @@ function Graph({
   drawing,
   hours,
   limit,
-  formatValue,
+  formatPeak,
   field,
   peakField = field,
   lane,
@@ -101,15 +101,11 @@ function Graph({
       >
         <DashPathEffect intervals={[3, 3]} />
       </Line>
-      <CanvasText
-        text={formatValue(peak)}
-        x={Math.min(
-          right - MAX_LABEL_HALF_WIDTH,
-          Math.max(left + MAX_LABEL_HALF_WIDTH, timeScale(peakHour.timeMs)),
-        )}
+      <TimeLabel
+        drawing={drawing}
+        text={formatPeak(peak)}
+        timeMs={peakHour.timeMs}
         y={valueScale(peak) - LABEL_GAP}
-        font={font}
-        color={colors.text}
       />
     </>
   );

@@ -16,8 +16,8 @@ export interface Drawing {
   colors: Colors & DataColors;
 }
 
-export const DAY_HEADER_HEIGHT = 30;
-export const READOUT_HEIGHT = 34;
+const DAY_HEADER_HEIGHT = 36;
+export const READOUT_HEIGHT = 32;
 
 function createLane(previousBottom: number, graphHeight: number): Lane {
   const top = previousBottom + READOUT_HEIGHT;
@@ -27,10 +27,9 @@ function createLane(previousBottom: number, graphHeight: number): Lane {
 const wind = createLane(DAY_HEADER_HEIGHT, 88);
 const swell = createLane(wind.bottom, 66);
 const rain = createLane(swell.bottom, 22);
-const tide = createLane(rain.bottom, 68);
+const tide = createLane(rain.bottom, 72);
 const bite = createLane(tide.bottom, 28);
 
 export const LANES = { wind, swell, rain, tide, bite };
 
-/** Includes room for the cursor's knob. */
-export const TIMELINE_HEIGHT = bite.bottom + 16;
+export const TIMELINE_HEIGHT = bite.bottom + 4;
