@@ -21,7 +21,7 @@ export const LogCatchScreen = observer(function LogCatchScreen({
   const { device, position } = useDeviceStores();
   const { catchLog, spots } = useAccountStores();
   const { catches } = catchLog;
-  const { showToast } = useToaster();
+  const { showError, showToast } = useToaster();
   const [isSaved, setIsSaved] = useState(false);
   const [inputAwaitingRestore, setInputAwaitingRestore] = useState<CatchInput | null>(null);
 
@@ -54,6 +54,8 @@ export const LogCatchScreen = observer(function LogCatchScreen({
   const saveCatch = async (input: CatchInput) => {
     if (catchId) await catches.updateCatch(catchId, pickEditedFields(input, draft.original));
     else await catches.createCatch(input);
+    // Awaited, so that a catch reported as saved is never reopened as unsaved.
+    await catchLog.unsavedCatch.clearForm().catch(showError);
     showToast({ message: `${input.species} saved${input.place ? '' : ', with no place'}` });
     setIsSaved(true);
   };
