@@ -1,6 +1,6 @@
 // Deliberately imports nothing from charts or core: a fault there must not hide itself here.
 import Flatbush from 'flatbush';
-import { toEastLongitude, type SourceFeature } from './readSourceFeatures';
+import { STRUCTURE_CLASSES, toEastLongitude, type SourceFeature } from './readSourceFeatures';
 
 type LonLat = [lon: number, lat: number];
 type Position = { lat: number; lon: number };
@@ -10,6 +10,10 @@ const METERS_PER_DEGREE = 111_195;
 const POINT_DANGER_RADIUS_M = 25;
 /** A sounding blocks only its own cell, so a leg may pass this near to it. */
 const SOUNDING_RADIUS_M = 0.1;
+/** A fixed structure blocks no cell, so a leg may pass this near to it in a narrow place. */
+const STRUCTURE_RADIUS_M = 4;
+/** CATMOR of dolphins, tie-up walls and posts. The other mooring facilities are not in the way. */
+const FIXED_MOORING_CATEGORIES = [1, 2, 4, 5];
 const SEARCH_PADDING_DEG = 0.0005;
 /** Over this length a great circle is straight in longitude and latitude to a few centimeters. */
 const PIECE_LENGTH_M = 1000;
@@ -32,9 +36,16 @@ function getClearDepthM({ objectClass, type, attributes }: SourceFeature) {
       const isRock = String(attributes.NATSUR).split(',').includes('9');
       return isRock && Number(attributes.WATLEV) === 4 ? 0 : Infinity;
     }
+    case 'MORFAC':
+      return FIXED_MOORING_CATEGORIES.includes(Number(attributes.CATMOR)) ? 0 : Infinity;
     default:
       return 0;
   }
+}
+
+function getDangerRadiusM({ objectClass }: SourceFeature) {
+  if (objectClass === 'SOUNDG') return SOUNDING_RADIUS_M;
+  return STRUCTURE_CLASSES.includes(objectClass) ? STRUCTURE_RADIUS_M : POINT_DANGER_RADIUS_M;
 }
 
 /** Holds legs against a chart's source vectors, where the most detailed band that covers wins. */
@@ -94,8 +105,7 @@ export class SourceChart {
       if (!isCoverage && getClearDepthM(feature) >= safeDepthM) continue;
       if (feature.type === 'point') {
         const point: LonLat = [path[0], path[1]];
-        const radiusM =
-          feature.objectClass === 'SOUNDG' ? SOUNDING_RADIUS_M : POINT_DANGER_RADIUS_M;
+        const radiusM = getDangerRadiusM(feature);
         if (getDistanceToSegmentM(point, from, to) < radiusM && this.isVisible(feature, point)) {
           dangers.push(describeDanger(feature, point));
         }

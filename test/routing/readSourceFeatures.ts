@@ -18,11 +18,16 @@ export interface SourceFeature {
   paths: Float64Array[];
 }
 
-const S57_CLASSES = new Set(
-  'M_COVR DEPARE DRGARE SOUNDG LNDARE UWTROC OBSTRN WRECKS SBDARE SLCONS PONTON MARCUL UNSARE'.split(
+/** Piles, bridge pylons, mooring facilities and beacons. */
+export const STRUCTURE_CLASSES = 'PILPNT PYLONS MORFAC BCNCAR BCNISD BCNLAT BCNSAW BCNSPP'.split(
+  ' ',
+);
+const S57_CLASSES = new Set([
+  ...'M_COVR DEPARE DRGARE SOUNDG LNDARE UWTROC OBSTRN WRECKS SBDARE SLCONS PONTON MARCUL UNSARE'.split(
     ' ',
   ),
-);
+  ...STRUCTURE_CLASSES,
+]);
 const CLASSES_BY_LINZ_PREFIX = {
   coverage: 'M_COVR',
   depth_area: 'DEPARE',
@@ -31,7 +36,7 @@ const CLASSES_BY_LINZ_PREFIX = {
   unsurveyed_area: 'UNSARE',
   wreck: 'WRECKS',
 };
-const ATTRIBUTE_NAMES = ['CATCOV', 'DRVAL1', 'DEPTH', 'VALSOU', 'WATLEV', 'NATSUR'];
+const ATTRIBUTE_NAMES = ['CATCOV', 'DRVAL1', 'DEPTH', 'VALSOU', 'WATLEV', 'NATSUR', 'CATMOR'];
 
 export function toEastLongitude(lon: number) {
   return lon < 0 ? lon + 360 : lon;

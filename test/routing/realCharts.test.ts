@@ -3,6 +3,7 @@ import { renderGrid } from '@fishing-chart/charts/pipeline/renderRegion';
 import { ingestPath } from '@fishing-chart/charts/test-support/pipeline';
 import { rewriteAsLinzLayers } from '@fishing-chart/charts/test-support/rewriteAsLinzLayers';
 import type { RegionPack } from '@fishing-chart/core/api/catalogue';
+import { DepthGrid } from '@fishing-chart/core/chart/DepthGrid';
 import { readGridFile, type GridFile } from '@fishing-chart/core/chart/gridFile';
 import { wrapLongitude } from '@fishing-chart/core/geo/antimeridian';
 import { getDestination, getDistanceM } from '@fishing-chart/core/geo/greatCircle';
@@ -20,12 +21,17 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { readSourceFeatures } from './readSourceFeatures';
+import { MarginCheck } from './MarginCheck';
+import { readSourceFeatures, STRUCTURE_CLASSES } from './readSourceFeatures';
 import { SourceChart } from './SourceChart';
 
 const RANDOM_ROUTE_COUNT = 500;
 const FOLLOWED_ROUTE_COUNT = 30;
 const referenceData = findReferenceData();
+
+function listCheckedWaypoints({ waypoints, hasStartStub, hasSpotStub }: Route) {
+  return waypoints.slice(hasStartStub ? 1 : 0, hasSpotStub ? -1 : undefined);
+}
 
 describe.skipIf(!referenceData).each([
   { coast: 'tauranga', maxRangeM: 5_000 },
@@ -84,14 +90,29 @@ describe.skipIf(!referenceData).each([
     });
   }
 
+  /** The straight line of each request passes through a structure. */
+  function createStructureRequests(): RouteRequest[] {
+    return sourceChart.features
+      .filter(({ objectClass }) => STRUCTURE_CLASSES.includes(objectClass))
+      .flatMap(({ paths: [[lon, lat]] }) =>
+        [0, 60, 120].map((bearingDeg) => ({
+          from: getDestination({ lat, lon: wrapLongitude(lon) }, bearingDeg, 300),
+          to: getDestination({ lat, lon: wrapLongitude(lon) }, bearingDeg + 180, 300),
+          safeDepthM: 0.5,
+        })),
+      );
+  }
+
   function listDangers({ request, route }: { request: RouteRequest; route: Route }) {
-    const checkedWaypoints = route.waypoints.slice(
-      route.hasStartStub ? 1 : 0,
-      route.hasSpotStub ? -1 : undefined,
-    );
     return sourceChart
-      .findDangers(checkedWaypoints, request.safeDepthM)
+      .findDangers(listCheckedWaypoints(route), request.safeDepthM)
       .map((danger) => `${danger} on ${JSON.stringify(request)}`);
+  }
+
+  function listMarginViolations({ request, route }: { request: RouteRequest; route: Route }) {
+    return new MarginCheck(new DepthGrid(files), request.safeDepthM)
+      .findViolations(listCheckedWaypoints(route))
+      .map((violation) => JSON.stringify({ ...violation, request }));
   }
 
   function causesRecompute({ request, route }: { request: RouteRequest; route: Route }) {
@@ -140,13 +161,23 @@ describe.skipIf(!referenceData).each([
     }
   });
 
+  it('keeps 50 m off blocked cells where there is room, on the reference cases', () => {
+    expect(findRoutes(cases).flatMap(listMarginViolations)).toEqual([]);
+  });
+
   it('causes no recompute when a boat follows it', () => {
     const routes = findRoutes(createRandomRequests(), FOLLOWED_ROUTE_COUNT);
     expect(routes.filter(causesRecompute)).toEqual([]);
   });
 
-  // It is here, and not among the builder's tests, so that a run builds Maine only once.
   if (coast === 'maine') {
+    it('meets no pile, pylon or beacon on routes that are aimed through them', () => {
+      const routes = findRoutes(createStructureRequests());
+      expect(routes.length).toBeGreaterThan(500);
+      expect(routes.flatMap(listDangers)).toEqual([]);
+    });
+
+    // It is here, and not among the builder's tests, so that a run builds Maine only once.
     it('has the same grid when built from LINZ-shaped layers', { timeout: 600_000 }, async () => {
       const layerDirectory = await rewriteAsLinzLayers(join(referenceData, 'charts', coast));
       const { chunks, layers } = await ingestPath(layerDirectory);

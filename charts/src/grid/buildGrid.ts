@@ -24,6 +24,7 @@ import {
 } from '../geometry/shape';
 import { WORLD, WORLD_SIZE } from '../geometry/world';
 import { getCellLimit } from './cellRules';
+import { isPile, listPilePoints } from './piles';
 import { TileRaster, type GridShape } from './TileRaster';
 
 const POINT_DANGER_RADIUS_M = 25;
@@ -43,7 +44,7 @@ const OVERHEAD_KINDS: Partial<Record<TileLayers['structures']['kind'], Overhead[
 };
 
 export function affectsGrid(feature: ChartFeature): boolean {
-  return feature.layer === 'structures' || getCellLimit(feature) !== null;
+  return feature.layer === 'structures' || isPile(feature) || getCellLimit(feature) !== null;
 }
 
 /** Builds the grid file of the whole tiles that `box` touches, so `quilt` must reach past `box`. */
@@ -65,7 +66,10 @@ export function buildGrid(quilt: ChartFeature[], box: Box, lattice: Lattice): Ui
 
   const latticeBox = box.map((value) => value * scale) as Box;
   const tiles = encodeTiles(splitIntoTiles(shapes, latticeBox, GRID_TILE_SIZE, CLIP_BUFFER));
-  return encodeGrid(lattice, tiles, quilt.flatMap(toOverheads));
+  const piles = quilt
+    .filter(isPile)
+    .flatMap(({ shape }) => listPilePoints(transformShape(shape, scale, 0)));
+  return encodeGrid(lattice, tiles, quilt.flatMap(toOverheads), piles);
 }
 
 function encodeTiles(contents: Iterable<TileContent<GridShape>>): EncodedGridTile[] {

@@ -4,7 +4,7 @@ import {
   NO_DATA_CELL,
   toDepthCell,
 } from '@fishing-chart/core/chart/gridCell';
-import { toLatticeX, toLatticeY } from '@fishing-chart/core/chart/lattice';
+import { GRID_TILE_SIZE, toLatticeX, toLatticeY } from '@fishing-chart/core/chart/lattice';
 import { getDestination } from '@fishing-chart/core/geo/greatCircle';
 import { describe, expect, test } from 'vitest';
 import {
@@ -66,6 +66,7 @@ test.each([
   ['seabed-area-polygon', { natsur: '9', watlev: '3' }, SEA_CELL],
   ['weed-kelp-polygon', {}, SEA_CELL],
   ['bridge-polyline', { verclr: 4 }, SEA_CELL],
+  ['beacon-lateral-points', {}, SEA_CELL],
 ])('%s with %j gives its cell the value %i', async (layerName, properties, expectedCell) => {
   const grid = await renderHarborGrid({
     [layerName]: [...(SEA[layerName] ?? []), createSmallFeature(layerName, properties)],
@@ -95,6 +96,41 @@ test.each([
   const y = toLatticeY(grid.lattice, CENTER.lat);
   const [overhead] = grid.findOverheads({ minX: x, minY: y, maxX: x, maxY: y });
   expect(overhead.readOverhead()).toMatchObject({ kind, clearanceM: 4 });
+});
+
+describe('piles', () => {
+  /** Returns the piles in the tile of `CENTER`, in cells from `CENTER`. */
+  async function renderPiles(layerName, feature) {
+    const grid = await renderHarborGrid({ [layerName]: [feature] });
+    const x = toLatticeX(grid.lattice, CENTER.lon);
+    const y = toLatticeY(grid.lattice, CENTER.lat);
+    return grid
+      .listPiles(Math.floor(x / GRID_TILE_SIZE), Math.floor(y / GRID_TILE_SIZE))
+      .map((pile) => ({ x: pile.x - x, y: pile.y - y }));
+  }
+
+  test.each([
+    ['pile-points', {}],
+    ['beacon-lateral-points', {}],
+    ['pylon-bridge-support-points', {}],
+    ['mooring-warping-facility-points', { catmor: '1' }],
+  ])('%s with %j is stored at its exact position', async (layerName, properties) => {
+    expect(await renderPiles(layerName, createSmallFeature(layerName, properties))).toEqual([
+      { x: expect.closeTo(0), y: expect.closeTo(0) },
+    ]);
+  });
+
+  test('a buoy is not stored', async () => {
+    expect(await renderPiles('buoy-lateral-points', createPoint(CENTER.lon, CENTER.lat))).toEqual(
+      [],
+    );
+  });
+
+  test('a pylon with an outline of 40 m is stored as piles at most 5 m apart', async () => {
+    const { lat, lon } = CENTER;
+    const pylon = createRectangle([lon, lat, lon + 1e-4, lat + 1e-4]);
+    expect((await renderPiles('pylon-bridge-support-polygon', pylon)).length).toBeGreaterThan(8);
+  });
 });
 
 describe('missing data', () => {

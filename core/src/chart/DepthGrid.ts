@@ -1,9 +1,10 @@
 import { strFromU8 } from 'fflate';
+import { findLowerBound } from '../findLowerBound';
 import type { Position } from '../geo/position';
 import { NO_DATA_CELL } from './gridCell';
-import { getTilePattern, NO_DATA_PATTERN, type GridFile } from './gridFile';
+import { getTileIndex, getTilePattern, NO_DATA_PATTERN, type GridFile } from './gridFile';
 import { mergeTiles, readTile, type GridTile } from './gridTile';
-import { GRID_TILE_SIZE, toLatticeX, toLatticeY, type Lattice } from './lattice';
+import { GRID_TILE_SIZE, toLatticeX, toLatticeY, type Lattice, type LatticePoint } from './lattice';
 import type { Overhead } from './overhead';
 import { getLeafCell } from './quadtree';
 
@@ -63,6 +64,23 @@ export class DepthGrid {
   getCellAt({ lat, lon }: Position): number {
     const column = Math.floor(toLatticeX(this.lattice, lon));
     return this.getCell(column, Math.floor(toLatticeY(this.lattice, lat)));
+  }
+
+  /** Lists the piles in a tile. Regions that overlap may repeat one. */
+  listPiles(tileColumn: number, tileRow: number): LatticePoint[] {
+    const piles: LatticePoint[] = [];
+    this.files.forEach((file) => {
+      const tileIndex = getTileIndex(file, tileColumn, tileRow);
+      if (tileIndex === null) return;
+      const { pileTiles, pileCoordinates } = file;
+      for (let pile = findLowerBound(pileTiles, tileIndex); pileTiles[pile] === tileIndex; pile++) {
+        piles.push({
+          x: tileColumn * GRID_TILE_SIZE + pileCoordinates[2 * pile]!,
+          y: tileRow * GRID_TILE_SIZE + pileCoordinates[2 * pile + 1]!,
+        });
+      }
+    });
+    return piles;
   }
 
   /** Lists the overheads whose boxes meet `area`. Regions that overlap may repeat one. */

@@ -2,8 +2,14 @@ import { strToU8 } from 'fflate';
 import { unwrapLongitude } from '../geo/antimeridian';
 import { createUniformBorderRuns, findBorderRuns, type BorderRun } from './borderRuns';
 import { NO_DATA_CELL } from './gridCell';
-import { getOffsets, NO_DATA_PATTERN, writeGridFile } from './gridFile';
-import { toLatticeX, toLatticeY, type Lattice } from './lattice';
+import {
+  getOffsets,
+  getTileIndex,
+  NO_DATA_PATTERN,
+  writeGridFile,
+  type GridExtent,
+} from './gridFile';
+import { GRID_TILE_SIZE, toLatticeX, toLatticeY, type Lattice, type LatticePoint } from './lattice';
 import type { Overhead } from './overhead';
 import { PatternTable } from './PatternTable';
 import { serializeQuadtree } from './quadtree';
@@ -39,11 +45,13 @@ export function encodeGrid(
   lattice: Lattice,
   tiles: readonly EncodedGridTile[],
   overheads: readonly Overhead[],
+  piles: readonly LatticePoint[] = [],
 ): Uint8Array {
+  const grid = { worldSize: lattice.worldSize, ...encodeTiles(tiles) };
   return writeGridFile({
-    worldSize: lattice.worldSize,
-    ...encodeTiles(tiles),
+    ...grid,
     ...encodeOverheads(lattice, overheads),
+    ...encodePiles(grid, piles),
   });
 }
 
@@ -52,17 +60,17 @@ function encodeTiles(tiles: readonly EncodedGridTile[]) {
   const [northTileRow, southTileRow] = getRange(tiles.map((tile) => tile.tileRow));
   const tileColumnCount = eastTileColumn - westTileColumn + 1;
   const tileRowCount = southTileRow - northTileRow + 1;
-  const getTileIndex = (tile: EncodedGridTile) =>
+  const getIndex = (tile: EncodedGridTile) =>
     (tile.tileRow - northTileRow) * tileColumnCount + tile.tileColumn - westTileColumn;
 
   // Nodes are numbered as they are met, so a fixed order makes the file reproducible.
   const sortedTiles = tiles
     .filter((tile) => tile.quadtree[0] !== NO_DATA_CELL)
-    .sort((a, b) => getTileIndex(a) - getTileIndex(b));
+    .sort((a, b) => getIndex(a) - getIndex(b));
   const patterns = new PatternTable();
   const tilePatterns = new Uint32Array(tileColumnCount * tileRowCount).fill(NO_DATA_PATTERN);
   for (const tile of sortedTiles) {
-    tilePatterns[getTileIndex(tile)] = patterns.addPattern(tile.quadtree, tile.borderRuns);
+    tilePatterns[getIndex(tile)] = patterns.addPattern(tile.quadtree, tile.borderRuns);
   }
   return {
     westTileColumn,
@@ -87,6 +95,22 @@ function encodeOverheads(lattice: Lattice, overheads: readonly Overhead[]) {
     overheadBoxes: new Int32Array(boxes),
     overheadOffsets: getOffsets(records),
     overheadJson: new Uint8Array(records.flat()),
+  };
+}
+
+function encodePiles(extent: GridExtent, piles: readonly LatticePoint[]) {
+  const records = piles
+    .flatMap(({ x, y }) => {
+      const column = Math.floor(x / GRID_TILE_SIZE);
+      const row = Math.floor(y / GRID_TILE_SIZE);
+      const tileIndex = getTileIndex(extent, column, row);
+      if (tileIndex === null) return [];
+      return { tileIndex, x: x - column * GRID_TILE_SIZE, y: y - row * GRID_TILE_SIZE };
+    })
+    .sort((a, b) => a.tileIndex - b.tileIndex || a.y - b.y || a.x - b.x);
+  return {
+    pileTiles: new Uint32Array(records.map(({ tileIndex }) => tileIndex)),
+    pileCoordinates: new Float32Array(records.flatMap(({ x, y }) => [x, y])),
   };
 }
 

@@ -10,13 +10,17 @@ const WORD_BYTES = 4;
 /** In every file, the pattern of a tile that has no data. */
 export const NO_DATA_PATTERN = 0;
 
-/** A region's grid. The arrays are views of the file's bytes: nothing is decoded or copied. */
-export interface GridFile {
+/** The rectangle of tiles that a file holds. */
+export interface GridExtent {
   worldSize: number;
   westTileColumn: number;
   northTileRow: number;
   tileColumnCount: number;
   tileRowCount: number;
+}
+
+/** A region's grid. The arrays are views of the file's bytes: nothing is decoded or copied. */
+export interface GridFile extends GridExtent {
   /** For each tile, in rows, the index of its pattern. Identical tiles share a pattern. */
   tilePatterns: Uint32Array;
   /** For each pattern, the index of the page that holds its quadtree, and its root node there. */
@@ -35,6 +39,10 @@ export interface GridFile {
   /** For each overhead, the offset of its JSON in `overheadJson`; then the total length. */
   overheadOffsets: Uint32Array;
   overheadJson: Uint8Array;
+  /** For each pile, the index of its tile in `tilePatterns`, in ascending order. */
+  pileTiles: Uint32Array;
+  /** Two for each pile: its x and y, in cells from the north-west corner of its tile. */
+  pileCoordinates: Float32Array;
 }
 
 /** Writes the header, then each array as its length and its elements, padded to whole words. */
@@ -62,6 +70,8 @@ export function writeGridFile(file: GridFile): Uint8Array {
     file.overheadBoxes,
     file.overheadOffsets,
     file.overheadJson,
+    file.pileTiles,
+    file.pileCoordinates,
   ];
   const parts = [header, ...arrays.flatMap((array) => [Int32Array.of(array.length), array])];
   const bytes = new Uint8Array(parts.reduce((sum, part) => sum + padToWord(part.byteLength), 0));
@@ -96,6 +106,11 @@ export function readGridFile(fileBytes: Uint8Array): GridFile {
     return readArray<Int32Array>(Int32Array, 1)[0]!;
   }
 
+  /** A file may end before an optional array, which is then empty. */
+  function readOptionalArray<View>(type: ArrayType<View>): View {
+    return readArray(type, offset === bytes.length ? 0 : readWord());
+  }
+
   if (readWord() !== MAGIC) throw new Error('Not a grid file: wrong magic number');
   const version = readWord();
   if (version !== GRID_FORMAT_VERSION) {
@@ -123,16 +138,28 @@ export function readGridFile(fileBytes: Uint8Array): GridFile {
     overheadBoxes: readArray<Int32Array>(Int32Array),
     overheadOffsets: readArray<Uint32Array>(Uint32Array),
     overheadJson: readArray<Uint8Array>(Uint8Array),
+    pileTiles: readOptionalArray<Uint32Array>(Uint32Array),
+    pileCoordinates: readOptionalArray<Float32Array>(Float32Array),
   };
 }
 
-/** `tileColumn` wraps around the world. A tile outside the file has no data. */
+/** Returns an index into `tilePatterns`, or null outside `extent`. `tileColumn` wraps around. */
+export function getTileIndex(
+  extent: GridExtent,
+  tileColumn: number,
+  tileRow: number,
+): number | null {
+  const worldTileCount = extent.worldSize / GRID_TILE_SIZE;
+  const column = (tileColumn - extent.westTileColumn + 2 * worldTileCount) % worldTileCount;
+  const row = tileRow - extent.northTileRow;
+  if (column >= extent.tileColumnCount || row < 0 || row >= extent.tileRowCount) return null;
+  return row * extent.tileColumnCount + column;
+}
+
+/** A tile outside the file has no data. */
 export function getTilePattern(file: GridFile, tileColumn: number, tileRow: number): number {
-  const worldTileCount = file.worldSize / GRID_TILE_SIZE;
-  const column = (tileColumn - file.westTileColumn + 2 * worldTileCount) % worldTileCount;
-  const row = tileRow - file.northTileRow;
-  if (column >= file.tileColumnCount || row < 0 || row >= file.tileRowCount) return NO_DATA_PATTERN;
-  return file.tilePatterns[row * file.tileColumnCount + column]!;
+  const tileIndex = getTileIndex(file, tileColumn, tileRow);
+  return tileIndex === null ? NO_DATA_PATTERN : file.tilePatterns[tileIndex]!;
 }
 
 /** Returns the offset of each list in their concatenation, then the total length. */

@@ -18,6 +18,11 @@ export interface Lattice {
   worldSize: number;
 }
 
+export interface LatticePoint {
+  x: number;
+  y: number;
+}
+
 /** Creates the coarsest lattice whose cells are at most 25 m wide between the two latitudes. */
 export function createLattice(southLat: number, northLat: number): Lattice {
   // Cells are largest nearest the equator. Whole degrees keep the lattice stable as sources change.

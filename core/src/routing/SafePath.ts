@@ -1,10 +1,12 @@
 import type { GetLegCost } from './legCost';
 import { getLength, type Point } from './point';
+import type { Steps } from './steps';
 
 /** A turn must save this much to be worth steering. */
 const TURN_COST = 1;
 /** Smaller savings are ignored, so that editing comes to an end. */
 const MIN_SAVING = 0.1;
+const LEGS_PER_STEP = 16;
 
 interface Vertex {
   point: Point;
@@ -16,13 +18,20 @@ interface Vertex {
 
 /** A path that stays safe however it is edited, because every new leg must have a finite cost. */
 export class SafePath {
-  private readonly vertices: Vertex[];
+  private constructor(
+    private readonly vertices: Vertex[],
+    private readonly getLegCost: GetLegCost,
+  ) {}
 
-  constructor(
-    readonly getLegCost: GetLegCost,
-    start: Point,
-  ) {
-    this.vertices = [{ point: start, legCost: 0, isSettled: false }];
+  /** The caller guarantees that no leg between `points` touches a blocked cell. */
+  static *create(points: readonly Point[], getLegCost: GetLegCost): Steps<SafePath> {
+    const vertices = [{ point: points[0]!, legCost: 0, isSettled: false }];
+    for (let index = 1; index < points.length; index++) {
+      const legCost = getLegCost(points[index - 1]!, points[index]!, Infinity);
+      vertices.push({ point: points[index]!, legCost, isSettled: false });
+      if (index % LEGS_PER_STEP === 0) yield;
+    }
+    return new SafePath(vertices, getLegCost);
   }
 
   get lastIndex(): number {
@@ -37,13 +46,7 @@ export class SafePath {
     return this.vertices.map((vertex) => vertex.point);
   }
 
-  /** The caller guarantees that the leg to `point` touches no blocked cell. */
-  appendPoint(point: Point): void {
-    const legCost = this.getLegCost(this.getPoint(this.lastIndex), point, Infinity);
-    this.vertices.push({ point, legCost, isSettled: false });
-  }
-
-  /** Tells whether the leg that ends at `index` has a danger inside its margin. */
+  /** Tells whether the leg that ends at `index` has an obstacle inside its margin. */
   hasPenalty(index: number): boolean {
     return (
       this.vertices[index]!.legCost > getLength(this.getPoint(index - 1), this.getPoint(index))

@@ -10,12 +10,13 @@ export interface Square {
   isSafe: boolean;
 }
 
-interface Quadtree {
+interface WaterTile {
   key: number;
   root: number;
   children: Uint16Array;
   /** A node contains a blocked cell exactly when it is less than this. */
   firstSafeNode: number;
+  piles: Point[];
 }
 
 const TILE_SHIFT = Math.log2(GRID_TILE_SIZE);
@@ -29,35 +30,33 @@ export function toKey(column: number, row: number): number {
 
 /** The grid at one safe depth. */
 export class SafeWater {
-  private readonly quadtrees = new Map<number, Quadtree>();
-  private lastQuadtree: Quadtree | null = null;
+  private readonly tiles = new Map<number, WaterTile>();
+  private lastTile: WaterTile | null = null;
 
   constructor(
     readonly grid: DepthGrid,
     readonly minSafeCell: number,
   ) {}
 
-  getQuadtree(tileColumn: number, tileRow: number): Quadtree {
+  getTile(tileColumn: number, tileRow: number): WaterTile {
     const key = toKey(tileColumn, tileRow);
     // Most consecutive lookups are in one tile.
-    if (this.lastQuadtree?.key === key) return this.lastQuadtree;
-    let quadtree = this.quadtrees.get(key);
-    if (!quadtree) {
+    if (this.lastTile?.key === key) return this.lastTile;
+    let tile = this.tiles.get(key);
+    if (!tile) {
       const { page, root } = this.grid.getTile(tileColumn, tileRow);
       const firstSafeNode = page.leafNodes[this.minSafeCell]!;
-      quadtree = { key, root, children: page.children, firstSafeNode };
-      this.quadtrees.set(key, quadtree);
+      const piles = this.grid.listPiles(tileColumn, tileRow);
+      tile = { key, root, children: page.children, firstSafeNode, piles };
+      this.tiles.set(key, tile);
     }
-    this.lastQuadtree = quadtree;
-    return quadtree;
+    this.lastTile = tile;
+    return tile;
   }
 
   /** For a safe cell, this is the largest safe square that contains it. */
   getSquare(column: number, row: number): Square {
-    const { root, children, firstSafeNode } = this.getQuadtree(
-      column >> TILE_SHIFT,
-      row >> TILE_SHIFT,
-    );
+    const { root, children, firstSafeNode } = this.getTile(column >> TILE_SHIFT, row >> TILE_SHIFT);
     let node = root;
     let size = GRID_TILE_SIZE;
     while (node < firstSafeNode) {

@@ -1,12 +1,9 @@
-import { toLatticeX, toLatticeY, type Lattice } from '../chart/lattice';
+import { toLatticeX, toLatticeY, type Lattice, type LatticePoint } from '../chart/lattice';
 import { unwrapLongitude } from '../geo/antimeridian';
 import type { Position } from '../geo/position';
 
-/** Lattice coordinates. Lengths and costs in the router are in cells unless named otherwise. */
-export interface Point {
-  x: number;
-  y: number;
-}
+/** Lengths and costs in the router are in cells unless named otherwise. */
+export type Point = LatticePoint;
 
 /** Points made with the same `referenceLon` are continuous across 180°. */
 export function toPoint(lattice: Lattice, position: Position, referenceLon: number): Point {
@@ -24,6 +21,14 @@ export function getLength(from: Point, to: Point): number {
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+/** Returns the fraction of the way from `from` to `to` at which their line is nearest to `point`. */
+export function projectOntoLine(from: Point, to: Point, point: Point): number {
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  const product = (point.x - from.x) * deltaX + (point.y - from.y) * deltaY;
+  return product / (deltaX * deltaX + deltaY * deltaY);
 }
 
 export function getCellCenter({ x, y }: Point): Point {

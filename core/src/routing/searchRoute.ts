@@ -5,6 +5,7 @@ import { toPosition } from '../chart/lattice';
 import { getDistanceM } from '../geo/greatCircle';
 import { METERS_PER_NM } from '../geo/units';
 import { searchCoarsePath } from './coarseSearch';
+import { keepMargin } from './keepMargin';
 import { createLegCost } from './legCost';
 import { findOverheadCrossings } from './overheadCrossings';
 import { findGreatestDepthM, findPassage } from './passage';
@@ -50,9 +51,11 @@ export function* searchRoute(
   const cellSizeM = Math.min(start.cellSizeM, spot.cellSizeM);
   const coarsePath = yield* searchCoarsePath(passage, MAX_COARSE_PATH_M / cellSizeM);
   if (!coarsePath) return { status: 'too_far' };
-  const getLegCost = createLegCost(passage.graph.water, cellSizeM);
-  const finePath = yield* refinePath(passage.graph.water, getLegCost, coarsePath);
-  const path = splitLongLegs(grid.lattice, yield* smoothPath(finePath, getLegCost));
+  const { water } = passage.graph;
+  const getLegCost = createLegCost(water, cellSizeM);
+  const finePath = yield* refinePath(water, getLegCost, coarsePath);
+  const smoothedPath = yield* smoothPath(finePath, getLegCost);
+  const path = splitLongLegs(grid.lattice, yield* keepMargin(water, cellSizeM, smoothedPath));
 
   const hasStartStub = start.cell < minSafeCell;
   const hasSpotStub = spot.cell < minSafeCell;

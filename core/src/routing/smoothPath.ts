@@ -13,17 +13,11 @@ const SIDEWAYS_MOVES = [1.5, 0.5];
 /** Each attempt to cut a corner is this much of the size of the one before. */
 const CORNER_CUT_RATIO = 0.65;
 const MIN_CORNER_CUT = 1.5;
-/** How closely the worst part of a leg is located before the leg is bent there. */
-const BEND_PRECISION = 3;
 const POINTS_PER_STEP = 16;
 
-/** Turns a safe path of many short segments into a few legs that keep the margin. */
+/** Turns a safe path of many short segments into a few long legs. */
 export function* smoothPath(points: readonly Point[], getLegCost: GetLegCost): Steps<Point[]> {
-  const path = new SafePath(getLegCost, points[0]!);
-  for (let index = 1; index < points.length; index++) {
-    path.appendPoint(points[index]!);
-    if (index % POINTS_PER_STEP === 0) yield;
-  }
+  const path = yield* SafePath.create(points, getLegCost);
 
   // A pass drops at most every other turn, so legs grow evenly and few long ones are checked.
   for (let previousLastIndex = Infinity; path.lastIndex < previousLastIndex;) {
@@ -33,11 +27,6 @@ export function* smoothPath(points: readonly Point[], getLegCost: GetLegCost): S
 
   path.unsettleAll();
   for (let round = 0; round < MAX_ROUND_COUNT; round++) yield* editTurns(path, optimizeTurn, 1);
-  for (let index = path.lastIndex; index >= 1; index--) {
-    if (path.hasPenalty(index)) bendLeg(path, index);
-    yield;
-  }
-  yield* editTurns(path, optimizeTurn, 1);
   return path.listPoints();
 }
 
@@ -54,8 +43,8 @@ function* editTurns(
   }
 }
 
-function dropTurn(path: SafePath, index: number): void {
-  path.tryReplace(index, 1, []);
+export function dropTurn(path: SafePath, index: number): boolean {
+  return path.tryReplace(index, 1, []);
 }
 
 function optimizeTurn(path: SafePath, index: number): void {
@@ -63,7 +52,7 @@ function optimizeTurn(path: SafePath, index: number): void {
     if (path.tryReplace(index, count, [])) break;
   }
   if (index === path.lastIndex) return;
-  if (index + 1 < path.lastIndex) mergeTurns(path, index);
+  mergeTurns(path, index);
   moveTurnSideways(path, index);
   slideTurn(path, index, path.getPoint(index - 1));
   slideTurn(path, index, path.getPoint(index + 1));
@@ -71,11 +60,12 @@ function optimizeTurn(path: SafePath, index: number): void {
 }
 
 /** Replaces two turns by one, where the legs before and after them would meet. */
-function mergeTurns(path: SafePath, index: number): void {
+export function mergeTurns(path: SafePath, index: number): void {
+  if (index + 1 >= path.lastIndex) return;
   const before = path.getPoint(index - 1);
   const turn = path.getPoint(index);
   const fraction = intersectLines(before, turn, path.getPoint(index + 1), path.getPoint(index + 2));
-  if (fraction > 1 && fraction < MAX_MERGE_STRETCH) {
+  if (fraction > 0 && fraction < MAX_MERGE_STRETCH) {
     path.tryReplace(index, 2, [interpolatePoint(before, turn, fraction)]);
   }
 }
@@ -125,22 +115,6 @@ function cutCorner(path: SafePath, index: number): void {
     const second = interpolatePoint(turn, after, distance / getLength(turn, after));
     if (path.tryReplace(index, 1, [first, second])) return;
   }
-}
-
-/** Adds a turn to the leg that ends at `index`, away from the danger that it passes closest. */
-function bendLeg(path: SafePath, index: number): void {
-  let from = path.getPoint(index - 1);
-  let to = path.getPoint(index);
-  let middle = interpolatePoint(from, to, 0.5);
-  while (getLength(from, to) > BEND_PRECISION) {
-    if (path.getLegCost(from, middle, Infinity) > path.getLegCost(middle, to, Infinity))
-      to = middle;
-    else from = middle;
-    middle = interpolatePoint(from, to, 0.5);
-  }
-  const tryBend = (distance: number) =>
-    path.tryReplace(index, 0, [offsetSideways(middle, from, to, distance)]);
-  SIDEWAYS_MOVES.some((distance) => tryBend(distance) || tryBend(-distance));
 }
 
 /** Moves `point` at right angles to the direction from `from` to `to`. */

@@ -96,6 +96,11 @@ describe('grid file', () => {
     expect(readCell(new DepthGrid([readGridFile(unaligned)]), 9, 9)).toBe(getCell(9, 9));
   });
 
+  it('has no piles if it ends before their arrays', () => {
+    const emptyArrayBytes = 4;
+    expect(readGridFile(bytes.subarray(0, -2 * emptyArrayBytes)).pileTiles).toHaveLength(0);
+  });
+
   it('does not depend on the order of its tiles', () => {
     const tiles = [5, 6, 7].map((cell) =>
       encodeGridTile(cell, 0, new Uint16Array(GRID_TILE_SIZE ** 2).fill(cell, 100)),

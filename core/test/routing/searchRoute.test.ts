@@ -33,13 +33,16 @@ function getPoints(result: RouteResult) {
   return result.waypoints.map((waypoint) => chart.toPoint(waypoint));
 }
 
-/** Samples the route and returns its least distance from the given cell. */
-function getClearanceM(result: RouteResult, [column, row]: Xy) {
+/** Samples the route and returns its least distance from a cell or, with `size` 0, a pile. */
+function getClearanceM(result: RouteResult, [column, row]: Xy, size = 1) {
   const points = getPoints(result);
   const distances = points.slice(1).flatMap((to, index) =>
     Array.from({ length: 1001 }, (_, step) => {
       const { x, y } = interpolatePoint(points[index], to, step / 1000);
-      return Math.hypot(Math.max(column - x, 0, x - column - 1), Math.max(row - y, 0, y - row - 1));
+      return Math.hypot(
+        Math.max(column - x, 0, x - column - size),
+        Math.max(row - y, 0, y - row - size),
+      );
     }),
   );
   return Math.min(...distances) * chart.cellSizeM;
@@ -85,6 +88,21 @@ describe('the route', () => {
       [170, 60.5],
     );
     expect(getClearanceM(result, [90, 60])).toBeGreaterThanOrEqual(50);
+  });
+
+  it('keeps 50 m off each of several rocks that lie on alternate sides of the direct line', () => {
+    const rocks = [40, 60, 80, 100, 120, 140].map((column, index): Xy => [
+      column,
+      index % 2 ? 58 : 62,
+    ]);
+    const result = searchGrid(
+      (column, row) => (rocks.some(([x, y]) => x === column && y === row) ? DANGER_CELL : DEEP),
+      [20, 60.5],
+      [170, 60.5],
+    );
+    expect(Math.min(...rocks.map((rock) => getClearanceM(result, rock)))).toBeGreaterThanOrEqual(
+      50,
+    );
   });
 
   it('takes a passage one cell wide', () => {
@@ -190,6 +208,35 @@ describe('the route', () => {
         { kind: 'bridge', name: 'Māngere', clearanceM: 12, legIndex: 0 },
         { kind: 'cable', clearanceM: null },
       ],
+    });
+  });
+});
+
+describe('piles', () => {
+  function searchPiles(piles: Xy[], getCell: GetCell, from: Xy, to: Xy) {
+    return searchFiles([chart.createFile({ width: 192, height: 128, getCell, piles })], from, to);
+  }
+
+  it('are kept 50 m off where there is room', () => {
+    const result = searchPiles([[90, 60.5]], () => DEEP, [20, 60.5], [170, 60.5]);
+    expect(getClearanceM(result, [90, 60.5], 0)).toBeGreaterThanOrEqual(50);
+  });
+
+  it('are passed midway in a row that is one cell apart', () => {
+    const piles = Array.from({ length: 128 }, (_, row): Xy => [90.5, row + 0.5]);
+    const result = searchPiles(piles, () => DEEP, [20, 60.5], [170, 60.5]);
+    expect(Math.min(...piles.map((pile) => getClearanceM(result, pile, 0)))).toBeGreaterThan(8);
+  });
+
+  it('are avoided even in a passage one cell wide', () => {
+    const result = searchPiles([[100.5, 60.5]], createWall(1), [20, 60.5], [170, 60.5]);
+    expect(getClearanceM(result, [100.5, 60.5], 0)).toBeGreaterThan(4);
+  });
+
+  it('do not move a spot that is on one', () => {
+    expect(searchPiles([[90, 60]], () => DEEP, [20, 20], [90, 60])).toMatchObject({
+      waypoints: [chart.toPosition(20, 20), chart.toPosition(90, 60)],
+      hasSpotStub: false,
     });
   });
 });

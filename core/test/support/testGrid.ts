@@ -22,6 +22,7 @@ interface GridOptions {
   /** Leaves out the tiles west of this column, to make the second of two regions. */
   firstColumn?: number;
   overheads?: Overhead[];
+  piles?: [x: number, y: number][];
 }
 
 /** A lattice with small local coordinates, whose origin is the tile corner nearest to `origin`. */
@@ -51,7 +52,7 @@ export class TestLattice {
     return { x: x - this.tileColumn * GRID_TILE_SIZE, y: y - this.tileRow * GRID_TILE_SIZE };
   }
 
-  encodeGrid({ width, height, getCell, firstColumn = 0, overheads = [] }: GridOptions) {
+  encodeGrid({ width, height, getCell, firstColumn = 0, overheads = [], piles = [] }: GridOptions) {
     const tiles = [];
     const cells = new Uint16Array(GRID_TILE_SIZE ** 2);
     const tileSize = GRID_TILE_SIZE;
@@ -68,7 +69,11 @@ export class TestLattice {
         );
       }
     }
-    return encodeGrid(this.lattice, tiles, overheads);
+    const pilePoints = piles.map(([x, y]) => ({
+      x: this.tileColumn * tileSize + x,
+      y: this.tileRow * tileSize + y,
+    }));
+    return encodeGrid(this.lattice, tiles, overheads, pilePoints);
   }
 
   createFile(options: GridOptions) {
