@@ -19,6 +19,10 @@ export function getLength(from: Point, to: Point): number {
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
+export function getPathLength(points: readonly Point[]): number {
+  return points.slice(1).reduce((sum, to, index) => sum + getLength(points[index]!, to), 0);
+}
+
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }

@@ -105,6 +105,16 @@ describe('the route', () => {
     );
   });
 
+  it('passes outside a rock off a headland, when the gap inside saves little', () => {
+    const isBlocked = (column, row) => column === 90 && (row <= 60 || row === 64);
+    const result = searchGrid(
+      (column, row) => (isBlocked(column, row) ? DANGER_CELL : DEEP),
+      [20, 50],
+      [170, 50],
+    );
+    expect(getClearanceM(result, [90, 64])).toBeGreaterThanOrEqual(50);
+  });
+
   it('takes a passage one cell wide', () => {
     expect(searchGrid(createWall(1), [20, 10], [170, 120]).status).toBe('ok');
   });
@@ -220,6 +230,19 @@ describe('piles', () => {
   it('are kept 50 m off where there is room', () => {
     const result = searchPiles([[90, 60.5]], () => DEEP, [20, 60.5], [170, 60.5]);
     expect(getClearanceM(result, [90, 60.5], 0)).toBeGreaterThanOrEqual(50);
+  });
+
+  it('do not close a channel between two that are 60 m apart', () => {
+    const result = searchPiles(
+      [
+        [90, 58.8],
+        [90, 61.2],
+      ],
+      () => DEEP,
+      [20, 60],
+      [170, 60],
+    );
+    expect(getPoints(result)).toHaveLength(2);
   });
 
   it('are passed midway in a row that is one cell apart', () => {
