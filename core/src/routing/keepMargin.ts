@@ -1,4 +1,4 @@
-import { createLegCost, MARGIN_M } from './legCost';
+import { createLegCost, getMargins, type Margins } from './legCost';
 import { getRayPoint, getRayToLeg, type Ray } from './obstacleRay';
 import { getLength, getPathLength, interpolatePoint, projectOntoLine, type Point } from './point';
 import { SafePath } from './SafePath';
@@ -15,9 +15,9 @@ const TURN_OFFSET_FACTOR = 1.06;
 /** How far before and after a new turn the path may leave and rejoin the old leg. */
 const REJOIN_DISTANCES = [6, 2.5];
 
-/** The clearances to try where there is no room, as fractions of the margin. */
-const REDUCED_CLEARANCES = [0.75, 0.55, 0.4, 0.3, 0.2, 0.1];
-/** A reduced clearance is worth a turn only if it is this many times the present gap. */
+/** The fractions of the margin to try where there is no room for all of it. */
+const MARGIN_FRACTIONS = [0.75, 0.55, 0.4, 0.3, 0.2, 0.1];
+/** A part of the margin is worth a turn only if it is this many times the present gap. */
 const MIN_GAIN_FACTOR = 1.5;
 
 /** A detour behind an obstacle turns at most this far from it, and adds at most this much length. */
@@ -26,7 +26,7 @@ const MAX_DETOUR_EXTRA_LENGTH = 4;
 
 interface MarginContext {
   water: SafeWater;
-  margin: number;
+  margins: Margins;
   path: SafePath;
 }
 
@@ -37,7 +37,7 @@ export function* keepMargin(
   points: readonly Point[],
 ): Steps<Point[]> {
   const path = yield* SafePath.create(points, createLegCost(water, cellSizeM, PENALTY_FACTOR));
-  const context = { water, margin: MARGIN_M / cellSizeM, path };
+  const context = { water, margins: getMargins(cellSizeM), path };
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
     for (let index = 1; index <= path.lastIndex; index++) {
       if (path.isSettled(index)) continue;
@@ -53,37 +53,35 @@ export function* keepMargin(
 
 /** Moves the leg that ends at `index` away from one obstacle: the nearest for which it can. */
 function* moveLegClear(context: MarginContext, index: number): Steps<void> {
-  const { water, margin, path } = context;
+  const { water, margins, path } = context;
   const from = path.getPoint(index - 1);
   const to = path.getPoint(index);
   if (getLength(from, to) === 0) return;
-  for (const obstacle of listObstacles(water, from, to, margin)) {
+  for (const obstacle of listObstacles(water, from, to, margins.cell)) {
+    const margin = margins[obstacle.kind];
+    if (obstacle.gap >= margin) continue;
     yield;
     const ray = getRayToLeg(obstacle, from, to);
-    let turn = findClearPoint(water, ray, [margin]);
+    const getTurn = (fraction: number) => getRayPoint(ray, TURN_OFFSET_FACTOR * fraction * margin);
+    if (isClear(context, getTurn(1), 1)) {
+      if (tryRouteVia(path, index, getTurn(1))) return;
+      continue;
+    }
     // A pile may be a beacon, and its other side outside the marked channel.
-    if (!turn && obstacle.kind === 'cell' && tryPassBehind(context, index, ray)) return;
-    turn ??= findClearPoint(water, ray, listReducedClearances(margin, obstacle.gap));
-    if (turn && tryRouteVia(path, index, turn)) return;
+    if (obstacle.kind === 'cell' && tryPassBehind(context, index, ray)) return;
+    const bestFraction = MARGIN_FRACTIONS.find(
+      (fraction) =>
+        fraction * margin >= MIN_GAIN_FACTOR * obstacle.gap &&
+        isClear(context, getTurn(fraction), fraction),
+    );
+    if (bestFraction && tryRouteVia(path, index, getTurn(bestFraction))) return;
   }
 }
 
-function listReducedClearances(margin: number, gap: number): number[] {
-  const clearances = REDUCED_CLEARANCES.map((fraction) => fraction * margin);
-  return clearances.filter((clearance) => clearance >= MIN_GAIN_FACTOR * gap);
-}
-
-/** Returns the point on `ray` that has the first of `clearances` for which there is room. */
-function findClearPoint(water: SafeWater, ray: Ray, clearances: number[]): Point | null {
-  for (const clearance of clearances) {
-    const point = getRayPoint(ray, TURN_OFFSET_FACTOR * clearance);
-    if (isClear(water, point, clearance)) return point;
-  }
-  return null;
-}
-
-function isClear(water: SafeWater, point: Point, clearance: number): boolean {
-  return scanLeg(water, point, point, clearance, () => false);
+/** Tells whether `point` is at least `fraction` of the margin away from every obstacle. */
+function isClear({ water, margins }: MarginContext, point: Point, fraction: number): boolean {
+  const range = fraction * margins.cell;
+  return scanLeg(water, point, point, range, ({ kind, gap }) => gap >= fraction * margins[kind]);
 }
 
 /** Takes the leg that ends at `index` through `turn`, adding as few turns as possible. */
@@ -106,9 +104,10 @@ function tryRouteVia(path: SafePath, index: number, turn: Point): boolean {
 }
 
 /** Passes on the other side of a small obstacle, if there is room there and it is little further. */
-function tryPassBehind({ water, margin, path }: MarginContext, index: number, ray: Ray): boolean {
-  let distance = TURN_OFFSET_FACTOR * margin;
-  while (!isClear(water, getRayPoint(ray, -distance), margin)) {
+function tryPassBehind(context: MarginContext, index: number, ray: Ray): boolean {
+  const { margins, path } = context;
+  let distance = TURN_OFFSET_FACTOR * margins.cell;
+  while (!isClear(context, getRayPoint(ray, -distance), 1)) {
     distance++;
     if (distance > MAX_DETOUR_RADIUS) return false;
   }
