@@ -3,7 +3,7 @@ import { NO_DATA_CELL } from '../chart/gridCell';
 import { getCellSizeM } from '../chart/lattice';
 import type { Position } from '../geo/position';
 import type { Component, ComponentGraph } from './ComponentGraph';
-import { getCellCenter, getLength, toPoint, type Point } from './point';
+import { getCellCenter, getLength, projectOntoLine, toPoint, type Point } from './point';
 import { MAX_STUB_M } from './route';
 import type { Steps } from './steps';
 
@@ -21,8 +21,9 @@ interface NearbyCell {
   distance: number;
 }
 
-/** A stub may stay on its own land for this many cells more than the shortest way off it. */
-const OWN_LAND_TOLERANCE = 1;
+/** How much further than to the nearest water a stub may run over its own land, by its direction. */
+const SEAWARD_TOLERANCE = 2;
+const INLAND_TOLERANCE = 0.5;
 
 /** The start or the spot. */
 export class RouteEnd {
@@ -48,13 +49,14 @@ export class RouteEnd {
       return [{ point: this.point, component: graph.getComponentAt(this.point), stubLength: 0 }];
     }
     this.nearbyCells ??= this.listNearbyCells();
-    const shoreDistance = this.nearbyCells.find(({ cell }) => !isLand(cell))?.distance ?? 0;
+    const nearestWater = this.nearbyCells.find(({ cell }) => !isLand(cell));
+    if (!nearestWater) return [];
     const entryPoints: EntryPoint[] = [];
     for (const { center, cell, distance } of this.nearbyCells) {
       if (cell < minSafeCell) continue;
       const component = graph.getComponentAt(center);
       if (entryPoints.some((entryPoint) => entryPoint.component === component)) continue;
-      if (!this.crossesOtherLand(center, shoreDistance + OWN_LAND_TOLERANCE)) {
+      if (!this.crossesOtherLand(center, this.getMaxOwnLandLength(center, nearestWater))) {
         entryPoints.push({ point: center, component, stubLength: distance });
       }
       yield;
@@ -79,6 +81,11 @@ export class RouteEnd {
     return cells.sort((a, b) => a.distance - b.distance);
   }
 
+  private getMaxOwnLandLength(target: Point, nearestWater: NearbyCell): number {
+    const isSeaward = projectOntoLine(this.point, target, nearestWater.center) > 0;
+    return nearestWater.distance + (isSeaward ? SEAWARD_TOLERANCE : INLAND_TOLERANCE);
+  }
+
   /**
    * Walks the cells from this end to `target`. A ramp is on land, so a stub may begin on land, but
    * not for longer than `maxOwnLandLength`: that would take it over a spit or a causeway.
@@ -96,10 +103,11 @@ export class RouteEnd {
       const rowExit = Math.abs((row + Math.max(stepY, 0) - y) / (target.y - y));
       const fraction = Math.min(columnExit, rowExit);
       if (fraction >= 1) return false;
+      if (isOnOwnLand && fraction * length > maxOwnLandLength) return true;
       if (columnExit < rowExit) column += stepX;
       else row += stepY;
       if (!isLand(this.grid.getCell(column, row))) isOnOwnLand = false;
-      else if (!isOnOwnLand || fraction * length > maxOwnLandLength) return true;
+      else if (!isOnOwnLand) return true;
     }
   }
 }

@@ -8,7 +8,8 @@ import { searchCoarsePath } from './coarseSearch';
 import { keepMargin } from './keepMargin';
 import { createLegCost } from './legCost';
 import { findOverheadCrossings } from './overheadCrossings';
-import { findGreatestDepthM, findPassage } from './passage';
+import { findGreatestDepthM, findPassage, type Passage } from './passage';
+import { getLength, type Point } from './point';
 import { refinePath } from './refinePath';
 import { getPathDistanceM, MAX_ROUTE_NM, type RouteRequest, type RouteResult } from './route';
 import { RouteEnd } from './RouteEnd';
@@ -51,11 +52,7 @@ export function* searchRoute(
   const cellSizeM = Math.min(start.cellSizeM, spot.cellSizeM);
   const coarsePath = yield* searchCoarsePath(passage, MAX_COARSE_PATH_M / cellSizeM);
   if (!coarsePath) return { status: 'too_far' };
-  const { water } = passage.graph;
-  const getLegCost = createLegCost(water, cellSizeM);
-  const finePath = yield* refinePath(water, getLegCost, coarsePath);
-  const smoothedPath = yield* smoothPath(finePath, getLegCost);
-  const path = splitLongLegs(grid.lattice, yield* keepMargin(water, cellSizeM, smoothedPath));
+  const path = yield* buildCheckedPath(passage, coarsePath, cellSizeM);
 
   const hasStartStub = start.cell < minSafeCell;
   const hasSpotStub = spot.cell < minSafeCell;
@@ -65,4 +62,18 @@ export function* searchRoute(
   if (distanceM > MAX_ROUTE_M) return { status: 'too_far' };
   const overheads = yield* findOverheadCrossings(grid, waypoints);
   return { status: 'ok', waypoints, hasStartStub, hasSpotStub, distanceM, overheads };
+}
+
+/** Returns the waypoints of the checked part of the route, both of its ends included. */
+function* buildCheckedPath(
+  { graph: { water }, start, spot }: Passage,
+  coarsePath: readonly Point[],
+  cellSizeM: number,
+): Steps<Point[]> {
+  // Two blocked ends can move to the same cell.
+  if (getLength(start.point, spot.point) === 0) return [start.point];
+  const getLegCost = createLegCost(water, cellSizeM);
+  const finePath = yield* refinePath(water, getLegCost, coarsePath);
+  const smoothedPath = yield* smoothPath(finePath, getLegCost);
+  return splitLongLegs(water.grid.lattice, yield* keepMargin(water, cellSizeM, smoothedPath));
 }
