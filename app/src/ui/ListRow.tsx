@@ -73,22 +73,24 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  row: {
-    flexDirection: 'row',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.target + spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  texts: { flex: 1 },
-  control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-}));
+const useStyles = createStyleHook((colors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.divider,
+      backgroundColor: colors.surface,
+    },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.target + spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.md,
+    },
+    texts: { flex: 1 },
+    control: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  }),
+);

@@ -1,6 +1,6 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { textStyles, type ColorName } from './theme';
-import { useTheme } from './useTheme';
+import { createStyleHook } from './useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
@@ -9,11 +9,25 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(textStyles);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createStyleHook((colors) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  ),
+);

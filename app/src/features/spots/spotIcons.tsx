@@ -3,8 +3,8 @@ import Anchor from 'lucide-react-native/icons/anchor';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Icon, type IconComponent } from '../../ui/Icon';
-import { radii, spacing } from '../../ui/theme';
+import type { IconComponent } from '../../ui/Icon';
+import { radii, sizes, spacing } from '../../ui/theme';
 import { useTheme } from '../../ui/useTheme';
 import { DAY_PALETTE, NIGHT_PALETTE } from '../chart/style/palette';
 import { SPOT_TYPE_LABELS } from './spotTypes';
@@ -36,10 +36,12 @@ export const SPOT_TYPE_OPTIONS = SPOT_TYPES.map((type) => ({
 
 /** A type's icon on a disc in the color of its chart marker. */
 export const SpotSymbol = memo(function SpotSymbol({ type }: { type: SpotType }) {
-  const palette = useTheme().palette === 'night' ? NIGHT_PALETTE : DAY_PALETTE;
+  const theme = useTheme();
+  const Drawing = SPOT_TYPE_ICONS[type];
+  const palette = theme.palette === 'night' ? NIGHT_PALETTE : DAY_PALETTE;
   return (
-    <View style={[styles.disc, { backgroundColor: palette[`${type}Spot`] }]}>
-      <Icon icon={SPOT_TYPE_ICONS[type]} color="onAccent" />
+    <View aria-hidden style={[styles.disc, { backgroundColor: palette[`${type}Spot`] }]}>
+      <Drawing color={theme.colors.onAccent} size={sizes.icon} />
     </View>
   );
 });

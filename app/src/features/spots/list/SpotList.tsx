@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { reaction } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
@@ -30,9 +31,17 @@ function getRowKey(_spot: Spot, index: number): string {
 export const SpotList = observer(function SpotList() {
   const navigation = useNavigation();
   const { spotList } = useAccountStores();
-  const { filter, order, page } = spotList;
+  const { isNoFishingOnly, page } = spotList;
   const listRef = useRef<FlatList<Spot>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter, order]);
+  // Reading `filter` while rendering would render the old rows again on every keystroke.
+  useEffect(
+    () =>
+      reaction(
+        () => [spotList.filter, spotList.order],
+        () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+      ),
+    [spotList],
+  );
 
   if (page.hasFailed) {
     return (
@@ -83,7 +92,7 @@ export const SpotList = observer(function SpotList() {
         windowSize={RENDER_WINDOW_SIZE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={filter.isNoFishingOnly ? noFishingNotice : undefined}
+        ListHeaderComponent={isNoFishingOnly ? noFishingNotice : undefined}
         ListEmptyComponent={noMatches}
         // Any higher, and the first page would load the second at once, on every keystroke.
         onEndReachedThreshold={0.2}

@@ -2,7 +2,7 @@ import type { Spot, SpotType } from '@fishing-chart/core/api/spot';
 import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
 import type { Position } from '@fishing-chart/core/geo/position';
 import { RADIANS_PER_DEGREE } from '@fishing-chart/core/geo/units';
-import { action, makeObservable, observable, observableRef } from 'mobx';
+import { action, computed, makeObservable, observable, observableRef } from 'mobx';
 import { IN_JSON_ARRAY } from '../../../data/bulkSql';
 import { LiveQuery } from '../../../data/LiveQuery';
 import type { CrashReporter } from '../../../device/crashReporter';
@@ -58,12 +58,18 @@ export class SpotListStore {
       selectedIds: observableRef,
       origin: observableRef,
       rowLimit: observable,
+      isNoFishingOnly: computed,
       setFilter: action,
       setOrder: action,
       setOrigin: action,
       setSelectedIds: action,
       loadMore: action,
     });
+  }
+
+  /** Unlike `filter`, it does not notify its observers of each keystroke. */
+  get isNoFishingOnly(): boolean {
+    return this.filter.isNoFishingOnly;
   }
 
   setFilter(changes: Partial<SpotFilter>): void {
