@@ -57,44 +57,50 @@ const SortButton = observer(function SortButton() {
   );
 });
 
+const FilterChips = observer(function FilterChips() {
+  const { spotList } = useAccountStores();
+  const { type, isNoFishingOnly } = spotList;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {SPOT_TYPE_OPTIONS.map(({ value, label, icon }) => (
+        <Chip
+          key={value}
+          label={label}
+          icon={icon}
+          isSelected={type === value}
+          onPress={() => spotList.setFilter({ type: type === value ? null : value })}
+        />
+      ))}
+      <Chip
+        label="In no-fishing areas"
+        icon={FishOff}
+        isSelected={isNoFishingOnly}
+        onPress={() => spotList.setFilter({ isNoFishingOnly: !isNoFishingOnly })}
+      />
+    </ScrollView>
+  );
+});
+
 export const SpotFilters = observer(function SpotFilters() {
   const { spotList } = useAccountStores();
-  const { searchText, type, isNoFishingOnly } = spotList.filter;
-
   return (
     <View>
       <Row gap="sm" style={styles.searchRow}>
         <View style={styles.search}>
           <SearchField
             label="Search spots"
-            value={searchText}
+            value={spotList.filter.searchText}
             onChangeText={(text) => spotList.setFilter({ searchText: text })}
           />
         </View>
         <SortButton />
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {SPOT_TYPE_OPTIONS.map(({ value, label, icon }) => (
-          <Chip
-            key={value}
-            label={label}
-            icon={icon}
-            isSelected={type === value}
-            onPress={() => spotList.setFilter({ type: type === value ? null : value })}
-          />
-        ))}
-        <Chip
-          label="In no-fishing areas"
-          icon={FishOff}
-          isSelected={isNoFishingOnly}
-          onPress={() => spotList.setFilter({ isNoFishingOnly: !isNoFishingOnly })}
-        />
-      </ScrollView>
+      <FilterChips />
     </View>
   );
 });

@@ -58,6 +58,7 @@ export class SpotListStore {
       selectedIds: observableRef,
       origin: observableRef,
       rowLimit: observable,
+      type: computed,
       isNoFishingOnly: computed,
       setFilter: action,
       setOrder: action,
@@ -67,7 +68,11 @@ export class SpotListStore {
     });
   }
 
-  /** Unlike `filter`, it does not notify its observers of each keystroke. */
+  // Unlike `filter`, these two do not notify their observers of each keystroke.
+  get type(): SpotType | null {
+    return this.filter.type;
+  }
+
   get isNoFishingOnly(): boolean {
     return this.filter.isNoFishingOnly;
   }
