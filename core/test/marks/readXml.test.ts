@@ -77,6 +77,10 @@ describe('GPX', () => {
     expect(readWaypoint('<cmt>Dusk</cmt><desc>Foul</desc>').marks[0].note).toBe('Foul\nDusk');
   });
 
+  test('keeps the text around markup in a comment', () => {
+    expect(readWaypoint('<cmt>Best <b>at</b> dusk</cmt>').marks[0].note).toBe('Best at dusk');
+  });
+
   test('numbers unnamed marks', () => {
     const { marks } = readMarkText(createGpx(createWaypoint().repeat(2)));
     expect(marks.map((mark) => mark.name)).toEqual(['Mark 1', 'Mark 2']);

@@ -32,14 +32,6 @@ const TYPE_PATTERNS: [SpotType, RegExp][] = [
 ];
 const ISO_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
 
-function getSpotType(symbols: string[]): SpotType {
-  for (const symbol of symbols) {
-    const match = symbol && TYPE_PATTERNS.find(([, pattern]) => pattern.test(symbol));
-    if (match) return match[0];
-  }
-  return 'fishing';
-}
-
 function parseTimeMs(text: string): number | null {
   const timeMs = ISO_TIME_PATTERN.test(text) ? Date.parse(text) : NaN;
   return timeMs > 0 ? timeMs : null;
@@ -55,6 +47,8 @@ export class MarkCollector {
     alternatives: new Map(),
   };
   private unnamedCount = 0;
+  /** A file repeats a few symbols many times. */
+  private readonly typesBySymbol = new Map<string, SpotType | null>();
 
   addEntry(entry: MarkEntry): void {
     const { line, reading } = entry;
@@ -71,7 +65,7 @@ export class MarkCollector {
     const mark = {
       name,
       position,
-      type: getSpotType(entry.symbols),
+      type: this.getSpotType(entry.symbols),
       depthM,
       note: this.joinNotes(line, name, notes),
       createdAtMs: parseTimeMs(entry.timeText.trim()),
@@ -88,6 +82,18 @@ export class MarkCollector {
 
   addWarning(line: number, message: string): void {
     this.file.warnings.push({ line, message });
+  }
+
+  private getSpotType(symbols: string[]): SpotType {
+    for (const symbol of symbols) {
+      let type = this.typesBySymbol.get(symbol);
+      if (type === undefined) {
+        type = TYPE_PATTERNS.find(([, pattern]) => pattern.test(symbol))?.[0] ?? null;
+        this.typesBySymbol.set(symbol, type);
+      }
+      if (type) return type;
+    }
+    return 'fishing';
   }
 
   /** Prepends an over-long name to `notes`, so that it survives their truncation. */

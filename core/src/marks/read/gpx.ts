@@ -1,25 +1,48 @@
 import { formatCount } from '../../format/quantities';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
-import { findStartTags, readDecimalPosition, visitXml, type StartTag } from './xml';
-
-const EMPTY_WAYPOINT = {
-  name: '',
-  desc: '',
-  cmt: '',
-  type: '',
-  sym: '',
-  depth: '',
-  time: '',
-};
+import {
+  findStartTags,
+  readDecimalPosition,
+  visitXml,
+  type StartTag,
+  type XmlElement,
+} from './xml';
 
 /** The text of a waypoint's elements. */
-type Waypoint = typeof EMPTY_WAYPOINT;
+type Waypoint = ReturnType<typeof createWaypoint>;
 
-const HUMMINBIRD_DEPTH_UNIT = 'cm';
 // saxen drops an attribute with white space around its `=`, which XML allows.
 const LAT_ATTRIBUTE_PATTERN = /\slat\s*=\s*["']([^"']*)/i;
 const LON_ATTRIBUTE_PATTERN = /\slon\s*=\s*["']([^"']*)/i;
+
+function createWaypoint(depthUnit: string) {
+  return { name: '', desc: '', cmt: '', type: '', sym: '', time: '', depth: '', depthUnit };
+}
+
+function addChild(waypoint: Waypoint, name: string, text: string): void {
+  if (name === 'name') waypoint.name = text;
+  else if (name === 'time') waypoint.time = text;
+  else if (name === 'sym') waypoint.sym = text;
+  else if (name === 'type') waypoint.type = text;
+  else if (name === 'desc') waypoint.desc = text;
+  else if (name === 'cmt') waypoint.cmt = text;
+}
+
+function addElement(
+  waypoint: Waypoint,
+  { name, qualifiedName }: XmlElement,
+  text: string,
+  parentName?: string,
+): void {
+  if (qualifiedName === 'h:depth') {
+    // Humminbird writes centimeters, and 0 for a mark with no depth.
+    waypoint.depth = Number(text) === 0 ? '' : text;
+    waypoint.depthUnit = 'cm';
+  } else if (name === 'depth' || name === 'waterdepth') waypoint.depth = text;
+  else if (name === 'gp39comment') waypoint.cmt ||= text;
+  else if (parentName === 'wpt') addChild(waypoint, name, text);
+}
 
 function listNotes({ name, desc, cmt }: Waypoint): string[] {
   // GPSBabel fills an empty comment and description with the name.
@@ -28,7 +51,7 @@ function listNotes({ name, desc, cmt }: Waypoint): string[] {
   return desc.includes(cmt.trim()) ? [desc] : [desc, cmt];
 }
 
-function createEntry(waypoint: Waypoint, { line, text }: StartTag, depthUnit: string): MarkEntry {
+function createEntry(waypoint: Waypoint, { line, text }: StartTag): MarkEntry {
   return {
     line,
     reading: readDecimalPosition(
@@ -38,10 +61,8 @@ function createEntry(waypoint: Waypoint, { line, text }: StartTag, depthUnit: st
     name: waypoint.name,
     notes: listNotes(waypoint),
     symbols: [waypoint.type, waypoint.sym],
-    // Humminbird writes 0 for a mark with no depth.
-    depthText:
-      depthUnit === HUMMINBIRD_DEPTH_UNIT && Number(waypoint.depth) === 0 ? '' : waypoint.depth,
-    depthUnit,
+    depthText: waypoint.depth,
+    depthUnit: waypoint.depthUnit,
     timeText: waypoint.time,
   };
 }
@@ -59,27 +80,26 @@ export function readGpx(xml: string): MarkFile {
   checkMarkCount(waypointTags.length);
 
   const collector = new MarkCollector();
-  let depthUnit = xml.includes('<h:depth>') ? HUMMINBIRD_DEPTH_UNIT : '';
+  let depthUnit = '';
   let waypoint: Waypoint | null = null;
   let waypointCount = 0;
   let routeCount = 0;
   let trackCount = 0;
   visitXml(xml, {
-    onOpen(name) {
-      if (name === 'wpt') waypoint = { ...EMPTY_WAYPOINT };
+    onOpen({ name }) {
+      if (name === 'wpt') waypoint = createWaypoint(depthUnit);
       else if (name === 'rte') routeCount++;
       else if (name === 'trk') trackCount++;
     },
-    onClose(name, text, parentName) {
+    onClose(element, text, parentName) {
+      const { name } = element;
       if (!waypoint) {
         // Lowrance, Simrad and B&G name the unit in the file's metadata.
         if (name === 'depthunits') depthUnit = text.trim();
       } else if (name === 'wpt') {
-        collector.addEntry(createEntry(waypoint, waypointTags[waypointCount++]!, depthUnit));
+        collector.addEntry(createEntry(waypoint, waypointTags[waypointCount++]!));
         waypoint = null;
-      } else if (name === 'depth' || name === 'waterdepth') waypoint.depth = text;
-      else if (name === 'gp39comment') waypoint.cmt ||= text;
-      else if (parentName === 'wpt' && name in waypoint) waypoint[name as keyof Waypoint] = text;
+      } else if (text !== '') addElement(waypoint, element, text, parentName);
     },
   });
 

@@ -105,7 +105,7 @@ export function readKml(xml: string): MarkFile {
   let shapeCount = 0;
   let fieldName = '';
   visitXml(xml, {
-    onOpen(name, getAttributes) {
+    onOpen({ name }, getAttributes) {
       if (name === 'placemark') {
         placemark = {
           line: placemarkTags[placemarkCount++]!.line,
@@ -123,7 +123,7 @@ export function readKml(xml: string): MarkFile {
       else if (name === 'point') pointCount++;
       else if (SHAPE_ELEMENTS.has(name)) shapeCount++;
     },
-    onClose(name, text, parentName) {
+    onClose({ name }, text, parentName) {
       if (!placemark) return;
       if (name === 'value' || name === 'simpledata') addDataField(placemark, fieldName, text);
       else if (name !== 'placemark') addElement(placemark, name, text, parentName);

@@ -56,7 +56,7 @@ function readPlainText(text: string): MarkFile {
 }
 
 function readAnyText(rawText: string): MarkFile {
-  const text = rawText.replace(/\r\n?/g, '\n');
+  const text = rawText.includes('\r') ? rawText.replace(/\r\n?/g, '\n') : rawText;
   if (text === '') throw new MarkFileError('This file is empty. Export or copy it again.');
   if (/^\s*</.test(text)) {
     const rootName = /<(?:\w+:)?(gpx|kml|document)\b/i.exec(text)?.[1];

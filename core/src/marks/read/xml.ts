@@ -6,11 +6,17 @@ import { wrapLongitude } from '../../geo/antimeridian';
 import type { MarkEntry } from './MarkCollector';
 import { createCutOffError, MarkFileError } from './markFile';
 
-/** Names are lower case and have no namespace prefix. */
+export interface XmlElement {
+  /** Lower case, with no namespace prefix. */
+  name: string;
+  qualifiedName: string;
+  hasMixedContent: boolean;
+}
+
 interface XmlVisitor {
-  onOpen(name: string, getAttributes: () => Record<string, string>): void;
-  /** `text` is all that follows the last start tag, so it is the content of a leaf element. */
-  onClose(name: string, text: string, parentName: string | undefined): void;
+  onOpen(element: XmlElement, getAttributes: () => Record<string, string>): void;
+  /** `text` is empty for an element with children, unless it has mixed content. */
+  onClose(element: XmlElement, text: string, parentName: string | undefined): void;
 }
 
 export interface StartTag {
@@ -19,45 +25,53 @@ export interface StartTag {
 }
 
 /** Their content may be HTML that is not escaped. */
-const MIXED_CONTENT_ELEMENTS = new Set(['desc', 'description']);
+const MIXED_CONTENT_ELEMENTS = new Set(['name', 'cmt', 'desc', 'description']);
 
 /** A file repeats a few names many times, and one string for each makes comparing them cheap. */
-function createLocalNameCache(): (qualifiedName: string) => string {
-  const localNames = new Map<string, string>();
+function createElementCache(): (qualifiedName: string) => XmlElement {
+  const elements = new Map<string, XmlElement>();
   return (qualifiedName) => {
-    let name = localNames.get(qualifiedName);
-    if (name === undefined) {
-      name = qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
-      localNames.set(qualifiedName, name);
+    let element = elements.get(qualifiedName);
+    if (!element) {
+      const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
+      element = { name, qualifiedName, hasMixedContent: MIXED_CONTENT_ELEMENTS.has(name) };
+      elements.set(qualifiedName, element);
     }
-    return name;
+    return element;
   };
 }
 
 /** Streams through `xml` without building a tree, which would take gigabytes at the size limit. */
 export function visitXml(xml: string, visitor: XmlVisitor): void {
-  const getLocalName = createLocalNameCache();
-  const openNames: string[] = [];
+  const getElement = createElementCache();
+  const openElements: XmlElement[] = [];
   let mixedContentDepth = 0;
-  let text = '';
+  // Null after an end tag, where only indentation follows.
+  let text: string | null = null;
   new Parser()
     .on('openTag', (qualifiedName, getAttributes) => {
       if (mixedContentDepth > 0) {
         mixedContentDepth++;
         return;
       }
-      const name = getLocalName(qualifiedName);
-      if (MIXED_CONTENT_ELEMENTS.has(name)) mixedContentDepth = 1;
-      openNames.push(name);
+      const element = getElement(qualifiedName);
+      if (element.hasMixedContent) mixedContentDepth = 1;
+      openElements.push(element);
       text = '';
-      visitor.onOpen(name, getAttributes);
+      visitor.onOpen(element, getAttributes);
     })
-    .on('text', (value) => (text += value.includes('&') ? decodeXML(value) : value))
-    .on('cdata', (value) => (text += value))
+    .on('text', (value) => {
+      if (text !== null) text += value.includes('&') ? decodeXML(value) : value;
+    })
+    .on('cdata', (value) => {
+      if (text !== null) text += value;
+    })
     .on('closeTag', (qualifiedName) => {
       if (mixedContentDepth > 0) mixedContentDepth--;
       if (mixedContentDepth === 0) {
-        visitor.onClose(openNames.pop()!, text, openNames[openNames.length - 1]);
+        const element = openElements.pop()!;
+        visitor.onClose(element, text ?? '', openElements[openElements.length - 1]?.name);
+        text = null;
       } else if (qualifiedName === 'br' || qualifiedName === 'p') text += '\n';
     })
     .on('error', (error, getContext) => {
@@ -70,8 +84,9 @@ export function visitXml(xml: string, visitor: XmlVisitor): void {
 
 /** Each `name` start tag, in order. saxen counts lines from the top for every request. */
 export function findStartTags(xml: string, name: string): StartTag[] {
+  // Matching the name before its prefix avoids scanning every other tag for a colon.
   const pattern = new RegExp(
-    `<(?:(!--)|(!\\[CDATA\\[)|(?:[^\\s<>/:]*:)?${name}(?=[\\s/>])[^<>]*)`,
+    `<(!--)|<(!\\[CDATA\\[)|[<:]${name}(?<=<(?:[^\\s<>/:]*:)?${name})(?=[\\s/>])[^<>]*`,
     'gi',
   );
   const tags: StartTag[] = [];
