@@ -33,6 +33,10 @@ describe('a table', () => {
       'split angles under plain headings',
       'Name,Lat,Min,Sec,Long,Min,Sec,Depth\nReef,-36,42,21,175,1,48,18.5',
     ],
+    [
+      'split angles in a number format',
+      'Name,Lat,Min,Lon,Min,Depth\nReef,(36.00),42.35,1.75E+02,1.80,18.5',
+    ],
     ['spreadsheet number formats', 'Name,Lat,Lon,Depth\nReef,(36.70583),1.7503E+02,1.85E+01'],
     ['a position under Location', 'Fishing spot,Location,Depth\nReef,S36 42.350 E175 01.800,18.5'],
     ['a name under Location', 'Location,GPS,Depth\nReef,S36 42.350 E175 01.800,18.5'],
@@ -65,6 +69,7 @@ describe('a table', () => {
   test.each([
     ['Depth (ft)', '100', 30.48],
     ["Depth (')", '100', 30.48],
+    ["'Depth'", '100', 100],
     ['Depth,Unit', '100,ft.', 30.48],
     ['Depth', '10 fathoms', 18.288],
     ['Depth', '"1,250.5"', 1250.5],
@@ -111,6 +116,12 @@ describe('a table', () => {
       marks: [{ position: { lat: expect.closeTo(-36.70083, 4), lon: POSITION.lon } }],
       warnings: [{ line: 1, message: expect.stringContaining('decimals of a minute') }],
     });
+  });
+
+  test('does not take a first row that spells out its units for a row of units', () => {
+    expect(readMarkText('Lat,Lon\nS36deg42min21sec,E175deg01min48sec').marks).toMatchObject([
+      { position: POSITION },
+    ]);
   });
 
   test('reads seconds that only some rows have', () => {
@@ -262,6 +273,7 @@ describe('pasted lines', () => {
   test.each([
     ['above', 'Reef\n-36.7, 175.1\nPin\n-36.8, 175.1'],
     ['above, double-spaced', 'Reef\n\n-36.7, 175.1\n\nPin\n\n-36.8, 175.1'],
+    ['above, with notes below', 'Reef\n\n-36.7, 175.1\nDusk\n\nPin\n\n-36.8, 175.1\nDawn'],
     ['below', '-36.7, 175.1\nReef\n-36.8, 175.1\nPin'],
     ['below, after a title', 'My marks\n\n-36.7, 175.1\nReef\n\n-36.8, 175.1\nPin'],
   ])('pairs positions with names on the line %s', (_description, text) => {

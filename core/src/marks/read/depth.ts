@@ -28,7 +28,7 @@ function findDepthUnitM(word: string): number | null {
 
 /** The first unit of depth in `text`, or ''. `F` counts, although it may be feet or fathoms. */
 export function findDepthUnit(text: string): string {
-  const words = text.match(/[a-z]+|'(?![a-z])/gi) ?? [];
+  const words = text.match(/[a-z]+|^'$|'(?=\))/gi) ?? [];
   return words.find((word) => findDepthUnitM(word) !== null || /^f$/i.test(word)) ?? '';
 }
 

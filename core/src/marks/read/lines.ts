@@ -76,24 +76,25 @@ function parseEntry({ line, text }: TextLine): MarkEntry | null {
   return { ...entry, name, notes: [note], depthText };
 }
 
-/**
- * How well the line at `index + offset` fits as the name of the position at `index`: 2 if they
- * touch, 1 if it touches no other position, and 0 if it cannot be the name.
- */
-function rateNameLine(lines: ParsedLine[], index: number, offset: number): number {
+/** True when the line at `index + offset` can name the position at `index`, and no other is nearer. */
+function hasNameLine(lines: ParsedLine[], index: number, offset: number): boolean {
   const { entry, line } = lines[index]!;
   const nameLine = lines[index + offset];
-  if (!entry || entry.name !== '' || !nameLine || nameLine.entry) return 0;
-  if (nameLine.line === line + offset) return 2;
+  if (!entry || entry.name !== '' || !nameLine || nameLine.entry) return false;
   const otherLine = lines[index + 2 * offset];
-  return otherLine?.entry && otherLine.line === nameLine.line + offset ? 0 : 1;
+  return (
+    !otherLine?.entry || Math.abs(nameLine.line - line) <= Math.abs(nameLine.line - otherLine.line)
+  );
 }
 
 /** -1 when names are on the line above their positions, and 1 when they are below. */
 function findNameOffset(lines: ParsedLine[]): number {
-  const sumRatings = (offset: number) =>
-    lines.reduce((sum, _line, index) => sum + rateNameLine(lines, index, offset), 0);
-  return sumRatings(1) > sumRatings(-1) ? 1 : -1;
+  const firstIndex = lines.findIndex(({ entry }) => entry);
+  const startsWithName =
+    firstIndex > 0 && lines[firstIndex - 1]!.line === lines[firstIndex]!.line - 1;
+  const countNames = (offset: number) =>
+    lines.filter((_line, index) => hasNameLine(lines, index, offset)).length;
+  return !startsWithName && countNames(1) > countNames(-1) ? 1 : -1;
 }
 
 /** Reads pasted text with one position on each line, and its name on that line or beside it. */
@@ -102,7 +103,7 @@ export function readLines(pastedText: string): MarkFile {
   const nameOffset = findNameOffset(lines);
   const nameLines = new Set<ParsedLine>();
   lines.forEach(({ entry }, index) => {
-    if (!entry || rateNameLine(lines, index, nameOffset) === 0) return;
+    if (!entry || !hasNameLine(lines, index, nameOffset)) return;
     const nameLine = lines[index + nameOffset]!;
     entry.name = cleanName(nameLine.text);
     nameLines.add(nameLine);

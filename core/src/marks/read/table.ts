@@ -1,22 +1,25 @@
 import Papa from 'papaparse';
-import { parsePosition, parsePositionCells } from '../position/parsePosition';
 import { unescapeFormula } from '../spreadsheetText';
-import type { Column } from './columns';
 import { findDepthUnit } from './depth';
 import { MarkCollector, type MarkEntry } from './MarkCollector';
 import { checkMarkCount, MarkFileError, type MarkFile } from './markFile';
-import { joinCells, mapColumns, type ColumnMap, type Row, type Table } from './tableColumns';
+import { readRowPosition } from './rowPosition';
+import {
+  getCells,
+  getFirstColumn,
+  joinCells,
+  mapColumns,
+  type ColumnMap,
+  type Row,
+  type Table,
+} from './tableColumns';
 import { hasAngleColumns, parseHeader, type TableHeader } from './tableHeader';
-import { readDecimalPosition } from './xml';
 
 /** Garmin BaseCamp writes a titled table for each GPX element, route and track points included. */
 const BASECAMP_WAYPOINTS_PATTERN = /^wpt,*\nID,lat,lon,[^]*?\n(?=\w+,*\nID,)/m;
-/** Well-known text, as Google My Maps and GIS programs write it, has the longitude first. */
-const WKT_POINT_PATTERN = /^POINT ?Z? ?\((\S+) ([^\s)]+)/i;
-const WKT_SHAPE_PATTERN = /^(?:MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/;
 const TITLE_DEPTH_UNIT_PATTERN =
   /\b(?:depths?|soundings)(?: are)?(?: in |(?: units?)?\W{1,3})([a-z]+)/i;
-const ANGLE_UNIT_PATTERN = /^\W*(?:[nsew]|dd?|°)\W*$|deg|d\.[dm]/i;
+const ANGLE_UNIT_PATTERN = /^\W{0,3}(?:[nsew]|dd?|°)\W{0,3}$|deg|d\.[dm]/i;
 /** Papa Parse takes a quotation mark after `, ` as text. */
 const PADDED_QUOTED_CELL_PATTERN = /^ +"([^"]*)" *$/;
 
@@ -32,6 +35,7 @@ function omitBaseCampTracks(text: string): string {
 
 /** Adds a row such as `,(S),(E),feet` to the headings above it. Returns null for any other row. */
 function parseUnitsRow({ line, cells }: Row, header: TableHeader): TableHeader | null {
+  if (cells.some((cell) => /\d/.test(cell))) return null;
   const headings = header.headings.map((heading, index) => {
     const cell = cells[index] ?? '';
     const role = header.columns[index]?.role;
@@ -84,64 +88,6 @@ function parseTables(text: string, firstHeader: TableHeader): Table[] {
   return tables;
 }
 
-/** Applies what a heading such as `Long (W)` or `Lat DD.MMmmm` says about its cells. */
-function applyHeading(text: string, hemisphere: string, column: Column | null): string {
-  const angle = column?.hasPackedMinutes
-    ? text.replace(
-        /^(-?\d+)[.,](\d\d?)(\d*)$/,
-        (_match, degrees, minutes: string, fraction) =>
-          `${degrees} ${minutes.padEnd(2, '0')}.${fraction}0`,
-      )
-    : text;
-  if (angle && hemisphere) return `${angle} ${hemisphere}`;
-  const isUnsigned = /^\d[^a-z]*$/i.test(angle);
-  return column?.hemisphere && isUnsigned ? `${angle} ${column.hemisphere}` : angle;
-}
-
-function readPositionCell(text: string): MarkEntry['reading'] {
-  if (WKT_SHAPE_PATTERN.test(text)) return { refusal: 'This is not a single point.' };
-  const point = WKT_POINT_PATTERN.exec(text);
-  return point ? readDecimalPosition(point[2], point[1]) : parsePosition(text);
-}
-
-function getCells({ cells }: Row, indexes: number[]): string[] {
-  return indexes.map((index) => cells[index] ?? '');
-}
-
-function getFirstColumn({ columns }: TableHeader, indexes: number[]): Column | null {
-  return indexes.length > 0 ? (columns[indexes[0]!] ?? null) : null;
-}
-
-/** `36 42 50` becomes `36 42.050`: a spreadsheet drops the leading zeros of a cell. */
-function joinMinuteDecimals(text: string, digitCount: number): string {
-  return text.replace(
-    /^(\S+ \d+) (\d+)$/,
-    (_match, head: string, digits: string) => `${head}.${digits.padStart(digitCount, '0')}`,
-  );
-}
-
-function getAngleText(
-  row: Row,
-  fields: ColumnMap,
-  header: TableHeader,
-  axis: 'lat' | 'lon',
-): string {
-  const angle = fields[axis];
-  const text = joinCells(row, angle.parts);
-  const magnitude =
-    fields.minuteDecimalCount > 0 ? joinMinuteDecimals(text, fields.minuteDecimalCount) : text;
-  const hemisphere = joinCells(row, angle.hemisphere);
-  return applyHeading(magnitude, hemisphere, getFirstColumn(header, angle.parts));
-}
-
-function readRowPosition(row: Row, fields: ColumnMap, header: TableHeader): MarkEntry['reading'] {
-  if (fields.position.length > 0) return readPositionCell(joinCells(row, fields.position));
-  return parsePositionCells(
-    getAngleText(row, fields, header, 'lat'),
-    getAngleText(row, fields, header, 'lon'),
-  );
-}
-
 function createEntry(
   row: Row,
   fields: ColumnMap,
@@ -163,11 +109,15 @@ function createEntry(
 }
 
 function listUnusedColumns({ header, rows }: Table, usedIndexes: number[]): string[] {
-  return header.headings.flatMap((heading, index) => {
-    if (usedIndexes.includes(index)) return [];
-    if (heading) return heading;
-    return rows.some((row) => row.cells[index]) ? `column ${index + 1}` : [];
-  });
+  const names = [...header.headings];
+  if (names.includes('')) {
+    for (const { cells } of rows) {
+      cells.forEach((cell, index) => {
+        if (cell && names[index] === '') names[index] = `column ${index + 1}`;
+      });
+    }
+  }
+  return names.filter((name, index) => name && !usedIndexes.includes(index));
 }
 
 /** `mayBeCutOff` is true when the last row of `table` ends the file with no line break. */

@@ -1,5 +1,6 @@
 import { parsePosition } from '../position/parsePosition';
-import type { ColumnRole } from './columns';
+import { normalizeNumberCell } from '../spreadsheetText';
+import type { Column, ColumnRole } from './columns';
 import type { TableHeader } from './tableHeader';
 
 export interface Row {
@@ -29,18 +30,18 @@ const HEMISPHERE_CELL_PATTERNS = { lat: /^(?:[ns]|north|south)$/i, lon: /^(?:[ew
 const DECIMALS_HEADING_PATTERN = /dec|frac|thou|hund/i;
 /** Of hundredths of a minute, 40% are 60 or more. Of seconds, only typing errors are. */
 const MIN_SHARE_OVER_59 = 0.2;
-const FRACTION_PATTERN = /\d[.,]\d*[1-9]/;
+const FRACTION_PATTERN = /\d\.\d/;
 
 function getHeading({ header }: Table, index: number): string {
   return header.headings[index] ?? '';
 }
 
-function listFilledCells({ rows }: Table, index: number): string[] {
+function listFilledCells(rows: Row[], index: number): string[] {
   return rows.flatMap((row) => row.cells[index] || []);
 }
 
 function areMostCells(table: Table, index: number, pattern: RegExp): boolean {
-  const cells = listFilledCells(table, index);
+  const cells = listFilledCells(table.rows.slice(0, SAMPLE_ROW_COUNT), index);
   return cells.filter((cell) => pattern.test(cell)).length > cells.length / 2;
 }
 
@@ -51,11 +52,18 @@ function findIndexes({ header }: Table, ...roles: ColumnRole[]): number[] {
   );
 }
 
+/** A number format may write whole degrees or minutes as `36.00`. `60.0` is seconds, rounded up. */
+export function normalizePartCell(cell: string): string {
+  return normalizeNumberCell(cell).replace(/(?<!^60)\.0+$/, '');
+}
+
 /** Minutes follow only whole degrees, and seconds only whole minutes. */
 function continuesAngle({ rows }: Table, index: number, cellPattern: RegExp): boolean {
   const filledRows = rows.filter(({ cells }) => cells[index]);
   const fittingRows = filledRows.filter(
-    ({ cells }) => cellPattern.test(cells[index]!) && !FRACTION_PATTERN.test(cells[index - 1]!),
+    ({ cells }) =>
+      cellPattern.test(cells[index]!) &&
+      !FRACTION_PATTERN.test(normalizePartCell(cells[index - 1]!)),
   );
   return fittingRows.length > filledRows.length / 2;
 }
@@ -102,7 +110,7 @@ function countMinuteDecimals(table: Table, angles: AngleColumns[]): number {
   const indexes = angles.flatMap(({ parts }) => parts[2] ?? []);
   const headings = indexes.map((index) => getHeading(table, index)).join();
   if (/sec/i.test(headings)) return 0;
-  const values = indexes.flatMap((index) => listFilledCells(table, index)).map(Number);
+  const values = indexes.flatMap((index) => listFilledCells(table.rows, index)).map(Number);
   const largeValues = values.filter((value) => value >= 60);
   if (
     !DECIMALS_HEADING_PATTERN.test(headings) &&
@@ -130,6 +138,14 @@ function findLeadingTextIndexes(table: Table, endIndex: number): number[] {
   return table.header.columns
     .slice(0, endIndex)
     .flatMap((column, index) => (!column && areMostCells(table, index, /^\D/) ? [index] : []));
+}
+
+export function getCells({ cells }: Row, indexes: number[]): string[] {
+  return indexes.map((index) => cells[index] ?? '');
+}
+
+export function getFirstColumn({ columns }: TableHeader, indexes: number[]): Column | null {
+  return indexes.length > 0 ? (columns[indexes[0]!] ?? null) : null;
 }
 
 export function joinCells({ cells }: Row, indexes: number[]): string {
