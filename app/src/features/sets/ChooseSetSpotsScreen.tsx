@@ -17,6 +17,7 @@ import { SpotListStore } from '../spots/list/SpotListStore';
 import { SelectionMark } from '../spots/list/SpotRow';
 import { SpotSymbol } from '../spots/spotIcons';
 import { formatSpotSummary } from '../spots/spotTypes';
+import { DeletedSetState } from './DeletedSetState';
 import { useSetQuery } from './setQueries';
 
 /** Each tap is saved at once. */
@@ -33,8 +34,9 @@ export const ChooseSetSpotsScreen = observer(function ChooseSetSpotsScreen({
   const query = useSetQuery(setId);
 
   if (!query.result) return <QueryPlaceholder query={query} subject="this set" />;
+  if (!query.result.set) return <DeletedSetState />;
   if (!spotList.page.result) return <QueryPlaceholder query={spotList.page} subject="your spots" />;
-  const memberIds = new Set(query.result.set?.spots.map(({ id }) => id));
+  const memberIds = new Set(query.result.set.spots.map(({ id }) => id));
 
   function renderRow({ item: spot }: { item: Spot }) {
     const isMember = memberIds.has(spot.id);

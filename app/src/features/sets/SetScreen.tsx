@@ -19,6 +19,7 @@ import { ShareSheet } from '../sharing/ShareSheet';
 import { SpotSymbol } from '../spots/spotIcons';
 import { formatSpotSummary } from '../spots/spotTypes';
 import { useShowSpot } from '../spots/useShowSpot';
+import { DeletedSetState } from './DeletedSetState';
 import { SetHeader } from './SetHeader';
 import { SetNameSheet } from './SetNameSheet';
 import { useSetQuery } from './setQueries';
@@ -114,11 +115,7 @@ export const SetScreen = observer(function SetScreen({
       {set ? (
         <SetDetails set={set} onRename={() => setEditedName(set.name)} />
       ) : (
-        <EmptyState
-          icon={Layers}
-          title="This set was deleted"
-          message="You can restore it in Settings for 30 days."
-        />
+        <DeletedSetState />
       )}
       {editedName !== null && (
         <SetNameSheet
