@@ -3,10 +3,6 @@ import { z } from 'zod';
 /** The most cells in one area request: a box of 12° by 12°. */
 export const MAX_AREA_CELL_COUNT = 2401;
 
-/** The area file format that the app requests. Older apps send no `format`, and read only 1. */
-export const AREA_FORMAT_VERSION = 2;
-export const areaFormatVersionSchema = z.literal([1, AREA_FORMAT_VERSION]);
-
 const DECIMAL_LIST_PATTERN = /^-?\d+(\.\d+)?(,-?\d+(\.\d+)?)*$/;
 
 const decimalList = z
@@ -25,7 +21,6 @@ export const areaQuerySchema = z.object({
       ([west, south, east, north]) => west <= east && south <= north,
       'expected west,south,east,north, with east above 180 across the antimeridian',
     ),
-  format: z.coerce.number().pipe(areaFormatVersionSchema).default(1),
 });
 
 /** Null means missing, never calm. Directions are where the wind or waves come from. */
@@ -56,6 +51,5 @@ export const cellForecastSchema = z.object({
   tides: z.array(z.object({ t: isoTime, heightM: z.number(), type: z.enum(['high', 'low']) })),
 });
 
-export type AreaFormatVersion = z.infer<typeof areaFormatVersionSchema>;
 export type Weather = z.infer<typeof weatherSchema>;
 export type CellForecast = z.infer<typeof cellForecastSchema>;

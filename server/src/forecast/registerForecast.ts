@@ -88,7 +88,7 @@ export function registerForecast(
     async (request, reply) => {
       const range = requireCellRange(request.query.bounds);
       await rateLimiter.countRequest(AREA_RATE_LIMIT, getClientKey(request), countCells(range));
-      const file = encodeAreaFile(await requireGrid(database, range), request.query.format);
+      const file = encodeAreaFile(await requireGrid(database, range));
       return reply.header('cache-control', CACHE_CONTROL).type('application/zip').send(file);
     },
   );
