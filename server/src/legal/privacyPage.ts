@@ -38,6 +38,8 @@ export function renderPrivacy(operator: Operator): Html {
     <p>
       Your live position, routes, anchor watch and man-overboard mark stay on your phone. A position
       reaches us only as part of a spot, catch or trip that you save, or a message that you send.
+      The app gets it from your phone’s location service, which Apple or Google runs under its own
+      privacy settings.
     </p>
     <p>
       Requests for forecasts and charts name an area, but not your account. Our server’s logs hold
