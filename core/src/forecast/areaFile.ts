@@ -1,10 +1,5 @@
 import { strFromU8, strToU8, zipSync } from 'fflate';
 import { z } from 'zod';
-import {
-  AREA_FORMAT_VERSION,
-  areaFormatVersionSchema,
-  type AreaFormatVersion,
-} from '../api/forecast';
 import { readZipEntry } from '../zipEntry';
 import { ForecastGrid, WEATHER_FIELDS, type ForecastHeader } from './ForecastGrid';
 import {
@@ -17,12 +12,14 @@ import {
 
 // An area file is a zip of the grid's header and of each code's difference from its prediction.
 
+const FORMAT_VERSION = 2;
 const HEADER_ENTRY_NAME = 'header.json';
 const DIFFERENCES_ENTRY_NAME = 'differences.bin';
+/** A version 1 file, which a phone may have cached, names no predictors. */
 const VERSION_1_PREDICTORS = WEATHER_FIELDS.map((): PredictorName => 'temporal');
 
 const headerSchema = z.object({
-  formatVersion: areaFormatVersionSchema,
+  formatVersion: z.literal([1, FORMAT_VERSION]),
   /** In the order of `WEATHER_FIELDS`. */
   predictors: z
     .array(z.enum(PREDICTOR_NAMES))
@@ -34,13 +31,11 @@ const headerSchema = z.object({
   range: z.object({ minRow: z.int(), maxRow: z.int(), minColumn: z.int(), maxColumn: z.int() }),
 });
 
-export function encodeAreaFile(
-  grid: ForecastGrid,
-  formatVersion: AreaFormatVersion = AREA_FORMAT_VERSION,
-): Uint8Array {
-  const predictors = formatVersion === 1 ? VERSION_1_PREDICTORS : choosePredictors(grid);
+export function encodeAreaFile(grid: ForecastGrid): Uint8Array {
+  const predictors = choosePredictors(grid);
+  const header = { formatVersion: FORMAT_VERSION, predictors, ...grid.header };
   return zipSync({
-    [HEADER_ENTRY_NAME]: strToU8(JSON.stringify({ formatVersion, predictors, ...grid.header })),
+    [HEADER_ENTRY_NAME]: strToU8(JSON.stringify(header)),
     [DIFFERENCES_ENTRY_NAME]: subtractPredictions(grid, predictors),
   });
 }

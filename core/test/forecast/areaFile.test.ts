@@ -37,7 +37,7 @@ it.each([
   expect(createDecodedGrid(() => ({ [field]: value })).getWeather(CELL, 0)[field]).toBe(expected);
 });
 
-it.each([1, 2])('format version %i returns any codes unchanged', (formatVersion) => {
+it('returns any codes unchanged', () => {
   const range = { minRow: 0, maxRow: 2, minColumn: 0, maxColumn: 3 };
   const header = { model: 'Test model', runMs: 0, hourCount: 2, range };
   const { length } = new ForecastGrid(header).codes;
@@ -49,7 +49,7 @@ it.each([1, 2])('format version %i returns any codes unchanged', (formatVersion)
   fc.assert(
     fc.property(codeLists, (codes) => {
       const grid = new ForecastGrid(header, Uint8Array.from(codes));
-      expect(decodeAreaFile(encodeAreaFile(grid, formatVersion))).toEqual(grid);
+      expect(decodeAreaFile(encodeAreaFile(grid))).toEqual(grid);
     }),
   );
 });

@@ -1,4 +1,3 @@
-import type { AreaFormatVersion } from '@fishing-chart/core/api/forecast';
 import { encodeAreaFile } from '@fishing-chart/core/forecast/areaFile';
 import type { ForecastGrid } from '@fishing-chart/core/forecast/ForecastGrid';
 import { LruMap } from 'toad-cache';
@@ -9,15 +8,12 @@ const MAX_CACHED_FILE_COUNT = 100;
  * Returns a function that encodes what the app shows of a grid. It has a cache, because compression
  * blocks the event loop and every phone with the same region asks for the same file.
  */
-export function createAreaFileEncoder(): (
-  grid: ForecastGrid,
-  formatVersion: AreaFormatVersion,
-) => Uint8Array {
+export function createAreaFileEncoder(): (grid: ForecastGrid) => Uint8Array {
   const filesByHeader = new LruMap<Uint8Array>(MAX_CACHED_FILE_COUNT);
-  return (grid, formatVersion) => {
+  return (grid) => {
     // The header names the run and the cells, and a stored run never changes.
-    const key = JSON.stringify([formatVersion, grid.header]);
-    const file = filesByHeader.get(key) ?? encodeAreaFile(grid.omitHiddenSwell(), formatVersion);
+    const key = JSON.stringify(grid.header);
+    const file = filesByHeader.get(key) ?? encodeAreaFile(grid.omitHiddenSwell());
     filesByHeader.set(key, file);
     return file;
   };

@@ -8,7 +8,7 @@ const BOUNDS = [175, -37, 175.5, -36.5];
 
 it('encodes an area once for each run', () => {
   const encodeGrid = createAreaFileEncoder();
-  expect(encodeGrid(createTestGrid(BOUNDS, 0), 2)).toBe(encodeGrid(createTestGrid(BOUNDS, 0), 2));
+  expect(encodeGrid(createTestGrid(BOUNDS, 0))).toBe(encodeGrid(createTestGrid(BOUNDS, 0)));
 });
 
 it.each([
@@ -16,14 +16,8 @@ it.each([
   ['another area', createTestGrid([176, -37, 176.5, -36.5], 0)],
 ])('does not answer %s from the cache', (_, grid) => {
   const encodeGrid = createAreaFileEncoder();
-  encodeGrid(createTestGrid(BOUNDS, 0), 2);
-  expect(decodeAreaFile(encodeGrid(grid, 2)).header).toEqual(grid.header);
-});
-
-it('does not answer another format version from the cache', () => {
-  const encodeGrid = createAreaFileEncoder();
-  const grid = createTestGrid(BOUNDS, 0);
-  expect(encodeGrid(grid, 1)).not.toEqual(encodeGrid(grid, 2));
+  encodeGrid(createTestGrid(BOUNDS, 0));
+  expect(decodeAreaFile(encodeGrid(grid)).header).toEqual(grid.header);
 });
 
 it.each([
@@ -31,7 +25,7 @@ it.each([
   ['omits a primary swell that is only 1 s longer than the sea', 10, null],
 ])('%s', (_, primarySwellPeriodS, expectedHeightM) => {
   const grid = createTestGrid(BOUNDS, 0, () => ({ swellPeriodS: 9, primarySwellPeriodS }));
-  const decodedGrid = decodeAreaFile(createAreaFileEncoder()(grid, 2));
+  const decodedGrid = decodeAreaFile(createAreaFileEncoder()(grid));
   const cell = getCellAt({ lat: -37, lon: 175 });
   expect(decodedGrid.getWeather(cell, 0).primarySwellM).toBe(expectedHeightM);
 });

@@ -2,7 +2,6 @@ import { cellForecastSchema } from '@fishing-chart/core/api/forecast';
 import { decodeAreaFile } from '@fishing-chart/core/forecast/areaFile';
 import { createTestGrid, FAIR_WEATHER } from '@fishing-chart/core/test-support/forecastGrid';
 import { encodeTidesFile } from '@fishing-chart/core/tides/tidesFile';
-import { readZipEntry } from '@fishing-chart/core/zipEntry';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -101,18 +100,9 @@ describe('with a stored run', () => {
 
   it('returns an area that crosses the antimeridian', async () => {
     const bounds = [179, -37.5, 181, -36.5];
-    const response = await fetch(`${server.url}/forecast/area?bounds=${bounds}&format=2`);
+    const response = await fetch(`${server.url}/forecast/area?bounds=${bounds}`);
     const grid = decodeAreaFile(new Uint8Array(await response.arrayBuffer()));
     expect(grid).toEqual(createTestGrid(bounds, RUN_MS, getWeatherChanges).omitHiddenSwell());
-  });
-
-  it.each([
-    ['', 1],
-    ['&format=2', 2],
-  ])('answers an area request ending in "%s" in format version %i', async (suffix, expected) => {
-    const response = await fetch(`${server.url}/forecast/area?bounds=175,-37,176,-36${suffix}`);
-    const header = readZipEntry(new Uint8Array(await response.arrayBuffer()), 'header.json');
-    expect(JSON.parse(Buffer.from(header)).formatVersion).toBe(expected);
   });
 
   it.each([
@@ -122,7 +112,6 @@ describe('with a stored run', () => {
     ['/forecast?cell=44.00,-68.00', 404],
     ['/forecast/area?bounds=179,-38,-179,-36', 400],
     ['/forecast/area?bounds=164,-54,186,-28', 400],
-    ['/forecast/area?bounds=175,-37,176,-36&format=3', 400],
   ])('refuses %s with %i', async (path, expectedStatus) => {
     expect((await server.sendRequest('GET', path)).status).toBe(expectedStatus);
   });

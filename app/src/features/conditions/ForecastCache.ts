@@ -1,4 +1,3 @@
-import { AREA_FORMAT_VERSION } from '@fishing-chart/core/api/forecast';
 import {
   containsCell,
   getRangeBounds,
@@ -133,8 +132,7 @@ export class ForecastCache {
 
   private async fetchArea(bounds: string): Promise<void> {
     const { api, database, device } = this.dependencies;
-    const path = `/forecast/area?bounds=${bounds}&format=${AREA_FORMAT_VERSION}`;
-    const file = await api.requestBytes({ method: 'GET', path });
+    const file = await api.requestBytes({ method: 'GET', path: `/forecast/area?bounds=${bounds}` });
     const nowMs = device.clock.now();
     const area = parseArea(file, nowMs);
     if (!area) throw new UnreachableError('The reply is not a forecast area file');

@@ -108,7 +108,7 @@ describe('the forecast cache', () => {
     conditions.forecasts.watchBounds([GULF.lon, GULF.lat, GULF.lon, GULF.lat]);
     await waitForRefresh();
     expect(requestUrls).toEqual([
-      'https://chart.example/forecast/area?bounds=174.25,-37.5,175.75,-36&format=2',
+      'https://chart.example/forecast/area?bounds=174.25,-37.5,175.75,-36',
     ]);
   });
 
@@ -132,7 +132,7 @@ describe('the forecast cache', () => {
     await launchApp();
     conditions.forecasts.watchBounds([BLUFF.lon, BLUFF.lat, BLUFF.lon, BLUFF.lat]);
     await waitForRefresh();
-    expect(requestUrls[1]).toMatch(/bounds=168,-48,170.75,-45.25&/);
+    expect(requestUrls[1]).toMatch(/bounds=168,-48,170.75,-45.25$/);
   });
 
   it.each([
