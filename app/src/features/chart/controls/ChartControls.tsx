@@ -17,6 +17,10 @@ const BOTTOM_PANEL_MAX_HEIGHT_RATIO = 0.5;
 const SIDE_PANEL_WIDTH = 360;
 /** From this window width, a panel beside the chart leaves at least as much again in view. */
 const SIDE_PANEL_MIN_WINDOW_WIDTH = 2 * SIDE_PANEL_WIDTH;
+const SIDE_PANEL_RIGHT_EDGE = spacing.md + SIDE_PANEL_WIDTH;
+/** On a shorter chart, such as a phone held sideways, a side panel needs the banners' space too. */
+const BANNERS_ABOVE_PANEL_MIN_HEIGHT = 480;
+const READOUTS_HEIGHT = sizes.largeTarget + spacing.md;
 /**
  * More than the three stacked buttons need. Banners shrink to leave them exactly that, so a clipped
  * banner always measures below this.
@@ -24,8 +28,8 @@ const SIDE_PANEL_MIN_WINDOW_WIDTH = 2 * SIDE_PANEL_WIDTH;
 const STACKED_CONTROLS_MIN_HEIGHT = 3 * sizes.largeTarget + spacing.xl;
 const SIDE_PADDING = sizes.largeTarget + spacing.md;
 
-function useMeasuredHeight() {
-  const [height, setHeight] = useState(0);
+function useMeasuredHeight(initialHeight = 0) {
+  const [height, setHeight] = useState(initialHeight);
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden screen measures zero.
     if (layout.height > 0) setHeight(Math.round(layout.height));
@@ -39,7 +43,7 @@ export const ChartControls = observer(function ChartControls() {
   const { registry } = useChartContext();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const [chartHeight, handleChartLayout] = useMeasuredHeight();
+  const [chartHeight, handleChartLayout] = useMeasuredHeight(height);
   const [topHeight, handleTopLayout] = useMeasuredHeight();
   const [middleHeight, handleMiddleLayout] = useMeasuredHeight();
   const [creditHeight, handleCreditLayout] = useMeasuredHeight();
@@ -50,12 +54,15 @@ export const ChartControls = observer(function ChartControls() {
   const hasSidePanel = hasPanel && isWide;
   const coveredWidth = hasSidePanel ? insets.left + SIDE_PANEL_WIDTH : 0;
   const bottomHeight = middleHeight > 0 ? Math.max(0, chartHeight - topHeight - middleHeight) : 0;
+  const isPanelBesideBanners = hasSidePanel && chartHeight < BANNERS_ABOVE_PANEL_MIN_HEIGHT;
+  const sidePanelTop = isPanelBesideBanners ? insets.top + READOUTS_HEIGHT : topHeight;
+  const sidePanelBottom = creditHeight + CONTROL_INSET;
   const sidePanelFrame = {
     left: insets.left + spacing.md,
-    bottom: creditHeight + CONTROL_INSET,
-    maxHeight: (middleHeight || height) - CONTROL_INSET,
+    bottom: sidePanelBottom,
+    maxHeight: chartHeight - sidePanelTop - sidePanelBottom,
   };
-  const bottomPanelFrame = { maxHeight: (chartHeight || height) * BOTTOM_PANEL_MAX_HEIGHT_RATIO };
+  const bottomPanelFrame = { maxHeight: chartHeight * BOTTOM_PANEL_MAX_HEIGHT_RATIO };
 
   useEffect(() => {
     chartCamera.setPadding({
@@ -75,7 +82,7 @@ export const ChartControls = observer(function ChartControls() {
         style={[styles.top, { paddingTop: insets.top + spacing.sm }]}
         onLayout={handleTopLayout}
       >
-        <TopControls />
+        <TopControls noticeIndent={isPanelBesideBanners ? SIDE_PANEL_RIGHT_EDGE : 0} />
       </View>
       <View
         style={[styles.middle, hasSidePanel && styles.besidePanel]}
@@ -104,7 +111,7 @@ const styles = StyleSheet.create({
     paddingBottom: CONTROL_INSET,
     pointerEvents: 'box-none',
   },
-  besidePanel: { paddingLeft: spacing.md + SIDE_PANEL_WIDTH },
+  besidePanel: { paddingLeft: SIDE_PANEL_RIGHT_EDGE },
   sidePanel: {
     position: 'absolute',
     width: SIDE_PANEL_WIDTH,

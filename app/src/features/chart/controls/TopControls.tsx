@@ -40,7 +40,8 @@ const Banners = observer(function Banners() {
   );
 });
 
-export function TopControls() {
+/** `noticeIndent` moves the indicators and banners right, clear of a side panel. */
+export function TopControls({ noticeIndent }: { noticeIndent: number }) {
   return (
     <>
       <View style={styles.row}>
@@ -50,8 +51,10 @@ export function TopControls() {
         <PlaceSearchButton />
         <EmergencyButtons />
       </View>
-      <Indicators />
-      <Banners />
+      <View style={[styles.notices, { marginLeft: noticeIndent }]}>
+        <Indicators />
+        <Banners />
+      </View>
     </>
   );
 }
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   instruments: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  notices: { flexShrink: 1, pointerEvents: 'box-none' },
   // An indicator's target is taller than its visible part, and overlaps the gaps around it.
   indicator: {
     alignSelf: 'flex-start',
