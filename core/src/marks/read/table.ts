@@ -69,6 +69,7 @@ function parseTables(text: string, firstHeader: TableHeader): Table[] {
   let rowCount = 0;
   Papa.parse<string[]>(text, {
     delimiter,
+    newline: '\n',
     step({ data, errors }) {
       line++;
       if (errors.length > 0) {
