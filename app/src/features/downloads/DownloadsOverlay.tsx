@@ -45,6 +45,7 @@ const MissingChartBanner = observer(function MissingChartBanner({
   let action = { label: 'Get charts', onPress: (): unknown => onOpenAreaDownload() };
   if (region && downloads.getDownload(region)) {
     message = `${region.name}: ${describePackStatus(getPackStatus(stores, region))}`;
+    action = { label: 'Manage', onPress: onOpenAreaDownload };
   } else if (region) {
     message = `${region.name}, ${formatMegabytes(region.sizeBytes)}`;
     action = { label: 'Download', onPress: () => downloads.enqueuePack(region) };
