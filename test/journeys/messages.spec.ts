@@ -39,7 +39,7 @@ test('a message typed offline survives a restart, then arrives unread and as pla
   expect(violations).toEqual([]);
 });
 
-test('a removed member loses the thread and keeps the spot that they saved', async ({
+test('a removed member loses the thread and keeps their saved spot and their draft', async ({
   site,
   openPhone,
 }) => {
@@ -54,6 +54,7 @@ test('a removed member loses the thread and keeps the spot that they saved', asy
   await openThread(member, 'Weekend crew');
   await member.pressButton('Save a copy');
   await expect(member.page.getByText('In your spots')).toBeVisible();
+  await member.fillField('Message', 'Half a thought');
 
   await owner.pressButton('Crew details');
   await owner.pressButton(/^Sample Crew/);
@@ -61,6 +62,7 @@ test('a removed member loses the thread and keeps the spot that they saved', asy
   await owner.pressButton('Remove');
 
   await expect(member.page.getByText('You’re not in this conversation')).toBeVisible();
+  await expect(member.page.getByText('Half a thought')).toBeVisible();
   expect(await getSavedSpots(member)).toMatchObject([{ name: 'Reef edge', note: '' }]);
 });
 

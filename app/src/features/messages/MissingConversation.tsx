@@ -4,12 +4,14 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ConnectionNotice } from './ConnectionNotice';
+import { UnsentDraft } from './UnsentDraft';
 
-export function MissingConversation() {
+export function MissingConversation({ draft }: { draft?: string }) {
   const navigation = useNavigation();
   return (
     <Screen layout="rows">
       <ConnectionNotice />
+      {!!draft && <UnsentDraft text={draft} />}
       <EmptyState
         icon={MessageSquareOff}
         title="You’re not in this conversation"

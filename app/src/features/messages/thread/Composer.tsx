@@ -15,8 +15,13 @@ import { SendSpotSheet } from './SendSpotSheet';
 
 const DRAFT_SAVE_DELAY_MS = 400;
 
+interface ComposerProps {
+  conversation: StoredConversation;
+  onDraftChange: (draft: string) => void;
+}
+
 /** Text that is stored whenever typing pauses. A pending write outlives the screen. */
-function useDraft({ id, draft }: StoredConversation) {
+function useDraft({ id, draft }: StoredConversation, onChange: (draft: string) => void) {
   const { clock } = useDeviceStores().device;
   const { cache } = useAccountStores().messages;
   const { showError } = useToaster();
@@ -25,6 +30,7 @@ function useDraft({ id, draft }: StoredConversation) {
 
   function changeText(newText: string): void {
     setText(newText);
+    onChange(newText.trim());
     cancelSaveRef.current?.();
     cancelSaveRef.current = clock.setTimeout(
       () => void cache.saveDraft(id, newText.trim()).catch(showError),
@@ -35,11 +41,11 @@ function useDraft({ id, draft }: StoredConversation) {
   return { text, changeText };
 }
 
-export function Composer({ conversation }: { conversation: StoredConversation }) {
+export function Composer({ conversation, onDraftChange }: ComposerProps) {
   const styles = useStyles();
   const { colors, palette } = useTheme();
   const { outbox } = useAccountStores().messages;
-  const { text, changeText } = useDraft(conversation);
+  const { text, changeText } = useDraft(conversation, onDraftChange);
   const [isPickingSpot, setIsPickingSpot] = useState(false);
   const { length } = text.trim();
 

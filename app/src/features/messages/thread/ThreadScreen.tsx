@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
+import { action, observable } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
@@ -30,7 +31,12 @@ function useMarkRead({ id, unreadCount, latestMessage }: StoredConversation): vo
   }, [messages, id, isFocused, isForeground, unreadCount, latestMessage?.id, showError]);
 }
 
-function ThreadContent({ conversation }: { conversation: StoredConversation }) {
+interface ThreadContentProps {
+  conversation: StoredConversation;
+  onDraftChange: (draft: string) => void;
+}
+
+function ThreadContent({ conversation, onDraftChange }: ThreadContentProps) {
   const navigation = useNavigation();
   const { userId } = useAccountStores();
   const [isShowingPeer, setIsShowingPeer] = useState(false);
@@ -63,7 +69,7 @@ function ThreadContent({ conversation }: { conversation: StoredConversation }) {
       <ConnectionNotice />
       <MessageList conversation={conversation} />
       {canSend ? (
-        <Composer conversation={conversation} />
+        <Composer conversation={conversation} onDraftChange={onDraftChange} />
       ) : (
         <Column padding="md">
           <Banner message={closedMessage} />
@@ -80,6 +86,14 @@ export const ThreadScreen = observer(function ThreadScreen({
   route,
 }: StaticScreenProps<{ conversationId: string }>) {
   const conversation = useAccountStores().messages.findConversation(route.params.conversationId);
-  if (!conversation) return <MissingConversation />;
-  return <ThreadContent key={conversation.id} conversation={conversation} />;
+  // Removal from a crew deletes the stored draft too. A box, so that typing renders nothing here.
+  const [latestDraft] = useState(() => observable.box(conversation?.draft));
+  if (!conversation) return <MissingConversation draft={latestDraft.get()} />;
+  return (
+    <ThreadContent
+      key={conversation.id}
+      conversation={conversation}
+      onDraftChange={action((draft) => latestDraft.set(draft))}
+    />
+  );
 });
