@@ -4,7 +4,7 @@ import { toWallClock, type TimeZone } from '@fishing-chart/core/time/zones';
 import { Group, Path, Rect, RoundedRect } from '@shopify/react-native-skia';
 import { CanvasText } from '../../../ui/CanvasText';
 import { TRACK_BAR } from '../TimeScrubber';
-import { LANES, type Drawing } from './lanes';
+import type { Drawing } from './lanes';
 import { createBandsPath } from './paths';
 
 interface BackdropProps {
@@ -28,7 +28,7 @@ function listNights(daylight: TimeRange[]): TimeRange[] {
 
 /** Day names, and the nights and windows behind every lane. */
 export function Backdrop({ drawing, zone, days, daylight, windows }: BackdropProps) {
-  const { timeScale, font, colors } = drawing;
+  const { timeScale, lanes, font, colors } = drawing;
   const nights = listNights(daylight);
   const [left = 0, right = 0] = timeScale.range();
 
@@ -59,7 +59,7 @@ export function Backdrop({ drawing, zone, days, daylight, windows }: BackdropPro
       <Group>{days.map(renderDayLabel)}</Group>
       <Group>{daylight.map((range) => renderBar(range, colors.divider))}</Group>
       <Group>{windows.map((range) => renderBar(range, colors.window))}</Group>
-      {Object.values(LANES).map((lane) => (
+      {Object.values(lanes).map((lane) => (
         <Group key={lane.top}>
           <Path path={createBandsPath(timeScale, nights, lane)} color={colors.nightShade} />
           <Path path={createBandsPath(timeScale, windows, lane)} color={colors.windowShade} />

@@ -7,7 +7,7 @@ import { Circle, Group, LinearGradient, Path, vec } from '@shopify/react-native-
 import { scaleLinear } from 'd3-scale';
 import { area } from 'd3-shape';
 import { listLabeledTurns } from './labeledTurns';
-import { LANES, type Drawing } from './lanes';
+import type { Drawing } from './lanes';
 import { TimeLabel } from './TimeLabel';
 
 interface TideLaneProps {
@@ -29,7 +29,7 @@ const TURN_DOT_RADIUS = 2.75;
 
 export function TideLane({ drawing, table, range, zone }: TideLaneProps) {
   const { timeScale, colors } = drawing;
-  const { top, bottom } = LANES.tide;
+  const { top, bottom } = drawing.lanes.tide;
   const samples: TideSample[] = [];
   for (let timeMs = range.startMs; timeMs <= range.endMs; timeMs += SAMPLE_INTERVAL_MS) {
     samples.push({ timeMs, heightM: table.getState(timeMs)?.heightM });

@@ -2,6 +2,7 @@ import { Canvas } from '@shopify/react-native-skia';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
+import { spacing } from '../../../ui/theme';
 import { useDataColors } from '../../../ui/useDataColors';
 import { useCanvasFont } from '../../../ui/useCanvasFont';
 import { createStyleHook, useTheme } from '../../../ui/useTheme';
@@ -11,7 +12,7 @@ import type { Outlook } from '../Outlook';
 import { TimeScrubber, TRACK_INSET, type TimeScale } from '../TimeScrubber';
 import { Backdrop } from './Backdrop';
 import { BiteLane } from './BiteLane';
-import { LANES, READOUT_HEIGHT, TIMELINE_HEIGHT } from './lanes';
+import { createLanes, READOUT_HEIGHT, type Lanes } from './lanes';
 import { TideLane } from './TideLane';
 import { RainLane, SwellLane, WindLane } from './WeatherLanes';
 
@@ -19,9 +20,11 @@ import { RainLane, SwellLane, WindLane } from './WeatherLanes';
 const TimelineCanvas = observer(function TimelineCanvas({
   outlook,
   timeScale,
+  lanes,
 }: {
   outlook: Outlook;
   timeScale: TimeScale;
+  lanes: Lanes;
 }) {
   const { range } = useDeviceStores().conditions.time;
   const { maxWindKn, maxSwellM, speedUnit, depthUnit } = useAccountStores().preferences;
@@ -32,7 +35,7 @@ const TimelineCanvas = observer(function TimelineCanvas({
 
   // Skia renders its children later, outside this observer, so every observable is read here.
   const { hours, tides, zone, days, daylight, windows, bitePeriods } = outlook;
-  const drawing = { timeScale, font, colors };
+  const drawing = { timeScale, lanes, font, colors };
   const units = { speedUnit, depthUnit };
   return (
     <Canvas style={StyleSheet.absoluteFill}>
@@ -63,24 +66,27 @@ const TimelineCanvas = observer(function TimelineCanvas({
 });
 
 /** Five days in one picture, with each lane's value at the cursor written above it. */
-export function Timeline({ outlook }: { outlook: Outlook }) {
+export const Timeline = observer(function Timeline({ outlook }: { outlook: Outlook }) {
   const styles = useStyles();
+  const lanes = createLanes(outlook.hours.length > 0);
   return (
     <View>
       <TimeScrubber
         zone={outlook.zone}
-        height={TIMELINE_HEIGHT}
+        height={lanes.bite.bottom + spacing.xs}
         hasCursorLine
-        renderTrack={(timeScale) => <TimelineCanvas outlook={outlook} timeScale={timeScale} />}
+        renderTrack={(timeScale) => (
+          <TimelineCanvas outlook={outlook} timeScale={timeScale} lanes={lanes} />
+        )}
       />
-      {(Object.keys(LANES) as ConditionName[]).map((name) => (
-        <View key={name} style={[styles.readout, { top: LANES[name].top - READOUT_HEIGHT + 1 }]}>
+      {(Object.keys(lanes) as ConditionName[]).map((name) => (
+        <View key={name} style={[styles.readout, { top: lanes[name].top - READOUT_HEIGHT + 1 }]}>
           <ConditionReadout name={name} outlook={outlook} time="selected" />
         </View>
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   readout: {

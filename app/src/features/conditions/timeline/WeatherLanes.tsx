@@ -6,7 +6,7 @@ import { scaleLinear, scaleSqrt, type ScaleLinear } from 'd3-scale';
 import { area, curveBasis } from 'd3-shape';
 import { CanvasText } from '../../../ui/CanvasText';
 import type { ColorScale } from '../../../ui/dataColors';
-import { LANES, type Drawing, type Lane } from './lanes';
+import type { Drawing, Lane } from './lanes';
 import { createArrowPath, createBandsPath } from './paths';
 import { TimeLabel } from './TimeLabel';
 
@@ -117,8 +117,8 @@ function sampleHours(hours: WeatherHour[], intervalHours: number): WeatherHour[]
 }
 
 export function WindLane(props: LimitedLaneProps) {
-  const { timeScale, colors } = props.drawing;
-  const arrowY = LANES.wind.bottom - ARROW_ROW_HEIGHT / 2;
+  const { timeScale, lanes, colors } = props.drawing;
+  const arrowY = lanes.wind.bottom - ARROW_ROW_HEIGHT / 2;
   const arrows = sampleHours(props.hours, 6).map(({ timeMs, windDirDeg }) =>
     windDirDeg === null ? '' : createArrowPath(timeScale(timeMs), arrowY, windDirDeg),
   );
@@ -128,7 +128,7 @@ export function WindLane(props: LimitedLaneProps) {
         {...props}
         field="windKn"
         peakField="gustKn"
-        lane={LANES.wind}
+        lane={lanes.wind}
         colorScale={colors.windScale}
       />
       <Path path={arrows.join('')} color={colors.text} />
@@ -137,11 +137,11 @@ export function WindLane(props: LimitedLaneProps) {
 }
 
 export function SwellLane(props: LimitedLaneProps) {
-  const { timeScale, font, colors } = props.drawing;
-  const arrowY = LANES.swell.bottom - ARROW_ROW_HEIGHT / 2;
+  const { timeScale, lanes, font, colors } = props.drawing;
+  const arrowY = lanes.swell.bottom - ARROW_ROW_HEIGHT / 2;
   return (
     <>
-      <Graph {...props} field="swellM" lane={LANES.swell} colorScale={colors.swellScale} />
+      <Graph {...props} field="swellM" lane={lanes.swell} colorScale={colors.swellScale} />
       {sampleHours(props.hours, 20).map(({ timeMs, swellDirDeg, swellPeriodS }) => {
         if (swellDirDeg === null || swellPeriodS === null) return null;
         const x = timeScale(timeMs);
@@ -166,8 +166,8 @@ export function SwellLane(props: LimitedLaneProps) {
   );
 }
 
-export function RainLane({ drawing: { timeScale, colors }, hours }: LaneProps) {
-  const { top, bottom } = LANES.rain;
+export function RainLane({ drawing: { timeScale, lanes, colors }, hours }: LaneProps) {
+  const { top, bottom } = lanes.rain;
   const axisMm = Math.max(MIN_RAIN_AXIS_MM, ...hours.map((hour) => hour.rainMm ?? 0));
   // A dry hour is a thin line, which tells it from a missing one.
   const rainScale = scaleSqrt([0, axisMm], [bottom - 1, top]);
