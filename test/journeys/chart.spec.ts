@@ -6,7 +6,7 @@ import { expect, test } from '../support/fixtures';
 import { installRegion } from '../support/packs';
 import { createSpots, getSavedSpots } from '../support/spots';
 
-const NIGHT_WATER_COLOR = '#11161A';
+const NIGHT_WATER_COLOR = '#191C1F';
 const WRECK_POSITION = { lat: -36.777, lon: 174.794 };
 
 function getCamera(page: Page) {

@@ -53,8 +53,8 @@ export type ChartPalette = typeof DAY_PALETTE;
 export const NIGHT_PALETTE: ChartPalette = {
   name: 'night',
 
-  unchartedWater: '#11161A',
-  unchartedLand: '#201E17',
+  unchartedWater: '#191C1F',
+  unchartedLand: '#29271F',
   land: '#2E2917',
   coastline: '#6F6545',
   structure: '#575240',
