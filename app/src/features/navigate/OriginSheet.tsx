@@ -1,5 +1,4 @@
 import type { Spot } from '@fishing-chart/core/api/spot';
-import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
@@ -10,6 +9,7 @@ import { SearchField } from '../../ui/SearchField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useToaster } from '../../ui/Toast';
+import { listSearchWords } from '../spots/searchWords';
 import { SpotSymbol } from '../spots/spotIcons';
 import { SPOT_TYPE_LABELS } from '../spots/spotTypes';
 
@@ -34,11 +34,14 @@ export const OriginSheet = observer(function OriginSheet({
   const [matches, setMatches] = useState<Spot[] | null>(null);
 
   useEffect(() => {
+    const words = listSearchWords(searchText);
+    const wordConditions = 'AND instr(search_text, ?) '.repeat(words.length);
     spots
-      .findSpots(
-        "WHERE id != ? AND instr(search_text, ?) ORDER BY type != 'ramp', sort_name LIMIT ?",
-        [excludedSpotId, normalizeSearchText(searchText), MAX_ROW_COUNT],
-      )
+      .findSpots(`WHERE id != ? ${wordConditions} ORDER BY type != 'ramp', sort_name LIMIT ?`, [
+        excludedSpotId,
+        ...words,
+        MAX_ROW_COUNT,
+      ])
       .then(setMatches, showError);
   }, [spots, excludedSpotId, searchText, showError]);
 

@@ -2,9 +2,8 @@ import type { Spot } from '@fishing-chart/core/api/spot';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
 import { FlatList } from 'react-native';
-import { useAccountStores, useDeviceStores } from '../../shell/storeContexts';
+import { useAccountStores } from '../../shell/storeContexts';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/layout';
@@ -13,10 +12,10 @@ import { LIST_WINDOW_SIZE } from '../../ui/listWindow';
 import { QueryPlaceholder } from '../../ui/QueryPlaceholder';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
-import { SpotListStore } from '../spots/list/SpotListStore';
 import { SelectionMark } from '../spots/list/SpotRow';
 import { SpotSymbol } from '../spots/spotIcons';
 import { formatSpotSummary } from '../spots/spotTypes';
+import { useSpotSearch } from '../spots/useSpotSearch';
 import { DeletedSetState } from './DeletedSetState';
 import { useSetQuery } from './setQueries';
 
@@ -26,11 +25,9 @@ export const ChooseSetSpotsScreen = observer(function ChooseSetSpotsScreen({
 }: StaticScreenProps<{ setId: string }>) {
   const { setId } = route.params;
   const navigation = useNavigation();
-  const { closedAreas, device } = useDeviceStores();
-  const { preferences, sets, spots } = useAccountStores();
+  const { preferences, sets } = useAccountStores();
   const { depthUnit } = preferences;
-  const [spotList] = useState(() => new SpotListStore(spots, closedAreas, device.crashReporter));
-  useEffect(() => spotList.page.start(), [spotList]);
+  const spotList = useSpotSearch('date');
   const query = useSetQuery(setId);
 
   if (!query.result) return <QueryPlaceholder query={query} subject="this set" />;

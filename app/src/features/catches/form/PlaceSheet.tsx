@@ -3,13 +3,12 @@ import Locate from 'lucide-react-native/icons/locate';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
 import { useAccountStores, useDeviceStores } from '../../../shell/storeContexts';
 import { ListRow } from '../../../ui/ListRow';
 import { SearchField } from '../../../ui/SearchField';
 import { Sheet } from '../../../ui/Sheet';
-import { SpotListStore } from '../../spots/list/SpotListStore';
 import { SpotSymbol } from '../../spots/spotIcons';
+import { useSpotSearch } from '../../spots/useSpotSearch';
 import type { PlaceChoice } from './catchFormSchema';
 import { findPlaceAt, getSpotPlace } from './catchPlace';
 
@@ -38,15 +37,8 @@ export const PlaceSheet = observer(function PlaceSheet({
   onChoose,
   onClose,
 }: PlaceSheetProps) {
-  const { closedAreas, device, position } = useDeviceStores();
   const { spots } = useAccountStores();
-  const [spotList] = useState(() => {
-    const list = new SpotListStore(spots, closedAreas, device.crashReporter);
-    list.setOrigin(position.lastFix);
-    list.setOrder('distance');
-    return list;
-  });
-  useEffect(() => spotList.page.start(), [spotList]);
+  const spotList = useSpotSearch('distance');
 
   async function choosePosition(fix: Position) {
     await onChoose({ place: await findPlaceAt(fix, spots), fixTimeMs: caughtAtMs });

@@ -1,5 +1,4 @@
 import type { Spot, SpotType } from '@fishing-chart/core/api/spot';
-import { normalizeSearchText } from '@fishing-chart/core/format/searchText';
 import type { Position } from '@fishing-chart/core/geo/position';
 import { RADIANS_PER_DEGREE } from '@fishing-chart/core/geo/units';
 import { action, computed, makeObservable, observable, observableRef } from 'mobx';
@@ -8,6 +7,7 @@ import { LiveQuery } from '../../../data/LiveQuery';
 import type { CrashReporter } from '../../../device/crashReporter';
 import type { SqlValue } from '../../../device/sql';
 import type { ClosedAreaStore } from '../../closedAreas/ClosedAreaStore';
+import { listSearchWords } from '../searchWords';
 import type { SpotStore } from '../SpotStore';
 
 export const SPOT_ORDERS = ['date', 'distance', 'name'] as const;
@@ -136,8 +136,7 @@ export class SpotListStore {
 
   private async buildCondition(): Promise<SqlFragment> {
     const { searchText, type, isNoFishingOnly } = this.filter;
-    // Splitting at apostrophes lets a phone's curly one find a plotter's straight one.
-    const words = normalizeSearchText(searchText).match(/[^\s'’]+/g) ?? [];
+    const words = listSearchWords(searchText);
     const terms = words.map((word) => ({ sql: 'instr(search_text, ?)', param: word }));
     if (type) terms.push({ sql: 'type = ?', param: type });
     if (isNoFishingOnly) {
