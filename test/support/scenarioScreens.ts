@@ -63,7 +63,7 @@ const ROUTE = defineState(
     defineOverlay('Share spot', 'Share', 'Saturday crew'),
     defineState('Go', 'Go', 'Safe depth'),
     defineState('Start from', 'Change start', 'Takapuna ramp'),
-    defineState('Planned route', pressButtons(/^Channel edge/, 'Plan route'), /Show \d+ legs/),
+    defineState('Planned route', pressButtons(/^Channel edge/, 'Plan route'), /^Start$/),
     defineState('No passage', (phone) => goToSpot(phone, SPOT_NAME, '5'), 'No safe passage at 5 m'),
     defineState('Navigate', 'Use 3 m', 'Next turn', [
       defineScreen('Legs', /^Show \d+ legs/, /^\d{3}°T/),

@@ -6,12 +6,14 @@ import { Banner } from '../../ui/Banner';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { LoadingState } from '../../ui/LoadingState';
 import { Text } from '../../ui/Text';
+import { compactFontScale } from '../../ui/theme';
 import { ChartPanel } from '../chart/extensions/chartExtensions';
 import { BearingReadouts } from '../spots/chart/BearingReadouts';
 import { NoRouteSection } from './NoRouteSection';
 import { PlanSection } from './PlanSection';
+import { RouteCautions } from './RouteCautions';
+import { RouteLegsButton } from './RouteLegsButton';
 import type { RoutePlan } from './routePlan';
-import { RouteSummary } from './RouteSummary';
 import { SteeringReadouts } from './SteeringReadouts';
 
 export const NavigatePanel = observer(function NavigatePanel({ plan }: { plan: RoutePlan }) {
@@ -29,10 +31,11 @@ export const NavigatePanel = observer(function NavigatePanel({ plan }: { plan: R
       <ChartPanel
         title={`To ${plan.spotName}`}
         subtitle={plan.originName === null ? safeDepth : `From ${plan.originName} · ${safeDepth}`}
+        headerAction={<RouteLegsButton />}
         closeLabel="End route"
         onClose={handleClose}
         footer={
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={compactFontScale}>
             This route is not for navigation. Keep watch at all times.
           </Text>
         }
@@ -78,7 +81,7 @@ const PanelContent = observer(function PanelContent({ plan }: { plan: RoutePlan 
       ) : (
         <PlanSection route={outcome} />
       )}
-      <RouteSummary route={outcome} />
+      <RouteCautions route={outcome} />
     </>
   );
 });

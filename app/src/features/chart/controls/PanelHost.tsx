@@ -55,6 +55,7 @@ export const PanelHost = observer(function PanelHost({ style }: { style: StylePr
             </Text>
           )}
         </View>
+        {panel.headerAction}
         {onClose && <IconButton icon={X} label={closeLabel} color="textMuted" onPress={onClose} />}
       </View>
       <ScrollView

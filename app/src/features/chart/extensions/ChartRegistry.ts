@@ -47,6 +47,8 @@ export interface ChartPanelProps {
   /** The heading, and the panel's accessible name. */
   title: string;
   subtitle?: string;
+  /** An icon button, shown beside the title. */
+  headerAction?: ReactNode;
   /** Adds a close button. */
   onClose?: () => unknown;
   /** The close button's accessible name; `Close` by default. */
