@@ -89,7 +89,7 @@ test('a restored set has the spots that it had when it was deleted', async () =>
 test('renaming a set that another device deleted restores it with its spots', async () => {
   await tablet.sets.collection.delete(setId);
   await syncDevices();
-  await phone.sets.renameSet(setId, 'Summer');
+  await phone.sets.collection.restoreAndUpdate(setId, { name: 'Summer' });
   await expectMembers(['Bank']);
   expect(await tablet.sets.getSet(setId)).toMatchObject({ name: 'Summer' });
 });

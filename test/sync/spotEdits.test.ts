@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 test("saving an edit keeps another device's change to an untouched field", async () => {
-  await phoneSpots.saveEdits(spotId, { note: 'Dusk' });
+  await phoneSpots.collection.restoreAndUpdate(spotId, { note: 'Dusk' });
   await syncClients(phone, tablet);
 
   expect(await tablet.spots.get(spotId)).toMatchObject({ name: 'North reef', note: 'Dusk' });
@@ -34,7 +34,7 @@ test('saving an edit of a spot that another device deleted restores its last val
   await tablet.spots.delete(spotId);
   await syncClients(phone, tablet);
 
-  await phoneSpots.saveEdits(spotId, { note: 'Dusk' });
+  await phoneSpots.collection.restoreAndUpdate(spotId, { note: 'Dusk' });
   await syncClients(phone, tablet);
 
   expect(await tablet.spots.get(spotId)).toMatchObject({ name: 'North reef', note: 'Dusk' });

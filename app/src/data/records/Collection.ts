@@ -125,6 +125,14 @@ export class Collection<Kind extends RecordKind> {
     return this.write([id], updateFields, transaction);
   }
 
+  /** For a form whose record another device may have deleted while it was open. */
+  restoreAndUpdate(id: string, changes: Partial<FieldsOf<Kind>>): Promise<void> {
+    return this.store.runTransaction(async (transaction) => {
+      await this.restoreMany([id], transaction);
+      await this.update(id, changes, transaction);
+    });
+  }
+
   /** Skips ids that do not exist. */
   updateMany(
     ids: readonly string[],

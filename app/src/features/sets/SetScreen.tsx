@@ -121,7 +121,7 @@ export const SetScreen = observer(function SetScreen({
         <SetNameSheet
           currentName={editedName}
           hint={set ? undefined : 'This set was deleted on another device. Saving brings it back.'}
-          onSave={(name) => sets.renameSet(setId, name)}
+          onSave={(name) => sets.collection.restoreAndUpdate(setId, { name })}
           onClose={() => setEditedName(null)}
         />
       )}

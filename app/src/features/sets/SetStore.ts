@@ -12,8 +12,8 @@ export type SetSummary = SpotSet & { spotCount: number };
 export type SetWithSpots = SpotSet & { spots: Spot[] };
 
 /**
- * Named groups of spots. Delete through `collection`. A membership outlives its set and its spot,
- * so restoring either restores it. A reaction that reads here runs again after any change.
+ * Named groups of spots. Rename and delete through `collection`. A membership outlives its set and
+ * its spot, so restoring either restores it. A reaction that reads here runs again after any change.
  */
 export class SetStore {
   /** The set that is highlighted on the chart. */
@@ -70,14 +70,6 @@ export class SetStore {
       await this.createMemberships(setId, spotIds, transaction);
     });
     return setId;
-  }
-
-  /** Restores the set first if another device deleted it while its form was open. */
-  renameSet(setId: string, name: string): Promise<void> {
-    return this.records.runTransaction(async (transaction) => {
-      await this.collection.restoreMany([setId], transaction);
-      await this.collection.update(setId, { name }, transaction);
-    });
   }
 
   addSpots(setId: string, spotIds: readonly string[]): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Spot, SpotFields } from '@fishing-chart/core/api/spot';
+import type { Spot } from '@fishing-chart/core/api/spot';
 import { action, createAtom, makeObservable, observableRef } from 'mobx';
 import { IN_JSON_ARRAY } from '../../data/bulkSql';
 import type { Collection } from '../../data/records/Collection';
@@ -34,14 +34,6 @@ export class SpotStore {
 
   selectSpot(spot: Spot | null): void {
     this.selectedSpot = spot;
-  }
-
-  /** Restores the spot first if another device deleted it while its form was open. */
-  saveEdits(spotId: string, changes: Partial<SpotFields>): Promise<void> {
-    return this.records.runTransaction(async (transaction) => {
-      await this.collection.restoreMany([spotId], transaction);
-      await this.collection.update(spotId, changes, transaction);
-    });
   }
 
   /** Subscribes the running reaction, for one that reads only after an `await`. */

@@ -30,7 +30,10 @@ export const EditSpotSheet = observer(function EditSpotSheet({
   const isDeleted = query.result?.length === 0;
 
   async function saveEdits(result: SpotFormResult, values: SpotFormValues) {
-    await spots.saveEdits(spot.id, pickEditedFields(result, values, initialValues));
+    await spots.collection.restoreAndUpdate(
+      spot.id,
+      pickEditedFields(result, values, initialValues),
+    );
     onClose();
   }
 
