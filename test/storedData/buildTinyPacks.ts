@@ -17,13 +17,14 @@ const FEATURES_BY_PATH = {
   'chart/underwater-awash-rock-points-hydro-122k-190k.geojson': [
     createPoint({ lat: -36.785, lon: 174.795 }),
   ],
+  'chart/pile-points-hydro-122k-190k.geojson': [createPoint({ lat: -36.807, lon: 174.795 })],
   'base/land/island.geojson': [ISLAND],
   'base/closed-areas/reserves.geojson': [
     createRectangle([174.82, -36.8, 174.83, -36.79], { Name: 'Practice Marine Reserve' }),
   ],
 };
 
-/** Builds a region and a base pack of one invented island, with a rock, a reserve and tides. */
+/** Builds a region and a base pack of one invented island, with a rock, a pile, a reserve and tides. */
 export async function buildTinyPacks(sourceDirectory: string, outputDirectory: string) {
   for (const [path, features] of Object.entries(FEATURES_BY_PATH)) {
     const collection = { type: 'FeatureCollection', source: CREDIT, date: '2027-01-01', features };

@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { NodePhone } from '../support/NodePhone';
 import { launchSnapshotPhone, readSnapshotFile, restoreSnapshotDatabase } from './openSnapshot';
 
-const SNAPSHOT_NAMES = ['version1'];
+const SNAPSHOT_NAMES = ['version1', 'version2'];
 
 test.each(SNAPSHOT_NAMES)('the phone of %s migrates to the schema of a new one', async (name) => {
   const migratedPhone = await launchSnapshotPhone(name);

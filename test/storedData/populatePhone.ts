@@ -1,3 +1,7 @@
+import {
+  createBlankCatch,
+  createCatchFormValues,
+} from '@fishing-chart/app/features/catches/form/catchFormSchema';
 import { formatShareText, loadSpotsToShare } from '@fishing-chart/app/features/sharing/shareText';
 import { createCatchSnapshot, createSpotSnapshot } from '@fishing-chart/core/api/snapshots';
 import { createCatchFields } from '@fishing-chart/core/test-support/catchFields';
@@ -104,6 +108,12 @@ async function addUnsyncedData(phone: NodePhone, crewId: string) {
   await startTrip(phone, [-36.797, -36.796]);
 }
 
+function addUnsavedCatchForm({ root }: NodePhone) {
+  const original = createBlankCatch(SNAPSHOT_TIME_MS, null);
+  const values = { ...createCatchFormValues(original, false), species: 'Gurnard', lengthCm: '38' };
+  return root.accountStores.catchLog.unsavedCatch.storeForm({ original, values });
+}
+
 async function addDeviceState({ root }: NodePhone) {
   const { anchorWatch, appearance, firstRun, manOverboard } = root.deviceStores;
   await firstRun.completeFirstRun();
@@ -136,6 +146,7 @@ export async function populatePhone(phone: NodePhone, server: TestServer) {
 
   phone.serverUrl = null;
   await addUnsyncedData(phone, crewId);
+  await addUnsavedCatchForm(phone);
   await addDeviceState(phone);
   const { signaturesById } = await loadSpotsToShare(phone.root.accountStores.spots, [reef.id]);
   const snapshot = createSpotSnapshot(reef, { includeNote: true });

@@ -20,7 +20,7 @@ function dumpDatabase(databaseUrl: string) {
 }
 
 const [snapshotName] = process.argv.slice(2);
-if (!snapshotName) throw new Error('NAME is required, such as version2.');
+if (!snapshotName) throw new Error('NAME is required, such as version3.');
 const outputDirectory = join(import.meta.dirname, snapshotName);
 // Not recursive, so that it fails rather than overwrite a snapshot.
 await mkdir(outputDirectory);
